@@ -1,0 +1,11 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  // These packages ship untranspiled source or ES modules only.
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@reduxjs|immer|react-redux|uuid))',
+  ],
+  testTimeout: 60_000,
+};
