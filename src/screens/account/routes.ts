@@ -1,0 +1,3 @@
+export type AccountParamList = {};
+
+export const accountRoutes = {};

@@ -1,0 +1,3 @@
+export type BackupParamList = {};
+
+export const backupRoutes = {};

@@ -1,0 +1,3 @@
+export type CheckoutParamList = {};
+
+export const checkoutRoutes = {};

@@ -1,0 +1,3 @@
+export type ContactsParamList = {};
+
+export const contactsRoutes = {};

@@ -1,0 +1,3 @@
+export type DataTransferParamList = {};
+
+export const dataTransferRoutes = {};

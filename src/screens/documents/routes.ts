@@ -1,0 +1,3 @@
+export type DocumentsParamList = {};
+
+export const documentsRoutes = {};

@@ -1,0 +1,3 @@
+export type EditorParamList = {};
+
+export const editorRoutes = {};

@@ -1,0 +1,3 @@
+export type FundsParamList = {};
+
+export const fundsRoutes = {};

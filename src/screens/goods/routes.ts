@@ -1,0 +1,3 @@
+export type GoodsParamList = {};
+
+export const goodsRoutes = {};

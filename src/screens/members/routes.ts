@@ -1,0 +1,3 @@
+export type MembersParamList = {};
+
+export const membersRoutes = {};

@@ -1,0 +1,3 @@
+export type PlanningParamList = {};
+
+export const planningRoutes = {};

@@ -1,0 +1,3 @@
+export type ReportsParamList = {};
+
+export const reportsRoutes = {};

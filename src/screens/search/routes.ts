@@ -1,0 +1,3 @@
+export type SearchParamList = {};
+
+export const searchRoutes = {};

@@ -1,0 +1,3 @@
+export type StockParamList = {};
+
+export const stockRoutes = {};

@@ -1,0 +1,3 @@
+export type StorefrontParamList = {};
+
+export const storefrontRoutes = {};
