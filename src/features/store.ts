@@ -1,0 +1,28 @@
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { MIDDLEWARE_OPTIONS, type PersistenceOptions, persistSlice } from './persistence';
+import { syncStatusSlice } from './syncStatusSlice';
+
+/**
+ * Creates the store of one shop's working state. Each shop has its own store and storage keys, so
+ * neither stored state nor a late dispatch can reach another shop that signs in on this device.
+ */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from this function.
+export async function createShopStore(shopId: string, options: PersistenceOptions) {
+  const scope = `shop:${shopId}`;
+  return configureStore({
+    reducer: {
+      syncStatus: await persistSlice(syncStatusSlice, scope, options),
+    },
+    middleware: getDefaultMiddleware => getDefaultMiddleware(MIDDLEWARE_OPTIONS),
+  });
+}
+
+export type AppStore = Awaited<ReturnType<typeof createShopStore>>;
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppStore = useStore.withTypes<AppStore>();
