@@ -1,0 +1,63 @@
+"""Gives every failure the shape of ErrorResponse."""
+
+import logging
+from collections.abc import Sequence
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from tillbook.errors import ApiError, ErrorResponse, InvalidInputError, ServiceUnavailableError
+
+MAX_REPORTED_ERROR_COUNT = 5
+
+logger = logging.getLogger(__name__)
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(
+        code=error.code, message=error.message, retry_after_seconds=error.retry_after_seconds
+    )
+    response = JSONResponse(body.model_dump(by_alias=True, exclude_none=True), error.status_code)
+    if error.retry_after_seconds is not None:
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
+    return response
+
+
+def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    description = "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
+        for error in errors[:MAX_REPORTED_ERROR_COUNT]
+    )
+    # A location can repeat a key of the request, and a lone surrogate in it cannot be encoded.
+    return description.encode(errors="replace").decode()
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        message = describe_validation_errors(error.errors())
+        return create_error_response(InvalidInputError("validation_failed", message))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI wraps an error that is raised while it reads the body.
+        if isinstance(error.__cause__, ApiError):
+            return create_error_response(error.__cause__)
+        body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+        return JSONResponse(body, error.status_code, error.headers)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:
+        logger.error("Database operation failed", exc_info=error)
+        return create_error_response(ServiceUnavailableError("The database is unavailable."))

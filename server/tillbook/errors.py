@@ -1,0 +1,70 @@
+"""Expected refusals. Each has an HTTP status and a stable `code` that the app translates."""
+
+from tillbook.schemas import Schema
+
+
+class ErrorResponse(Schema):
+    code: str
+    message: str
+    retry_after_seconds: int | None = None
+
+
+class ApiError(Exception):
+    status_code = 400
+
+    def __init__(self, code: str, message: str, retry_after_seconds: int | None = None) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.retry_after_seconds = retry_after_seconds
+
+
+class UnauthenticatedError(ApiError):
+    status_code = 401
+
+
+class PermissionDeniedError(ApiError):
+    status_code = 403
+
+    def __init__(self, message: str) -> None:
+        super().__init__("permission_denied", message)
+
+
+class PlanRequiredError(ApiError):
+    status_code = 403
+
+    def __init__(self, message: str) -> None:
+        super().__init__("plan_required", message)
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+
+    def __init__(self, message: str) -> None:
+        super().__init__("not_found", message)
+
+
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class PayloadTooLargeError(ApiError):
+    status_code = 413
+
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__("payload_too_large", f"The request body exceeds {max_bytes} bytes.")
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+
+    def __init__(self, message: str) -> None:
+        super().__init__("service_unavailable", message)

@@ -1,0 +1,62 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from tillbook import health
+from tillbook.auth.router import router as auth_router
+from tillbook.database import create_database_engine, create_session_factory
+from tillbook.dependencies import AppContext
+from tillbook.error_handlers import register_error_handlers
+from tillbook.errors import ErrorResponse
+from tillbook.settings import Settings
+from tillbook.shops.router import router as shops_router
+from tillbook.task_queue import TaskQueue
+
+ROUTERS = (
+    health.router,
+    auth_router,
+    shops_router,
+)
+
+
+def create_routed_app() -> FastAPI:
+    """Return the routes without their resources, which is all that the OpenAPI export needs."""
+    app = FastAPI(
+        title="Tillbook API",
+        version="1.0.0",
+        lifespan=open_resources,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        # The interactive documentation loads its scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, task_queue: TaskQueue) -> FastAPI:
+    app = create_routed_app()
+    app.state.settings = settings
+    app.state.task_queue = task_queue
+    register_error_handlers(app)
+    return app
+
+
+@asynccontextmanager
+async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    app.state.context = AppContext(
+        settings=settings,
+        task_queue=app.state.task_queue,
+        session_factory=create_session_factory(engine),
+        connection_semaphore=asyncio.Semaphore(settings.database_pool_size),
+    )
+    yield
+    engine.dispose()
