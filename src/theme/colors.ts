@@ -1,4 +1,27 @@
+/** Colours on the header, buttons, toasts and the camera, which are dark in both themes. */
+const fixedColors = {
+  onAccent: '#FFFFFF',
+  onAccentMuted: '#EEF2FF',
+  headerControl: 'rgba(255, 255, 255, 0.12)',
+  dangerBackground: '#BE123C',
+  successBackground: '#047857',
+  countBackground: '#E11D48',
+  successOnDark: '#6EE7B7',
+  warningOnDark: '#FCD34D',
+  dangerOnDark: '#FDA4AF',
+  primaryOnDark: '#C7D2FE',
+  chartWarning: '#F59E0B',
+  chartDanger: '#E11D48',
+  cameraBackground: '#0F172A',
+  scanLine: '#F43F5E',
+  backdrop: 'rgba(2, 6, 23, 0.6)',
+  paper: '#FFFFFF',
+  ink: '#000000',
+};
+
 export const lightColors = {
+  ...fixedColors,
+  toastBackground: '#0F172A',
   background: '#F8FAFC',
   surface: '#FFFFFF',
   surfaceRaised: '#F1F5F9',
@@ -22,8 +45,11 @@ export const lightColors = {
 };
 
 export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
+  ...fixedColors,
+  toastBackground: '#475569',
   background: '#0F172A',
   surface: '#1E293B',
   surfaceRaised: '#334155',

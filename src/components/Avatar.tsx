@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Image } from 'react-native';
+import { sizes, toneColors, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Tile } from './Tile';
+
+interface AvatarProps {
+  name: string;
+  imageUri?: string | null;
+  tone?: Tone;
+  size?: number;
+}
+
+function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+/** Shows the picture, or the name's initials when there is none or it fails to load. */
+export function Avatar({ name, imageUri, tone = 'primary', size = sizes.tile }: AvatarProps) {
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  if (imageUri && imageUri !== failedUri) {
+    return (
+      <Tile tone="neutral" size={size}>
+        <Image
+          source={{ uri: imageUri }}
+          style={{ width: size, height: size }}
+          resizeMethod="resize"
+          onError={() => setFailedUri(imageUri)}
+        />
+      </Tile>
+    );
+  }
+  return (
+    <Tile tone={tone} size={size}>
+      <AppText
+        variant={size > sizes.fab ? 'figure' : 'amount'}
+        color={toneColors[tone].foreground}
+        allowFontScaling={false}
+      >
+        {getInitials(name)}
+      </AppText>
+    </Tile>
+  );
+}

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { CardListCell } from './CardListCell';
+import { buildCardListEntries, type ListSection } from './cardListEntries';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { FAB_CLEARANCE } from './Fab';
+import type { QueryStatus } from './QueryState';
+import { ListSkeleton } from './Skeleton';
+
+interface ListQuery extends Omit<QueryStatus, 'data'> {
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface CardListProps<Item> {
+  /** Undefined while the first page loads. */
+  items: readonly Item[] | undefined;
+  getKey: (item: Item, index: number) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  getSection?: (item: Item) => ListSection;
+  /** Supplies the error state and, for an infinite query, paging. */
+  query?: ListQuery;
+  empty?: EmptyStateProps;
+  /** A search or filter is active, so an empty list shows "No results" instead of `empty`. */
+  isFiltered?: boolean;
+  header?: ReactNode;
+  footer?: ReactNode;
+  hasFab?: boolean;
+}
+
+export function CardList<Item>({
+  items,
+  getKey,
+  renderItem,
+  getSection,
+  query,
+  empty,
+  isFiltered = false,
+  header,
+  footer,
+  hasFab = false,
+}: CardListProps<Item>) {
+  const { t } = useTranslation();
+  const entries = useMemo(
+    () => buildCardListEntries(items ?? [], getKey, getSection),
+    [items, getKey, getSection],
+  );
+
+  function renderStatus(): ReactNode {
+    if (query?.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+    if (!items) return <ListSkeleton />;
+    if (items.length > 0) return query?.hasNextPage && <ListSkeleton rowCount={1} />;
+    if (!isFiltered) return empty && <EmptyState {...empty} />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        tone="neutral"
+        title={t('states.noResultsTitle')}
+        message={t('states.noResultsMessage')}
+      />
+    );
+  }
+
+  function fetchNextPage() {
+    if (query?.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={entry => entry.key}
+      getItemType={entry => entry.type}
+      renderItem={({ item }) => <CardListCell entry={item} renderItem={renderItem} />}
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={1}
+      // New rows arrive at the top and must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={hasFab ? styles.contentAboveFab : styles.content}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={
+        <View style={[styles.footer, entries.length > 0 && styles.footerAfterRows]}>
+          {renderStatus()}
+          {footer}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  contentAboveFab: { padding: spacing.lg, paddingBottom: FAB_CLEARANCE },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md },
+  footerAfterRows: { paddingTop: spacing.md },
+});

@@ -1,0 +1,78 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useFormatters } from '../context/FormatContext';
+import { getErrorMessage } from '../i18n/getErrorMessage';
+import { DateField, type DateFieldProps } from './DateField';
+import { NumberField, type NumberFieldProps } from './NumberField';
+import { SelectField, type SelectFieldProps } from './SelectField';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface Binding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+type BoundProps<Props, Values extends FieldValues, Output> = Binding<Values, Output> &
+  Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'error'>;
+
+/** A field's error message is an error code, or text that `setError` gave the type `translated`. */
+function useBoundField<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
+  const formatters = useFormatters();
+  const { field, fieldState } = useController(binding);
+  const { type, message } = fieldState.error ?? {};
+  const error = message && type !== 'translated' ? getErrorMessage(message, formatters) : message;
+  return { ...field, error };
+}
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: BoundProps<TextFieldProps, Values, Output>) {
+  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+    />
+  );
+}
+
+export function FormNumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: BoundProps<NumberFieldProps, Values, Output>) {
+  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
+  return (
+    <NumberField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+    />
+  );
+}
+
+export function FormSelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: BoundProps<SelectFieldProps<string>, Values, Output>) {
+  const { value, onChange, error } = useBoundField({ control, name });
+  return <SelectField {...props} value={value} onChange={onChange} error={error} />;
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: BoundProps<DateFieldProps, Values, Output>) {
+  const { value, onChange, error } = useBoundField({ control, name });
+  return <DateField {...props} value={value} onChange={onChange} error={error} />;
+}
