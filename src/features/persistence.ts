@@ -64,9 +64,13 @@ export async function persistSlice<State extends object>(
   return reducer as unknown as Reducer<State>;
 }
 
-/** Resolves when the store holds its stored state. */
-export function startPersistence(store: Store): Promise<Persistor> {
-  return new Promise(resolve => {
-    const persistor = persistStore(store, null, () => resolve(persistor));
+/** Resolves, once `store` holds its stored state, the function that writes it for the last time. */
+export async function startPersistence(store: Store): Promise<() => Promise<void>> {
+  const persistor = await new Promise<Persistor>(resolve => {
+    const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
   });
+  return async () => {
+    persistor.pause();
+    await persistor.flush();
+  };
 }

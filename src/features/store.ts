@@ -1,5 +1,6 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { activeStoreSlice } from './activeStoreSlice';
 import { MIDDLEWARE_OPTIONS, type PersistenceOptions, persistSlice } from './persistence';
 import { syncStatusSlice } from './syncStatusSlice';
 
@@ -7,11 +8,11 @@ import { syncStatusSlice } from './syncStatusSlice';
  * Creates the store of one shop's working state. Each shop has its own store and storage keys, so
  * neither stored state nor a late dispatch can reach another shop that signs in on this device.
  */
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from this function.
 export async function createShopStore(shopId: string, options: PersistenceOptions) {
   const scope = `shop:${shopId}`;
   return configureStore({
     reducer: {
+      activeStore: await persistSlice(activeStoreSlice, scope, options),
       syncStatus: await persistSlice(syncStatusSlice, scope, options),
     },
     middleware: getDefaultMiddleware => getDefaultMiddleware(MIDDLEWARE_OPTIONS),
