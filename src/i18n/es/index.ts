@@ -11,6 +11,7 @@ import { errors } from './errors';
 import { funds } from './funds';
 import { goods } from './goods';
 import { home } from './home';
+import { ledger } from './ledger';
 import { members } from './members';
 import { more } from './more';
 import { planning } from './planning';
@@ -36,6 +37,7 @@ export const es = {
   funds,
   goods,
   home,
+  ledger,
   members,
   more,
   planning,
