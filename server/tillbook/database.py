@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import URL, DateTime, Engine, ForeignKey, MetaData, Text, create_engine, make_url
@@ -31,12 +31,17 @@ class Model(DeclarativeBase):
             "ck": "ck_%(table_name)s_%(constraint_name)s",
         }
     )
-    type_annotation_map = {datetime: DateTime(timezone=True), str: Text}  # noqa: RUF012 - SQLAlchemy reads it as a class attribute.
+    type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), str: Text}
 
 
 def parse_database_url(database_url: str) -> URL:
     """Accept any PostgreSQL URL, such as `postgres://…`, and select the psycopg 3 driver."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def to_libpq_url(database_url: str) -> str:
+    """Return the form of `database_url` that psycopg accepts without SQLAlchemy."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:

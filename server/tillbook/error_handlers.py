@@ -51,9 +51,6 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        # FastAPI wraps an error that is raised while it reads the body.
-        if isinstance(error.__cause__, ApiError):
-            return create_error_response(error.__cause__)
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 

@@ -48,13 +48,6 @@ class ConflictError(ApiError):
     status_code = 409
 
 
-class PayloadTooLargeError(ApiError):
-    status_code = 413
-
-    def __init__(self, max_bytes: int) -> None:
-        super().__init__("payload_too_large", f"The request body exceeds {max_bytes} bytes.")
-
-
 class InvalidInputError(ApiError):
     status_code = 422
 

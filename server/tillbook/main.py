@@ -11,9 +11,12 @@ from tillbook.database import create_database_engine, create_session_factory
 from tillbook.dependencies import AppContext
 from tillbook.error_handlers import register_error_handlers
 from tillbook.errors import ErrorResponse
+from tillbook.logs import RequestLogMiddleware
 from tillbook.settings import Settings
 from tillbook.shops.router import router as shops_router
 from tillbook.task_queue import TaskQueue
+
+DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 ROUTERS = (
     health.router,
@@ -32,8 +35,9 @@ def create_routed_app() -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,
         # The interactive documentation loads its scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
+        # A route that takes more sets its own `max_body_size`.
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
     )
     for router in ROUTERS:
         app.include_router(router)
@@ -45,6 +49,7 @@ def create_app(settings: Settings, task_queue: TaskQueue) -> FastAPI:
     app.state.settings = settings
     app.state.task_queue = task_queue
     register_error_handlers(app)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

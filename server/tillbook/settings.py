@@ -19,6 +19,7 @@ class Settings(BaseSettings):
     database_url: str
     database_pool_size: int = Field(default=10, ge=1, le=30)
     broker_url: str
+    worker_concurrency: int = Field(default=4, ge=1)
     public_url: str
     files_directory: Path
 

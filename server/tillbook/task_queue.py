@@ -3,7 +3,6 @@ from typing import Protocol
 
 from celery import Celery
 
-from tillbook.errors import ServiceUnavailableError
 from tillbook.settings import Settings
 
 BROKER_TIMEOUT_SECONDS = 2
@@ -14,7 +13,11 @@ logger = logging.getLogger(__name__)
 
 class TaskQueue(Protocol):
     def enqueue(self, task_name: str, *arguments: str) -> None:
-        """Call after the commit, with ids only: the task reads its data from the database."""
+        """Call after the commit, with ids only: the task reads its data from the database.
+
+        A broker failure is logged and not raised. The database row marks the work as pending, and
+        a job in scheduler.py enqueues it again, so every task has to be idempotent.
+        """
 
 
 def create_celery(settings: Settings) -> Celery:
@@ -34,7 +37,6 @@ def create_celery(settings: Settings) -> Celery:
         celery.conf.broker_transport_options = {
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "visibility_timeout": REDELIVERY_TIMEOUT_SECONDS,
-            "max_retries": 0,
         }
     return celery
 
@@ -42,10 +44,11 @@ def create_celery(settings: Settings) -> Celery:
 class CeleryTaskQueue:
     def __init__(self, settings: Settings) -> None:
         self._celery = create_celery(settings)
+        # A request does not wait for the broker to return.
+        self._celery.conf.broker_transport_options["max_retries"] = 0
 
     def enqueue(self, task_name: str, *arguments: str) -> None:
         try:
             self._celery.send_task(task_name, args=arguments)
         except Exception as error:  # Each broker transport raises its own exception types.
             logger.error("Enqueueing failed", extra={"task": task_name}, exc_info=error)
-            raise ServiceUnavailableError("The task broker is unavailable.") from error

@@ -43,7 +43,6 @@ def request_code(
         "language": language or DEFAULT_LANGUAGE,
         "requested_at": get_current_time(),
         "code_hash": None,
-        "is_delivered": False,
     }
     sign_in_code = session.scalars(
         insert(SignInCode)

@@ -26,9 +26,8 @@ class SignInCode(Model):
     request_id: Mapped[UUID] = mapped_column(unique=True)
     language: Mapped[str]
     requested_at: Mapped[datetime]
-    # None until the worker generates the code.
+    # None until the worker has generated and sent the code.
     code_hash: Mapped[str | None]
-    is_delivered: Mapped[bool] = mapped_column(default=False)
     failure_count: Mapped[int] = mapped_column(default=0)
     last_failed_at: Mapped[datetime | None]
 

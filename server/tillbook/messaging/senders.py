@@ -5,7 +5,7 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
-import httpx
+import httpx2
 
 from tillbook.settings import Settings
 
@@ -72,13 +72,13 @@ class SmsGatewaySender:
 
     def send_message(self, message: Message) -> None:
         try:
-            response = httpx.post(
+            response = httpx2.post(
                 self._url,
                 json={"to": message.address, "text": message.text},
                 headers={"Authorization": f"Bearer {self._token.get_secret_value()}"},
                 timeout=SEND_TIMEOUT_SECONDS,
             )
-        except httpx.HTTPError as error:
+        except httpx2.HTTPError as error:
             raise DeliveryError(f"SMS delivery failed with {type(error).__name__}") from None
         if not response.is_success:
             raise DeliveryError(f"The SMS gateway answered status {response.status_code}")

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 SIGNAL_CHANNEL = "tillbook_signals"
 
 # A signal carries no data. It names what its receiver should fetch again.
-SignalKind = Literal["sync", "account", "onlineOrders", "printJobs"]
+SignalKind = Literal["changes", "account", "orders", "printJobs"]
 
 
 def publish_signal(session: Session, shop_id: UUID, kind: SignalKind) -> None:

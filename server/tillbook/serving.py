@@ -1,0 +1,22 @@
+import os
+
+import uvicorn
+from fastapi import FastAPI
+
+# A client sends one frame, which holds its access token.
+MAX_SOCKET_FRAME_BYTES = 4096
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+def serve_app(app: FastAPI) -> None:
+    """Listen on HOST and PORT, which default to 127.0.0.1 and 8000."""
+    uvicorn.run(
+        app,
+        host=os.environ.get("HOST", "127.0.0.1"),
+        port=int(os.environ.get("PORT", "8000")),
+        ws_max_size=MAX_SOCKET_FRAME_BYTES,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        # Uvicorn's access log holds client addresses and full URLs.
+        access_log=False,
+        log_config=None,
+    )

@@ -1,0 +1,15 @@
+from dataclasses import dataclass
+
+from tillbook.database import SessionFactory
+from tillbook.messaging.senders import MessageSender
+from tillbook.settings import Settings
+
+
+@dataclass(frozen=True)
+class WorkerContext:
+    """The first argument of every task."""
+
+    settings: Settings
+    session_factory: SessionFactory
+    email_sender: MessageSender
+    sms_sender: MessageSender
