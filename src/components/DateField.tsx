@@ -1,7 +1,7 @@
-import { lightFormat, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useFormatters } from '../context/FormatContext';
 import { usePlatform } from '../context/PlatformContext';
+import { toBusinessDate, toLocalDate } from '../domain/businessDate';
 import type { BusinessDate } from '../domain/units';
 import type { FieldFrameProps } from './FieldFrame';
 import { PickerField } from './PickerField';
@@ -33,12 +33,12 @@ export function DateField({
       />
       {isOpen && (
         <DatePicker
-          value={parseISO(value)}
-          minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-          maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
+          value={toLocalDate(value)}
+          minimumDate={minimumDate ? toLocalDate(minimumDate) : undefined}
+          maximumDate={maximumDate ? toLocalDate(maximumDate) : undefined}
           onSelect={date => {
             setIsOpen(false);
-            onChange(lightFormat(date, 'yyyy-MM-dd'));
+            onChange(toBusinessDate(date));
           }}
           onDismiss={() => setIsOpen(false)}
         />

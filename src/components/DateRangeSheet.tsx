@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DATE_RANGE_PRESETS, getPresetRange, type DateRange } from '../domain/dateRange';
+import type { DateRange } from '../domain/businessDate';
+import { DATE_RANGE_PRESETS, getPresetRange } from '../domain/dateRange';
 import type { BusinessDate } from '../domain/units';
 import { Button } from './Button';
 import { Chip, ChipRow } from './Chip';

@@ -5,6 +5,7 @@ import { DateField, type DateFieldProps } from './DateField';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
+import { UnitField, type UnitFieldProps } from './UnitField';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -75,4 +76,13 @@ export function FormDateField<Values extends FieldValues, Output>({
 }: BoundProps<DateFieldProps, Values, Output>) {
   const { value, onChange, error } = useBoundField({ control, name });
   return <DateField {...props} value={value} onChange={onChange} error={error} />;
+}
+
+export function FormUnitField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: BoundProps<UnitFieldProps, Values, Output>) {
+  const { ref, value, onChange, error } = useBoundField({ control, name });
+  return <UnitField {...props} ref={ref} value={value} onChange={onChange} error={error} />;
 }

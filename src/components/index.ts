@@ -15,7 +15,13 @@ export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldFrame } from './FieldFrame';
-export { FormDateField, FormNumberField, FormSelectField, FormTextField } from './FormFields';
+export {
+  FormDateField,
+  FormNumberField,
+  FormSelectField,
+  FormTextField,
+  FormUnitField,
+} from './FormFields';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
@@ -49,3 +55,6 @@ export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { UnitField } from './UnitField';
+export { useFieldSchemas } from './useFieldSchemas';
+export { NumberSheet, TextSheet } from './ValueSheet';

@@ -22,8 +22,6 @@ export const BUILT_IN_UNITS = [
 
 export type BuiltInUnit = (typeof BUILT_IN_UNITS)[number];
 
-export const DEFAULT_UNIT: BuiltInUnit = 'piece';
-
 export function isBuiltInUnit(unit: string): unit is BuiltInUnit {
   return BUILT_IN_UNITS.some(builtInUnit => builtInUnit === unit);
 }

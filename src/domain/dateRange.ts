@@ -1,21 +1,14 @@
 import {
   endOfMonth,
   endOfYear,
-  lightFormat,
-  parseISO,
   startOfMonth,
   startOfYear,
   subDays,
   subMonths,
   subYears,
 } from 'date-fns';
+import { toBusinessDate, toLocalDate, type DateRange } from './businessDate';
 import type { BusinessDate } from './units';
-
-/** Both ends are included. */
-export interface DateRange {
-  from: BusinessDate;
-  to: BusinessDate;
-}
 
 const PRESET_BOUNDS = {
   today: today => [today, today],
@@ -33,6 +26,6 @@ export type DateRangePreset = keyof typeof PRESET_BOUNDS;
 export const DATE_RANGE_PRESETS = Object.keys(PRESET_BOUNDS) as DateRangePreset[];
 
 export function getPresetRange(preset: DateRangePreset, today: BusinessDate): DateRange {
-  const [from, to] = PRESET_BOUNDS[preset](parseISO(today));
-  return { from: lightFormat(from, 'yyyy-MM-dd'), to: lightFormat(to, 'yyyy-MM-dd') };
+  const [from, to] = PRESET_BOUNDS[preset](toLocalDate(today));
+  return { from: toBusinessDate(from), to: toBusinessDate(to) };
 }

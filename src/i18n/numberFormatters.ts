@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import { isBuiltInUnit } from '../domain/builtInUnits';
+import { formatDecimal, type DecimalSeparator } from '../domain/numberInput';
 import { MONEY_SCALE, QUANTITY_SCALE, RATE_SCALE } from '../domain/units';
 import type { Money, Quantity, Rate } from '../domain/units';
 
 export interface NumberFormatters {
-  decimalSeparator: '.' | ',';
+  decimalSeparator: DecimalSeparator;
   /** `−$1,284.50` */
   formatMoney: (amount: Money) => string;
   /** `+$8.70` */
@@ -21,6 +22,10 @@ export interface NumberFormatters {
   formatRate: (rate: Rate) => string;
   /** An unscaled integer: `1,114` */
   formatCount: (count: number) => string;
+  // The text of an editable field: no symbol or grouping, and empty for null.
+  formatMoneyInput: (amount: Money | null) => string;
+  formatQuantityInput: (quantity: Quantity | null) => string;
+  formatRateInput: (rate: Rate | null) => string;
 }
 
 // Signs are added by hand, since Hermes on iOS ignores `signDisplay`.
@@ -79,8 +84,23 @@ export function createNumberFormatters(
     return unit ? `${text} ${formatUnit(unit, quantity)}` : text;
   }
 
+  const decimalSeparator = decimalFormat.format(1.5).includes(',') ? ',' : '.';
+
+  function formatInput(
+    value: number | null,
+    fractionDigits: number,
+    minFractionDigits = 0,
+  ): string {
+    return value === null
+      ? ''
+      : formatDecimal(value, fractionDigits, { decimalSeparator, minFractionDigits });
+  }
+
   return {
-    decimalSeparator: decimalFormat.format(1.5).includes(',') ? ',' : '.',
+    decimalSeparator,
+    formatMoneyInput: amount => formatInput(amount, 2, hasMinorUnit ? 2 : 0),
+    formatQuantityInput: quantity => formatInput(quantity, 3),
+    formatRateInput: rate => formatInput(rate, 2),
     formatMoney,
     formatSignedMoney: amount => addPlusSign(amount, formatMoney(amount)),
     formatShortMoney,
