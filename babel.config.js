@@ -7,6 +7,10 @@ module.exports = {
   ],
   overrides: [
     {
+      test: fileName => fileName?.endsWith('apiUrl.ts') ?? false,
+      plugins: [['module:react-native-dotenv', { allowlist: ['TILLBOOK_API_URL'], quiet: true }]],
+    },
+    {
       // Kysely's file migration provider has a computed import(), which Metro rejects.
       test: fileName => fileName?.includes('node_modules/kysely/') ?? false,
       plugins: ['@babel/plugin-transform-dynamic-import'],

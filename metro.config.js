@@ -1,3 +1,7 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this setting, so a cached transform is valid for one value only.
+  cacheVersion: process.env.TILLBOOK_API_URL ?? 'default',
+  resolver: { blockList: [/[/\\]server[/\\]\.venv[/\\]/] },
+});

@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 import UPNG from 'upng-js';
-import { DomainError } from '../../src/domain/errors';
+import { assertFileSize } from '../../src/platform/assertFileSize';
 import type { FileService } from '../../src/platform/fileService';
 import type { PlatformServices } from '../../src/platform/platformServices';
 import type { FakeDevice, FakeFile, RecordedShare } from './fakeDevice';
@@ -50,12 +50,10 @@ export function createFakeMediaServices(
 
   return {
     documentPicker: {
-      async pickFile({ maximumSize = Infinity } = {}) {
+      async pickFile({ maximumSize } = {}) {
         const file = device.getState().nextFile;
         if (!file) return null;
-        if (file.bytes.length > maximumSize) {
-          throw new DomainError('fileTooLarge', { megabytes: Math.round(maximumSize / 2 ** 20) });
-        }
+        assertFileSize(file.bytes.length, maximumSize);
         const path = await writeTemporaryFile('bin', file.bytes);
         return { path, name: file.name, size: file.bytes.length };
       },

@@ -5,7 +5,9 @@ import type { PushMessage, PushService } from './pushService';
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAXIMUM_RETRY_DELAY_MS = 60_000;
 
-const messageSchema = z.object({ type: z.enum(['ready', 'changes', 'orders', 'printJobs']) });
+const messageSchema = z.object({
+  type: z.enum(['ready', 'sync', 'account', 'onlineOrders', 'printJobs']),
+});
 
 export type PushSocket = Pick<PushService, 'register' | 'onMessage'>;
 

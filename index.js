@@ -1,0 +1,13 @@
+import './src/polyfills';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/platform/native/createNativeServices';
+
+const platformServices = createNativeServices();
+
+function Root() {
+  return <App platformServices={platformServices} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

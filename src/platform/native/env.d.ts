@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const TILLBOOK_API_URL: string | undefined;
+}
