@@ -36,9 +36,9 @@ test('register sends the token in the first frame and not in the URL', async () 
 
 test('onMessage receives known frames only', async () => {
   const { socket, listener } = await connect();
-  for (const data of ['{"type":"future"}', 'not json', '{"type":"sync"}'])
+  for (const data of ['{"type":"future"}', 'not json', '{"type":"changes"}'])
     socket?.onmessage({ data });
-  expect(listener.mock.calls).toEqual([[{ type: 'sync' }]]);
+  expect(listener.mock.calls).toEqual([[{ type: 'changes' }]]);
 });
 
 test('a closed socket is reopened', async () => {

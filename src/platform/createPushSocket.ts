@@ -6,7 +6,7 @@ const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAXIMUM_RETRY_DELAY_MS = 60_000;
 
 const messageSchema = z.object({
-  type: z.enum(['ready', 'sync', 'account', 'onlineOrders', 'printJobs']),
+  type: z.enum(['ready', 'changes', 'account', 'orders', 'printJobs']),
 });
 
 export type PushSocket = Pick<PushService, 'register' | 'onMessage'>;

@@ -5,7 +5,7 @@ import type { Unsubscribe } from './deviceServices';
  * `ready` follows each (re)connection, after which any other signal may have been missed.
  */
 export interface PushMessage {
-  type: 'ready' | 'sync' | 'account' | 'onlineOrders' | 'printJobs';
+  type: 'ready' | 'changes' | 'account' | 'orders' | 'printJobs';
 }
 
 export interface LocalNotification {
