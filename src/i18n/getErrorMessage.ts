@@ -8,11 +8,12 @@ function getTranslationKey(code: string): string {
 }
 
 function formatValues(values: ErrorValues, formatters: Formatters): ErrorValues {
-  const { amount, quantity } = values;
+  const { amount, quantity, limit } = values;
   return {
     ...values,
     ...(typeof amount === 'number' && { amount: formatters.formatMoney(amount) }),
     ...(typeof quantity === 'number' && { quantity: formatters.formatQuantity(quantity) }),
+    ...(typeof limit === 'number' && { limit: formatters.formatCount(limit) }),
   };
 }
 

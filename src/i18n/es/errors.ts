@@ -21,4 +21,18 @@ export const errors = {
   permissionDenied: 'Pide acceso al dueño de la tienda.',
   notFound: 'Esto ya no existe.',
   fileTooLarge: 'El archivo supera los {{megabytes}} MB.',
+  serverUnreachable:
+    'No hay conexión con el servidor de Tillbook. Revisa tu red e inténtalo de nuevo.',
+  requestRefused: 'El servidor lo rechazó. Inténtalo más tarde.',
+  sessionExpired: 'Vuelve a iniciar sesión. Tus datos siguen en este teléfono.',
+  planRequired: 'Esto requiere un plan de pago.',
+  rateLimited: 'Demasiadas solicitudes. Espera un momento.',
+  tooManyAttempts: 'Demasiados códigos incorrectos. Inténtalo más tarde.',
+  validationFailed: 'Revisa los datos e inténtalo de nuevo.',
+  deviceRevoked: 'El dueño cerró la sesión de este dispositivo.',
+  membershipRemoved: 'Ya no tienes acceso a esta tienda.',
+  invalidAddress: 'Revisa el teléfono o el correo.',
+  invalidCode: 'El código no es correcto. Revísalo.',
+  codeExpired: 'El código caducó. Pide uno nuevo.',
+  alreadyMember: 'Esta persona ya pertenece a una tienda.',
 };

@@ -1,0 +1,16 @@
+import { Avatar } from '../../../components';
+import { usePlatform } from '../../../context/PlatformContext';
+import type { Product } from '../../../domain/masterRecords';
+import { useSession } from '../../../hooks/useSession';
+
+interface ProductImageProps {
+  product: Pick<Product, 'name' | 'imageFileName'>;
+  size?: number;
+}
+
+export function ProductImage({ product: { name, imageFileName }, size }: ProductImageProps) {
+  const { files } = usePlatform();
+  const { shop } = useSession();
+  const imageUri = imageFileName && files.getUri(files.getImagePath(shop.id, imageFileName));
+  return <Avatar name={name} imageUri={imageUri} size={size} />;
+}
