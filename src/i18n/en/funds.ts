@@ -1,1 +1,4 @@
-export const funds = {};
+export const funds = {
+  account: 'Account',
+  chooseAccount: 'Choose an account',
+};

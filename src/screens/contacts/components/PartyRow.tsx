@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow } from '../../../components';
+import { useFormatters } from '../../../context/FormatContext';
+import type { PartySummary } from '../../../services/parties/partyQueries';
+import { getBalanceStatus } from '../getBalanceStatus';
+
+interface PartyRowProps {
+  party: PartySummary;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function PartyRow({ party, isSelected, onPress }: PartyRowProps) {
+  const { t } = useTranslation(['contacts', 'common']);
+  const { formatMoney } = useFormatters();
+  const { name, balance } = party;
+  const isArchived = party.isArchived || party.isDeleted;
+  const levelName = party.isOwnQuote ? t('ownQuote') : party.priceLevelName;
+  const details = [isArchived && t('common:archived'), levelName, party.phone].filter(Boolean);
+  const tone = party.kind === 'customer' ? 'primary' : 'info';
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} tone={isArchived ? 'neutral' : tone} />}
+      title={name}
+      subtitle={details.join(' · ')}
+      {...(balance !== 0 && {
+        value: formatMoney(Math.abs(balance)),
+        valueColor: balance > 0 ? 'warning' : 'success',
+        valueCaption: t(`balanceStatuses.${getBalanceStatus(party)}`),
+      })}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}
