@@ -1,6 +1,7 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { activeStoreSlice } from './activeStoreSlice';
+import { draftsSlice } from './draftsSlice';
 import { MIDDLEWARE_OPTIONS, type PersistenceOptions, persistSlice } from './persistence';
 import { syncStatusSlice } from './syncStatusSlice';
 
@@ -13,6 +14,7 @@ export async function createShopStore(shopId: string, options: PersistenceOption
   return configureStore({
     reducer: {
       activeStore: await persistSlice(activeStoreSlice, scope, options),
+      drafts: await persistSlice(draftsSlice, scope, options),
       syncStatus: await persistSlice(syncStatusSlice, scope, options),
     },
     middleware: getDefaultMiddleware => getDefaultMiddleware(MIDDLEWARE_OPTIONS),

@@ -1,1 +1,8 @@
-export const editor = {};
+export const editor = {
+  line: {
+    priceEach: '{{price}} each',
+    pricePerUnit: '{{price}} / {{unit}}',
+    new: 'New',
+    noPrice: 'No price',
+  },
+};
