@@ -29,6 +29,7 @@ export function getPackPrices(product: Prices, pack: Pack): Prices {
   };
 }
 
+/** A price scaled from the base unit never exceeds the price that the pack itself is offered at. */
 export function resolvePackSalePrice(
   product: Prices,
   pack: Pack,
@@ -36,7 +37,9 @@ export function resolvePackSalePrice(
   levelPrice: Money | null,
 ): Money | null {
   const packPrices = getPackPrices(product, pack);
-  return resolveSalePrice(packPrices, priceLevelId, scaleToPack(levelPrice, pack));
+  const price = resolveSalePrice(packPrices, priceLevelId, scaleToPack(levelPrice, pack));
+  const ownPrice = resolveSalePrice(pack, priceLevelId, null);
+  return price === null || ownPrice === null ? price : Math.min(price, ownPrice);
 }
 
 /** `productTaxRate` is null for a product that follows the shop's default. */
