@@ -52,8 +52,8 @@ export const goods = {
     archiveOnly: 'It appears on documents, so it can be archived but not deleted.',
     archiveEffect: 'It is hidden from sales, search and alerts until you restore it.',
     archiveStockEffect: 'Its stock of {{stock}} still counts in your stock value.',
-    deleted: '{{name}} deleted',
-    archived: '{{name}} archived',
+    deleteDone: '{{name}} deleted',
+    archiveDone: '{{name}} archived',
   },
   form: {
     newTitle: 'New product',

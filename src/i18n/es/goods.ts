@@ -52,8 +52,8 @@ export const goods = {
     archiveOnly: 'Aparece en documentos: se puede archivar, pero no eliminar.',
     archiveEffect: 'No aparece en ventas, búsquedas ni alertas hasta que lo restaures.',
     archiveStockEffect: 'Sus existencias de {{stock}} siguen contando en el valor del inventario.',
-    deleted: '{{name}} eliminado',
-    archived: '{{name}} archivado',
+    deleteDone: '{{name}} eliminado',
+    archiveDone: '{{name}} archivado',
   },
   form: {
     newTitle: 'Nuevo producto',

@@ -52,8 +52,8 @@ export const goods = {
     archiveOnly: '此商品已有单据，只能归档，不能删除。',
     archiveEffect: '恢复之前，它不会出现在开单、搜索和预警中。',
     archiveStockEffect: '库存 {{stock}} 仍计入库存金额。',
-    deleted: '已删除{{name}}',
-    archived: '已归档{{name}}',
+    deleteDone: '已删除{{name}}',
+    archiveDone: '已归档{{name}}',
   },
   form: {
     newTitle: '新商品',

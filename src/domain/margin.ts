@@ -1,0 +1,17 @@
+import { scaleAndRound } from './arithmetic';
+import { RATE_SCALE, type Money, type Rate } from './units';
+
+export interface Margin {
+  profit: Money;
+  /** Profit as a share of the net price. */
+  rate: Rate;
+}
+
+/** Both prices are first reduced by `includedTaxRate`, since profit is reported net of tax. */
+export function calculateMargin(price: Money, cost: Money, includedTaxRate: Rate): Margin {
+  const removeTax = (amount: Money) =>
+    scaleAndRound(amount, RATE_SCALE, RATE_SCALE + includedTaxRate);
+  const netPrice = removeTax(price);
+  const profit = netPrice - removeTax(cost);
+  return { profit, rate: netPrice === 0 ? 0 : scaleAndRound(profit, RATE_SCALE, netPrice) };
+}
