@@ -18,7 +18,7 @@ const IMPORTS_BY_LAYER = {
   printing: [],
   database: [],
   platform: ['database'],
-  native: ['platform', 'database', 'theme'],
+  native: ['platform', 'database', 'context', 'theme', 'i18n'],
   api: ['platform'],
   services: ['database'],
   sync: ['services', 'database', 'api', 'printing', 'platform'],

@@ -74,6 +74,10 @@ export default defineConfig(({ command }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: ['preview/index.html', 'preview/phone.html'].map(resolvePath) },
+    rolldownOptions: {
+      input: ['preview/index.html', 'preview/phone.html'].map(resolvePath),
+      // Libraries carry 'use client' directives, which mean nothing in this bundle.
+      checks: { moduleLevelDirective: false },
+    },
   },
 }));

@@ -1,0 +1,85 @@
+import type { Money } from '../../src/domain/units';
+
+type CatalogRow = [
+  name: string,
+  categoryName: string,
+  unit: string,
+  retailPrice: Money,
+  wholesalePrice: Money,
+  purchasePrice: Money,
+  imageName: string,
+];
+
+/** Best sellers first. `imageName` is a Fluent Emoji file, named by code point. */
+export const CATALOG: readonly CatalogRow[] = [
+  ['Basmati rice 5 kg', 'Pantry', 'bag', 1190, 1040, 870, '1f35a'],
+  ['Coffee beans 1 kg', 'Drinks', 'bag', 1800, 1550, 1220, '2615'],
+  ['Olive oil 500 ml', 'Pantry', 'bottle', 890, 780, 620, '1fad2'],
+  ['Sourdough loaf', 'Bakery', 'loaf', 420, 350, 240, '1f35e'],
+  ['Free-range eggs', 'Fresh', 'box', 360, 310, 250, '1f95a'],
+  ['Vine tomatoes', 'Fresh', 'kg', 400, 340, 260, '1f345'],
+  ['Whole milk 2 L', 'Dairy', 'bottle', 290, 250, 205, '1f95b'],
+  ['Dark chocolate', 'Snacks', 'bar', 150, 125, 90, '1f36b'],
+  ['Orange juice 1 L', 'Drinks', 'carton', 280, 240, 185, '1f34a'],
+  ['Mature cheddar 400 g', 'Dairy', 'pack', 640, 560, 440, '1f9c0'],
+  ['Salted butter 250 g', 'Dairy', 'pack', 380, 330, 270, '1f9c8'],
+  ['Bananas', 'Fresh', 'kg', 190, 160, 115, '1f34c'],
+  ['Butter croissant', 'Bakery', 'piece', 180, 145, 95, '1f950'],
+  ['Gala apples', 'Fresh', 'kg', 320, 270, 205, '1f34e'],
+  ['Spaghetti 500 g', 'Pantry', 'pack', 170, 145, 105, '1f35d'],
+  ['Spring water 1.5 L', 'Drinks', 'bottle', 110, 90, 55, '1f4a7'],
+  ['Avocado', 'Fresh', 'piece', 160, 135, 98, '1f951'],
+  ['Wildflower honey 340 g', 'Pantry', 'jar', 750, 650, 510, '1f36f'],
+  ['Green tea, 40 bags', 'Drinks', 'box', 440, 380, 285, '1f375'],
+  ['Potatoes', 'Fresh', 'kg', 150, 125, 85, '1f954'],
+  ['Brown onions', 'Fresh', 'kg', 170, 140, 95, '1f9c5'],
+  ['Baguette', 'Bakery', 'piece', 240, 200, 130, '1f956'],
+  ['Lemons', 'Fresh', 'piece', 60, 50, 32, '1f34b'],
+  ['Chopped tomatoes 400 g', 'Pantry', 'can', 120, 100, 72, '1f96b'],
+  ['Oat cookies 300 g', 'Snacks', 'pack', 310, 265, 195, '1f36a'],
+  ['Strawberries 400 g', 'Fresh', 'box', 450, 390, 310, '1f353'],
+  ['Carrots', 'Fresh', 'kg', 140, 115, 80, '1f955'],
+  ['Toilet paper, 9 rolls', 'Household', 'pack', 690, 600, 480, '1f9fb'],
+  ['Pale ale 330 ml', 'Drinks', 'bottle', 260, 220, 165, '1f37a'],
+  ['House red wine 750 ml', 'Drinks', 'bottle', 1150, 990, 740, '1f377'],
+  ['Smoked bacon 250 g', 'Fresh', 'pack', 520, 450, 360, '1f953'],
+  ['Chicken drumsticks', 'Fresh', 'kg', 680, 590, 470, '1f357'],
+  ['Sea salt 500 g', 'Pantry', 'box', 220, 185, 125, '1f9c2'],
+  ['Garlic', 'Fresh', 'piece', 70, 55, 35, '1f9c4'],
+  ['Cucumber', 'Fresh', 'piece', 95, 80, 55, '1f952'],
+  ['Roasted peanuts 200 g', 'Snacks', 'bag', 230, 195, 140, '1f95c'],
+  ['Sesame bagels, 4 pack', 'Bakery', 'pack', 340, 290, 210, '1f96f'],
+  ['Broccoli', 'Fresh', 'kg', 360, 305, 230, '1f966'],
+  ['Seedless grapes', 'Fresh', 'kg', 540, 470, 370, '1f347'],
+  ['Salted popcorn 90 g', 'Snacks', 'bag', 160, 135, 90, '1f37f'],
+  ['Vanilla ice cream 1 L', 'Dairy', 'piece', 590, 510, 395, '1f368'],
+  ['Apple juice 200 ml', 'Drinks', 'carton', 90, 75, 50, '1f9c3'],
+  ['Hand soap', 'Household', 'bar', 190, 160, 105, '1f9fc'],
+  ['Button mushrooms 250 g', 'Fresh', 'box', 210, 180, 135, '1f344'],
+  ['Romaine lettuce', 'Fresh', 'piece', 180, 150, 105, '1f96c'],
+  ['Red kidney beans 400 g', 'Pantry', 'can', 110, 95, 65, '1fad8'],
+  ['Glazed doughnut', 'Bakery', 'piece', 140, 115, 70, '1f369'],
+  ['Blueberries 150 g', 'Fresh', 'box', 330, 285, 225, '1fad0'],
+  ['Green peppers', 'Fresh', 'kg', 420, 360, 275, '1fad1'],
+  ['Instant noodles', 'Pantry', 'pack', 85, 70, 45, '1f35c'],
+  ['Fruit sweets 150 g', 'Snacks', 'bag', 170, 145, 95, '1f36c'],
+  ['Kitchen sponges, 6 pack', 'Household', 'pack', 250, 210, 135, '1f9fd'],
+  ['Pineapple', 'Fresh', 'piece', 350, 300, 230, '1f34d'],
+  ['Pretzels 175 g', 'Snacks', 'bag', 200, 170, 120, '1f968'],
+  ['AA batteries, 4 pack', 'Household', 'pack', 550, 470, 330, '1f50b'],
+  ['Mango', 'Fresh', 'piece', 190, 160, 120, '1f96d'],
+  ['Coconut milk 400 ml', 'Pantry', 'can', 210, 180, 130, '1f965'],
+  ['LED bulb 9 W', 'Household', 'piece', 390, 330, 230, '1f4a1'],
+  ['Toothbrush', 'Household', 'piece', 240, 200, 125, '1faa5'],
+  ['Dinner candles, 8 pack', 'Household', 'pack', 480, 410, 290, '1f56f-fe0f'],
+];
+
+/** An EAN-13 in the range that GS1 reserves for examples (952): 9520000000011 for index 0. */
+export function getCatalogBarcode(index: number): string {
+  const digits = `952${String(index + 1).padStart(9, '0')}`;
+  const weightedSum = [...digits].reduce(
+    (sum, digit, position) => sum + Number(digit) * (position % 2 === 0 ? 1 : 3),
+    0,
+  );
+  return `${digits}${(10 - (weightedSum % 10)) % 10}`;
+}
