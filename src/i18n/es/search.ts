@@ -1,1 +1,15 @@
-export const search = {};
+export const search = {
+  title: 'Buscar',
+  placeholder: 'Artículos, contactos o documentos',
+  promptTitle: 'Encuentra lo que sea',
+  promptMessage:
+    'Escribe un nombre, teléfono o número de documento, o escanea un código para ver precio y existencias.',
+  scanForPrice: 'Consultar un precio',
+  noResults: 'Nada coincide con «{{text}}».',
+  goods: 'Artículos',
+  contacts: 'Contactos',
+  documents: 'Documentos',
+  inStock: '{{quantity}} en existencias',
+  noPrice: 'Sin precio',
+  wholesalePrice: 'Mayorista {{amount}}',
+};

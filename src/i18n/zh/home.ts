@@ -1,1 +1,53 @@
-export const home = {};
+export const home = {
+  savedOnPhone: '已保存在本机',
+  alerts: '库存预警',
+  recent: '最新单据',
+  welcome: {
+    title: '店铺已就绪',
+    message: '添加第一件商品，或直接开单。',
+    startSale: '开始销售',
+    addProduct: '添加商品',
+  },
+  sales: {
+    title: '今日销售',
+    count_other: '{{count}} 笔销售',
+    profit: '利润 {{amount}}',
+    up: '较上{{weekday}} ↑ {{rate}}',
+    down: '较上{{weekday}} ↓ {{rate}}',
+    listTitle: '销售 · {{date}}',
+  },
+  actions: {
+    newSale: '开单',
+    stockIn: '入库',
+    checkout: '收银',
+    stocktake: '盘点',
+  },
+  balances: {
+    customer: {
+      title: '应收',
+      none: '无人欠款',
+      count_other: '{{count}} 位客户',
+    },
+    supplier: {
+      title: '应付',
+      none: '没有待付账款',
+      count_other: '{{count}} 家供应商',
+    },
+  },
+  attention: {
+    title: '待处理',
+    stockAlerts_other: '{{count}} 条库存预警',
+    lowStock_other: '{{count}} 件库存不足',
+    highStock_other: '{{count}} 件库存过多',
+    onlineOrders_other: '{{count}} 个新的线上订单',
+    onlineOrdersDetail: '{{amount}} 待接单',
+    openOrders_other: '{{count}} 个未完成订单',
+    openOrdersDetail: '等待发货',
+    conflicts_other: '{{count}} 张单据待核对',
+    conflictsDetail: '两台设备离线时做了相同的操作',
+    overdrawn_other: '{{count}} 张会员卡已透支',
+    overdrawnDetail: '消费超过了卡内余额',
+    duplicateBarcodes_other: '{{count}} 个条码重复',
+    duplicateBarcodesDetail: '请修改或归档其中一件商品',
+  },
+};

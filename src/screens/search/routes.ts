@@ -1,3 +1,9 @@
-export type SearchParamList = {};
+import { SearchScreen } from './SearchScreen';
 
-export const searchRoutes = {};
+export type SearchParamList = {
+  Search: undefined;
+};
+
+export const searchRoutes = {
+  Search: SearchScreen,
+};

@@ -14,7 +14,7 @@ import { buildTradeContent } from './buildTradeContent';
 import type { DocumentContent, DocumentInput } from './documentInput';
 import { reserveLedgerTime } from './ledgerClock';
 
-const EMPTY_CONTENT = {
+export const EMPTY_CONTENT = {
   partyId: null,
   memberId: null,
   subtotal: 0,

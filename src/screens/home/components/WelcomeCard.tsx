@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Card, EmptyState } from '../../../components';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+
+export function WelcomeCard() {
+  const { t } = useTranslation('home');
+  const navigation = useRootNavigation();
+  return (
+    <Card>
+      <EmptyState
+        icon="storefront-outline"
+        title={t('welcome.title')}
+        message={t('welcome.message')}
+        action={{
+          label: t('welcome.startSale'),
+          onPress: () => navigation.navigate('DocumentEditor', { type: 'sale' }),
+        }}
+      >
+        <Button
+          variant="secondary"
+          label={t('welcome.addProduct')}
+          onPress={() => navigation.navigate('ProductForm', {})}
+        />
+      </EmptyState>
+    </Card>
+  );
+}

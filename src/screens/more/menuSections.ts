@@ -1,0 +1,29 @@
+import type { IconName } from '../../components';
+import type { Permission } from '../../domain/permissions';
+import type { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { more } from '../../i18n/en/more';
+import type { Tone } from '../../theme';
+
+export interface MenuItem {
+  key: keyof typeof more.items;
+  icon: IconName;
+  tone: Tone;
+  /** The item is hidden from staff who lack this permission. */
+  permission?: Permission;
+  isOwnerOnly?: boolean;
+  open: (navigation: ReturnType<typeof useRootNavigation>) => void;
+}
+
+export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[] }[] = [
+  {
+    key: 'account',
+    items: [
+      {
+        key: 'preferences',
+        icon: 'color-palette-outline',
+        tone: 'neutral',
+        open: navigation => navigation.navigate('Preferences'),
+      },
+    ],
+  },
+];

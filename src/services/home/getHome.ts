@@ -1,0 +1,24 @@
+import { hasPermission } from '../../domain/permissions';
+import type { DocumentSummary } from '../documentQueries/documentSummaries';
+import { listDocuments } from '../documentQueries/listDocuments';
+import type { Ledger } from '../ledger';
+import { getHomeFigures, type HomeFigures } from './getHomeFigures';
+import { getHomeStatus, type HomeStatus } from './getHomeStatus';
+
+const RECENT_DOCUMENT_COUNT = 3;
+
+export interface Home {
+  status: HomeStatus;
+  /** Null without the `reports` permission. */
+  figures: HomeFigures | null;
+  recentDocuments: DocumentSummary[];
+}
+
+export async function getHome(ledger: Ledger): Promise<Home> {
+  const recentPage = await listDocuments(ledger, {}, null, RECENT_DOCUMENT_COUNT);
+  return {
+    status: await getHomeStatus(ledger),
+    figures: hasPermission(ledger.actor, 'reports') ? await getHomeFigures(ledger) : null,
+    recentDocuments: recentPage.documents,
+  };
+}
