@@ -64,6 +64,8 @@ export const masterDataStatements = [
   `CREATE INDEX productsByCategory ON products (categoryId, isDeleted, isArchived, normalizedName, id)`,
   `CREATE INDEX productsByBarcode ON products (barcodeKey)
     WHERE barcodeKey IS NOT NULL`,
+  `CREATE INDEX productsBySku ON products (sku)
+    WHERE sku IS NOT NULL`,
   `CREATE TABLE packs (
     id TEXT NOT NULL,
     productId TEXT NOT NULL,

@@ -1,0 +1,7 @@
+import { useShopProfileUpload } from '../hooks/useShopProfileUpload';
+
+/** Runs while a shop is open, whichever screen is showing. Each area adds one hook call here. */
+export function BackgroundWork() {
+  useShopProfileUpload();
+  return null;
+}
