@@ -35,6 +35,7 @@ const EVENING_SCHEDULE: Schedule = [
   [30, 6, money.postIncome],
   [14, 5, stock.postWriteOff],
   [30, 1, stock.postStocktake],
+  [HISTORY_DAY_COUNT, 8, stock.postFreeTextSale],
   [7, 1, money.countAndBankCash],
 ];
 

@@ -82,7 +82,24 @@ export const postMarketDay: Activity = async shop => {
   });
 };
 
-/** Leaves two products low, one overstocked, and one created on the slip with negative stock. */
+/** Creates a product on the slip, which leaves it with negative stock and no cost. */
+export const postFreeTextSale: Activity = ({ ledger }) =>
+  postDocument(ledger, {
+    id: createId(),
+    type: 'sale',
+    lines: [
+      {
+        productId: null,
+        name: 'Paper cups, 100 pack',
+        unit: 'box',
+        quantity: 2000,
+        unitPrice: 650,
+      },
+    ],
+    payments: [{ fundAccountId: CASH_ACCOUNT_ID, amount: 1300 }],
+  });
+
+/** Leaves two products low and one overstocked. */
 export const stageAlerts: Activity = async ({ ledger, products, customers, suppliers }) => {
   await postDocument(ledger, {
     id: createId(),
@@ -93,13 +110,11 @@ export const stageAlerts: Activity = async ({ ledger, products, customers, suppl
     note: 'Pallet offer',
   });
 
-  const lines: TradeLineInput[] = [
-    { productId: null, name: 'Paper cups, 100 pack', unit: 'box', quantity: 2000, unitPrice: 650 },
-  ];
+  const lines: TradeLineInput[] = [];
   for (const [name, remainingQuantity] of Object.entries(LOW_STOCK_QUANTITIES)) {
     const product = findByName(products, name);
     const quantity = (await getStockQuantity(ledger, product.id)) - remainingQuantity;
-    lines.unshift(buildLine(product, quantity, 'wholesalePrice'));
+    lines.push(buildLine(product, quantity, 'wholesalePrice'));
   }
   const partyId = findByName(customers, 'Riverside Café').id;
   await postDocument(ledger, { id: createId(), type: 'sale', partyId, lines, payments: [] });
