@@ -22,8 +22,11 @@ export interface PersistenceOptions {
 }
 
 export class StoredStateError extends Error {
-  constructor(sliceName: string, cause: unknown) {
-    super(`The stored state of slice "${sliceName}" could not be read`, { cause });
+  constructor(
+    sliceName: string,
+    readonly cause: unknown,
+  ) {
+    super(`The stored state of slice "${sliceName}" could not be read`);
     this.name = 'StoredStateError';
   }
 }

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { accountRoutes } from '../screens/account/routes';
 import { backupRoutes } from '../screens/backup/routes';
 import { checkoutRoutes } from '../screens/checkout/routes';
@@ -16,9 +17,16 @@ import { settingsRoutes } from '../screens/settings/routes';
 import { stockRoutes } from '../screens/stock/routes';
 import { storefrontRoutes } from '../screens/storefront/routes';
 import { syncRoutes } from '../screens/sync/routes';
+import type { RootScreenProps, RootStackParamList } from './types';
+
+type StackRoutes = {
+  [RouteName in Exclude<keyof RootStackParamList, 'Tabs'>]: ComponentType<
+    RootScreenProps<RouteName>
+  >;
+};
 
 /** The screens of the root stack, by route name. */
-export const stackRoutes = {
+export const stackRoutes: StackRoutes = {
   ...accountRoutes,
   ...backupRoutes,
   ...checkoutRoutes,

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PartyKind } from '../domain/masterRecords';
 import type { AccountParamList } from '../screens/account/routes';
 import type { BackupParamList } from '../screens/backup/routes';
 import type { CheckoutParamList } from '../screens/checkout/routes';
@@ -19,11 +20,17 @@ import type { StockParamList } from '../screens/stock/routes';
 import type { StorefrontParamList } from '../screens/storefront/routes';
 import type { SyncParamList } from '../screens/sync/routes';
 
+export type SignInParamList = {
+  SignIn: undefined;
+  /** `address` is the server's normalized form; `resendAt` is on the device's clock. */
+  CodeEntry: { address: string; resendAt: number };
+};
+
 export type TabParamList = {
   Home: undefined;
   Documents: undefined;
   Goods: undefined;
-  Contacts: undefined;
+  Contacts: { kind?: PartyKind; status?: 'owing' } | undefined;
   More: undefined;
 };
 

@@ -15,8 +15,5 @@ export const shopRoutes = [
     return account;
   }),
 
-  defineRoute('put', '/shop', ({ body, getAccount, getShop }) => {
-    Object.assign(getShop(), body);
-    return getAccount();
-  }),
+  defineRoute('put', '/shop', ({ body, getShop }) => Object.assign(getShop(), body)),
 ];

@@ -1,1 +1,32 @@
-export const settings = {};
+export const settings = {
+  tabs: {
+    Home: 'Home',
+    Documents: 'Documents',
+    Goods: 'Goods',
+    Contacts: 'Contacts',
+    More: 'More',
+  },
+  shop: {
+    title: 'Shop details',
+    saved: 'Shop details saved',
+    currencyLockedHint: 'It is fixed, because your documents use it.',
+    optionsSection: 'Packs and tax',
+    packs: 'Sell and buy in packs',
+    packsHint: 'Cartons or cases with their own barcode and prices.',
+    tax: 'Charge tax',
+    taxHint: 'Applies to new documents only.',
+    taxInclusive: 'Prices include tax',
+    taxExclusive: 'Tax is added',
+    taxRate: 'Default tax rate',
+    taxRateHint: 'For products that have no rate of their own.',
+  },
+  preferences: {
+    title: 'Preferences',
+    theme: 'Theme',
+    themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    systemLanguage: "Phone's language",
+    signedInAs: 'Signed in as {{address}}',
+  },
+  errors: { currencyLocked: 'The currency is fixed, because your documents use it.' },
+};

@@ -1,3 +1,12 @@
-export type SettingsParamList = {};
+import { PreferencesScreen } from './PreferencesScreen';
+import { ShopDetailsScreen } from './ShopDetailsScreen';
 
-export const settingsRoutes = {};
+export type SettingsParamList = {
+  ShopDetails: undefined;
+  Preferences: undefined;
+};
+
+export const settingsRoutes = {
+  ShopDetails: ShopDetailsScreen,
+  Preferences: PreferencesScreen,
+};

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../../components';
+import { initializeShopLedger } from '../../features/initializeShopLedger';
+import { useLedgerMutation } from '../../hooks/useLedgerMutation';
+import { useSession } from '../../hooks/useSession';
+import { useSignOutAction } from '../../hooks/useSignOutAction';
+
+/** The shop exists, but neither this device nor the server can supply its books. */
+export function BooksElsewhereScreen({ wasOpenedHere }: { wasOpenedHere: boolean }) {
+  const { t } = useTranslation('auth');
+  const { shop } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const startEmptyLedger = useLedgerMutation(initializeShopLedger);
+  const situation = wasOpenedHere ? 'missing' : 'otherDevice';
+
+  return (
+    <Screen
+      title={shop.name}
+      actions={[useSignOutAction()]}
+      footer={
+        <Button
+          label={t('elsewhere.startEmpty')}
+          variant="secondary"
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      <EmptyState
+        icon="phone-portrait-outline"
+        title={t(`elsewhere.${situation}.title`)}
+        message={t(`elsewhere.${situation}.message`)}
+      />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="archive-outline" tone="success" />}
+          title={t('elsewhere.backup.title')}
+          subtitle={t('elsewhere.backup.message')}
+        />
+        {shop.hasOtherDevices && (
+          <ListRow
+            leading={<IconTile icon="sync-outline" tone="info" />}
+            title={t('elsewhere.upgrade.title')}
+            subtitle={t('elsewhere.upgrade.message')}
+          />
+        )}
+      </RowGroup>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('elsewhere.confirm.title')}
+        effects={[t('elsewhere.confirm.emptyEffect'), t('elsewhere.confirm.mergeEffect')]}
+        confirmLabel={t('elsewhere.confirm.action')}
+        isLoading={startEmptyLedger.isPending}
+        onConfirm={() => startEmptyLedger.mutate(shop)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
