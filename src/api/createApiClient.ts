@@ -10,7 +10,7 @@ import type {
   OperationOutput,
 } from './operationTypes';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 const PUBLIC_PATH_PREFIX = '/auth/';
 
 type TransportOptions = Pick<AxiosRequestConfig, 'signal' | 'responseType' | 'timeout'> & {

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
+import { REQUEST_TIMEOUT_MS } from '../api/createApiClient';
 import type { Schemas } from '../api/operationTypes';
+import type { Timestamp } from '../domain/units';
 
 /** The server's description of the signed-in user. The stored copy lets the app open offline. */
 export type Account = Omit<Schemas['Account'], 'serverTime'>;
@@ -12,14 +14,32 @@ interface SessionState {
   /** Keeps this installation's document number series across sign-ins. */
   installationId: string;
   account: Account | null;
+  accountServerTime: Timestamp;
+  /** How far the device's clock was ahead of the server's at the last response. */
+  clockOffsetMs: number;
   /** The error code with which the server ended the last session. */
   expiryCode: string | null;
   /** A shop in this list whose ledger is empty has lost its file, and must not look new. */
   openedShopIds: string[];
 }
 
-function omitServerTime({ serverTime, ...account }: Schemas['Account']): { payload: Account } {
-  return { payload: account };
+interface AccountResponse {
+  account: Account;
+  serverTime: Timestamp;
+  receivedAt: Timestamp;
+}
+
+function prepareResponse({ serverTime, ...account }: Schemas['Account']) {
+  return { payload: { account, serverTime, receivedAt: Date.now() } };
+}
+
+function storeResponse(state: SessionState, response: AccountResponse): void {
+  // Keeping the same object spares every screen a render.
+  if (JSON.stringify(state.account) !== JSON.stringify(response.account))
+    state.account = response.account;
+  state.accountServerTime = response.serverTime;
+  state.clockOffsetMs = response.receivedAt - response.serverTime;
+  state.expiryCode = null;
 }
 
 export const sessionSlice = createSlice({
@@ -27,24 +47,25 @@ export const sessionSlice = createSlice({
   initialState: (): SessionState => ({
     installationId: createUuid(),
     account: null,
+    accountServerTime: 0,
+    clockOffsetMs: 0,
     expiryCode: null,
     openedShopIds: [],
   }),
   reducers: {
     signedIn: {
-      prepare: omitServerTime,
-      reducer(state, action: PayloadAction<Account>) {
-        state.account = action.payload;
-        state.expiryCode = null;
-      },
+      prepare: prepareResponse,
+      reducer: (state, action: PayloadAction<AccountResponse>) =>
+        storeResponse(state, action.payload),
     },
     accountReceived: {
-      prepare: omitServerTime,
-      reducer(state, { payload: account }: PayloadAction<Account>) {
-        // A response that arrives after sign-out must not restore the session.
-        if (state.account?.user.id !== account.user.id) return;
-        // Keeping the same object spares every screen a render and every query a refetch.
-        if (JSON.stringify(state.account) !== JSON.stringify(account)) state.account = account;
+      prepare: prepareResponse,
+      reducer(state, { payload }: PayloadAction<AccountResponse>) {
+        // A response can arrive after sign-out, or after a newer response.
+        const isSameUser = state.account?.user.id === payload.account.user.id;
+        const age = state.accountServerTime - payload.serverTime;
+        const isOvertaken = age > 0 && age < REQUEST_TIMEOUT_MS;
+        if (isSameUser && !isOvertaken) storeResponse(state, payload);
       },
     },
     signedOut(state) {

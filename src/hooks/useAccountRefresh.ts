@@ -8,9 +8,11 @@ import { useSessionActions } from './useSessionActions';
 export function useAccountRefresh(): void {
   const { push } = usePlatform();
   const { refreshAccount } = useSessionActions();
-  const { refetch } = useQuery({
+  const { refetch } = useQuery<unknown>({
     queryKey: ['account'],
     queryFn: refreshAccount,
+    // Without data, `refetch` would reuse a request that started before the signal.
+    initialData: null,
     notifyOnChangeProps: [],
   });
 

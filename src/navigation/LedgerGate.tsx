@@ -15,7 +15,10 @@ export function LedgerGate({ children }: { children: ReactNode }) {
   const { device } = usePlatform();
   const dispatch = useDeviceDispatch();
   const shopId = useSession().shop.id;
-  const { data: settings, error } = useLedgerQuery(['shopSettings'], findReadyShopSettings);
+  // A new store or permission changes the query's key, which must not unmount the navigator.
+  const { data: settings, error } = useLedgerQuery(['shopSettings'], findReadyShopSettings, {
+    shouldKeepPreviousData: true,
+  });
   const hasSettings = Boolean(settings);
 
   useEffect(() => {
