@@ -80,7 +80,10 @@ export function createFakeMediaServices(
       printPdf: async path => device.record('systemPrints', await readCacheFile(path)),
     },
     viewCapture: {
-      async capturePng(view, size) {
+      async capturePng(view, width) {
+        // Jest lays nothing out, so its views have no bounds.
+        const bounds = view.getBoundingClientRect?.() ?? { width, height: 8 };
+        const size = { width, height: Math.round((width * bounds.height) / bounds.width) };
         const rendering = await renderView?.(view, size);
         device.record('capturedTexts', rendering?.text ?? '');
         return writeTemporaryFile('png', rendering?.png ?? createBlankPng(size));

@@ -55,8 +55,8 @@ export interface PdfService {
 
 export interface ViewCaptureService {
   /**
-   * Resolves the path of a temporary PNG of `size` pixels. The view needs `collapsable={false}`,
-   * a background colour and no virtualized list, and must be no taller than a few screens.
+   * Resolves the path of a temporary PNG that is `width` pixels wide. The view needs
+   * `collapsable={false}` and a background colour, and must be no taller than a few screens.
    */
-  capturePng(view: View, size: { width: number; height: number }): Promise<string>;
+  capturePng(view: View, width: number): Promise<string>;
 }

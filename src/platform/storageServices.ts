@@ -21,7 +21,7 @@ export interface TokenStorage {
   clearTokens(): Promise<void>;
 }
 
-/** The storage interface of redux-persist. Android cannot read back a value above about 2 MB. */
+/** The storage interface of redux-persist. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { PlatformServices } from '../platformServices';
 import { apiUrl } from './apiUrl';
 import { createCrashReporter } from './createCrashReporter';
@@ -10,6 +9,7 @@ import { nativeDatabases } from './nativeDatabases';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeDevice, nativeNetwork } from './nativeDevice';
 import { nativeFiles } from './nativeFiles';
+import { nativeKeyValueStorage } from './nativeKeyValueStorage';
 import { nativePdf, nativeShare, nativeViewCapture } from './nativeOutput';
 import { nativePermissions } from './nativePermissions';
 import { nativeDocumentPicker, nativeImagePicker } from './nativePickers';
@@ -21,7 +21,7 @@ export function createNativeServices(): PlatformServices {
     crashReporter: createCrashReporter(),
     databases: nativeDatabases,
     tokenStorage: nativeTokenStorage,
-    keyValueStorage: createAsyncStorage('tillbook'),
+    keyValueStorage: nativeKeyValueStorage,
     files: nativeFiles,
     documentPicker: nativeDocumentPicker,
     imagePicker: nativeImagePicker,

@@ -10,6 +10,7 @@ import type {
 } from '../mediaServices';
 import { convertUriToPath, nativeFiles } from './nativeFiles';
 import { NativeTillbookPrint } from './specs/NativeTillbookPrint';
+import { createSerialQueue, sleep } from './timing';
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
   const { success } = await Share.open({ ...options, failOnCancel: false });
@@ -37,20 +38,22 @@ async function convertToPdf({ html, baseName, width, height }: PdfRequest): Prom
   return path;
 }
 
-let latestConversion: Promise<unknown> = Promise.resolve();
+/** The library has one web view, so conversions run in turn. */
+const enqueueConversion = createSerialQueue();
 
 export const nativePdf: PdfService = {
-  createPdf(request) {
-    // The library has one web view, so conversions run in turn.
-    const conversion = Promise.allSettled([latestConversion]).then(() => convertToPdf(request));
-    latestConversion = conversion;
-    return conversion;
-  },
+  createPdf: request => enqueueConversion(() => convertToPdf(request)),
   printPdf: path => NativeTillbookPrint.printPdf(path),
 };
 
+/** React commits a view a frame or two before the UI thread has mounted it. */
+const MOUNT_DELAY_MS = 80;
+
 export const nativeViewCapture: ViewCaptureService = {
-  async capturePng(view, size) {
+  async capturePng(view, width) {
+    await sleep(MOUNT_DELAY_MS);
+    const bounds = view.getBoundingClientRect();
+    const size = { width, height: Math.round((width * bounds.height) / bounds.width) };
     // On iOS only renderInContext draws the parts of a view that lie outside the window.
     const uri = await captureRef(view, {
       ...size,

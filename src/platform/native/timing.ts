@@ -16,3 +16,13 @@ export async function withTimeout<Result>(
     clearTimeout(timer);
   }
 }
+
+/** Returns a function that starts each operation after the previous one has settled. */
+export function createSerialQueue(): <Result>(operation: () => Promise<Result>) => Promise<Result> {
+  let latestOperation: Promise<unknown> = Promise.resolve();
+  return operation => {
+    const result = Promise.allSettled([latestOperation]).then(operation);
+    latestOperation = result;
+    return result;
+  };
+}

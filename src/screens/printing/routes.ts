@@ -1,3 +1,12 @@
-export type PrintingParamList = {};
+import { PrintQueueScreen } from './PrintQueueScreen';
+import { PrintSettingsScreen } from './PrintSettingsScreen';
 
-export const printingRoutes = {};
+export type PrintingParamList = {
+  PrintSettings: undefined;
+  PrintQueue: undefined;
+};
+
+export const printingRoutes = {
+  PrintSettings: PrintSettingsScreen,
+  PrintQueue: PrintQueueScreen,
+};
