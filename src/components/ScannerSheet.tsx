@@ -32,7 +32,7 @@ function BarcodeEntry({ onScan }: Pick<ScannerSheetProps, 'onScan'>) {
       value={text}
       onChangeText={setText}
       // A scanner gun's Enter can arrive before React has rendered its last digits.
-      onSubmitEditing={event => submitBarcode(event?.nativeEvent.text ?? text)}
+      onSubmitEditing={event => submitBarcode(event.nativeEvent.text)}
       submitBehavior="submit"
       autoCapitalize="none"
       autoCorrect={false}

@@ -44,7 +44,8 @@ export function SearchField({
         aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
-        onSubmitEditing={() => onSubmit?.(value)}
+        // A scanner gun's Enter can arrive before React has rendered its last digits.
+        onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
         submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
         placeholder={placeholder}
         placeholderTextColor={colors[hintColor]}

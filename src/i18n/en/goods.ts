@@ -43,6 +43,7 @@ export const goods = {
     archivedNotice: 'Archived: hidden from sales and search.',
     deletedTitle: 'This product was deleted',
     printLabel: 'Print a label',
+    noMovements: 'Nothing has moved yet',
   },
   removal: {
     deleteTitle: 'Delete {{name}}?',

@@ -43,6 +43,7 @@ export const goods = {
     archivedNotice: 'Archivado: no aparece en ventas ni búsquedas.',
     deletedTitle: 'Este producto se eliminó',
     printLabel: 'Imprimir etiqueta',
+    noMovements: 'Aún no hay movimientos',
   },
   removal: {
     deleteTitle: '¿Eliminar {{name}}?',

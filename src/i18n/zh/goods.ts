@@ -43,6 +43,7 @@ export const goods = {
     archivedNotice: '已归档：不会出现在开单和搜索中。',
     deletedTitle: '此商品已删除',
     printLabel: '打印标签',
+    noMovements: '还没有出入库记录',
   },
   removal: {
     deleteTitle: '删除{{name}}？',

@@ -18,7 +18,11 @@ export function GoodsScreen() {
   const [sort, setSort] = useState<ProductSort>('name');
   const [openSheet, setOpenSheet] = useState<'sort' | 'menu' | 'scanner' | null>(null);
   const { chips, selectedChip, selectChip, isShopEmpty } = useGoodsFilter();
-  const { products, query } = useProductList({ ...selectedChip.filter, query: searchText, sort });
+  const { items: products, query } = useProductList({
+    ...selectedChip.filter,
+    query: searchText,
+    sort,
+  });
 
   const closeSheet = () => setOpenSheet(null);
   const openProduct = (productId: string) => navigation.navigate('ProductDetail', { productId });
@@ -89,7 +93,7 @@ export function GoodsScreen() {
           lookUpBarcode(barcode);
         }}
       />
-      {openSheet === 'menu' && <GoodsMenu onClose={closeSheet} />}
+      <GoodsMenu isVisible={openSheet === 'menu'} onClose={closeSheet} />
       {matchSheet}
     </Screen>
   );

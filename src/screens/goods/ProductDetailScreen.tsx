@@ -8,7 +8,7 @@ import { getProductDetail } from '../../services/products/getProductDetail';
 import { restoreProduct } from '../../services/products/removeProduct';
 import { ProductFacts } from './detail/ProductFacts';
 import { ProductMenu } from './detail/ProductMenu';
-import { StockCard } from './detail/StockCard';
+import { StockSummary } from './detail/StockSummary';
 
 export function ProductDetailScreen({ route, navigation }: RootScreenProps<'ProductDetail'>) {
   const { productId } = route.params;
@@ -60,7 +60,7 @@ export function ProductDetailScreen({ route, navigation }: RootScreenProps<'Prod
                   }}
                 />
               )}
-              <StockCard detail={detail} />
+              <StockSummary detail={detail} />
               <ProductFacts detail={detail} />
               <ProductMenu
                 detail={detail}

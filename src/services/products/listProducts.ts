@@ -3,7 +3,7 @@ import { matchesSearch } from '../../database/expressions';
 import type { Ledger } from '../ledger';
 import { selectStockedProducts, type StockedProduct } from './productQueries';
 
-export const PRODUCT_PAGE_SIZE = 40;
+const DEFAULT_PAGE_SIZE = 40;
 
 const SORT_ORDERS = {
   name: sql`products.normalizedName, products.id`,
@@ -33,7 +33,7 @@ export function listProducts(
   ledger: Ledger,
   filter: ProductFilter,
   offset = 0,
-  limit = PRODUCT_PAGE_SIZE,
+  limit = DEFAULT_PAGE_SIZE,
 ): Promise<StockedProduct[]> {
   const { query = '', categoryId, hasAlert = false, isArchived = false, sort = 'name' } = filter;
   let products = selectStockedProducts(ledger, filter.storeId)

@@ -1,0 +1,78 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScannerView, type ScanFeedback, type SearchField } from '../../../components';
+import { useToast } from '../../../context/ToastContext';
+import { useIsVisible } from '../../../hooks/useIsVisible';
+import type { BarcodeMatch } from '../../../services/products/findProductsByBarcode';
+import { useBarcodeLookup } from '../../goods/components/useBarcodeLookup';
+
+const BARCODE_PATTERN = /^\d{6,}$/;
+
+interface ProductFinderOptions {
+  storeId: string;
+  /** Suspends the camera while a sheet is open. */
+  isPaused: boolean;
+  onScan: (match: BarcodeMatch) => void;
+}
+
+interface ProductFinder {
+  /** For the screen's header. A scanner gun types into it and submits. */
+  search: ComponentProps<typeof SearchField>;
+  isCameraOpen: boolean;
+  /** Render this above the list: the camera, and the choice between duplicate barcodes. */
+  scanner: ReactNode;
+}
+
+export function useProductFinder({
+  storeId,
+  isPaused,
+  onScan,
+}: ProductFinderOptions): ProductFinder {
+  const { t } = useTranslation('goods');
+  const { showToast } = useToast();
+  const isVisible = useIsVisible();
+  const [searchText, setSearchText] = useState('');
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
+
+  const { lookUpBarcode, matchSheet } = useBarcodeLookup({
+    storeId,
+    onMatch: match => {
+      setFeedback({ message: match.product.name, tone: 'success' });
+      onScan(match);
+    },
+    onMiss: barcode => {
+      setFeedback(null);
+      showToast({ message: t('list.unknownBarcode', { barcode }), tone: 'error' });
+    },
+  });
+
+  function submitSearch(text: string) {
+    if (!BARCODE_PATTERN.test(text.trim())) return;
+    setSearchText('');
+    lookUpBarcode(text.trim());
+  }
+
+  return {
+    search: {
+      value: searchText,
+      onChangeText: setSearchText,
+      placeholder: t('list.searchPlaceholder'),
+      onSubmit: submitSearch,
+      onScanPress: () => setIsCameraOpen(!isCameraOpen),
+    },
+    isCameraOpen,
+    scanner: (
+      <>
+        {isCameraOpen && isVisible && (
+          <ScannerView
+            onScan={lookUpBarcode}
+            feedback={feedback}
+            isPaused={isPaused || matchSheet !== null}
+          />
+        )}
+        {matchSheet}
+      </>
+    ),
+  };
+}
