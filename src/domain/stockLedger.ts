@@ -98,8 +98,17 @@ export function foldStockLedger(
     const value = getStockValue(totalQuantity, averageCost);
     const consumedValue = previousValue + getPurchasesSign(type) * netAmount - value;
     const isLoss = type === 'stocktake' || type === 'writeOff';
+    // The fields are listed because a spread that gains keys is many times slower.
     return {
-      ...movement,
+      productId: movement.productId,
+      ledgerTime: movement.ledgerTime,
+      documentId: movement.documentId,
+      lineIndex: movement.lineIndex,
+      storeId,
+      businessDate: movement.businessDate,
+      type,
+      quantity,
+      netAmount,
       quantityChange,
       storeQuantity: previousQuantity + quantityChange,
       averageCost,

@@ -12,7 +12,9 @@ type DailyTotals = RollupTables['dailyTotals'];
 
 const DAILY_KEY = ['businessDate', 'storeId'] as const;
 
-const ZERO_DAILY_TOTALS = {
+const ZERO_DAILY_TOTALS: DailyTotals = {
+  businessDate: '',
+  storeId: '',
   saleCount: 0,
   returnCount: 0,
   netSales: 0,
