@@ -6,7 +6,7 @@ import { spacing } from '../theme';
 import { AppText } from './AppText';
 
 // Chart-kit's geometry: a bar is 32 points × `barPercentage` wide and starts half a bar into its
-// slot, and the bars use the top three quarters of the height.
+// slot, so the last bar needs an empty slot after it. Bars use three quarters of the height.
 const CHART_KIT_BAR_WIDTH = 32;
 const CHART_KIT_PLOT_FRACTION = 0.75;
 
@@ -51,8 +51,8 @@ function Bars({
   });
   return (
     <ChartKitBarChart
-      data={{ labels: [], datasets: [{ data, colors: barColors }] }}
-      width={width + barWidth}
+      data={{ labels: [], datasets: [{ data: [...data, 0], colors: barColors }] }}
+      width={width + slotWidth}
       height={height / CHART_KIT_PLOT_FRACTION}
       yAxisLabel=""
       yAxisSuffix=""
@@ -70,8 +70,8 @@ function Bars({
         backgroundGradientFromOpacity: 0,
         backgroundGradientToOpacity: 0,
       }}
-      // Chart-kit reads `paddingRight` as the space left of the first slot.
-      style={{ paddingTop: 0, paddingRight: barWidth, marginLeft: slotWidth / 2 - barWidth * 2 }}
+
+      style={{ paddingTop: 0, paddingRight: 0, marginLeft: slotWidth / 2 - barWidth }}
     />
   );
 }

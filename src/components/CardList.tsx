@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { CardListCell } from './CardListCell';
-import { buildCardListEntries, type ListSection } from './cardListEntries';
+import { buildCardListEntries, type CardListEntry, type ListSection } from './cardListEntries';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { FAB_CLEARANCE } from './Fab';
@@ -31,6 +31,8 @@ interface CardListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   hasFab?: boolean;
+  /** Each new object scrolls the row with that key into view. */
+  revealedItem?: { key: string } | null;
 }
 
 export function CardList<Item>({
@@ -44,12 +46,23 @@ export function CardList<Item>({
   header,
   footer,
   hasFab = false,
+  revealedItem,
 }: CardListProps<Item>) {
   const { t } = useTranslation();
   const entries = useMemo(
     () => buildCardListEntries(items ?? [], getKey, getSection),
     [items, getKey, getSection],
   );
+
+  const list = useRef<FlashListRef<CardListEntry<Item>>>(null);
+  const scrollToKey = useEffectEvent((key: string) => {
+    const index = entries.findIndex(entry => entry.key === key);
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+
+  useEffect(() => {
+    if (revealedItem) scrollToKey(revealedItem.key);
+  }, [revealedItem]);
 
   function renderStatus(): ReactNode {
     if (query?.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
@@ -72,6 +85,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      ref={list}
       data={entries}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}

@@ -24,6 +24,8 @@ interface ScannerViewProps {
   isPaused?: boolean;
   /** Wraps the notice that replaces the camera when it cannot be used. */
   renderNotice?: (notice: ReactNode) => ReactNode;
+  /** Adds a button that puts the camera away. */
+  onHide?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +35,7 @@ export function ScannerView({
   feedback,
   isPaused = false,
   renderNotice = notice => notice,
+  onHide,
   style,
 }: ScannerViewProps) {
   const { t } = useTranslation();
@@ -73,6 +76,16 @@ export function ScannerView({
       <View pointerEvents="none" style={styles.frame}>
         <View style={styles.scanLine} />
       </View>
+      {onHide && (
+        <View style={styles.hideButton}>
+          <IconButton
+            variant="header"
+            icon="videocam-off-outline"
+            label={t('scanner.hide')}
+            onPress={onHide}
+          />
+        </View>
+      )}
       <View style={styles.torch}>
         <IconButton
           variant="header"
@@ -123,6 +136,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
   },
   scanLine: { height: 2, backgroundColor: colors.scanLine },
+  hideButton: { position: 'absolute', top: spacing.md, left: spacing.md },
   torch: { position: 'absolute', top: spacing.md, right: spacing.md },
   feedback: {
     position: 'absolute',

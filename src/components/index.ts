@@ -58,3 +58,4 @@ export { Touchable } from './Touchable';
 export { UnitField } from './UnitField';
 export { useFieldSchemas } from './useFieldSchemas';
 export { NumberSheet, TextSheet } from './ValueSheet';
+export { useIsKeyboardVisible } from './useIsKeyboardVisible';

@@ -160,5 +160,6 @@ export const common = {
     useCode: 'Use this code',
     denied: 'The camera is off for Tillbook. Type the code or use a scanner gun.',
     unavailable: 'This device has no camera. Type the code or use a scanner gun.',
+    hide: 'Hide camera',
   },
 };

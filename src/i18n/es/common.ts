@@ -160,5 +160,6 @@ export const common = {
     useCode: 'Usar este código',
     denied: 'Tillbook no tiene acceso a la cámara. Escribe el código o usa un lector.',
     unavailable: 'Este dispositivo no tiene cámara. Escribe el código o usa un lector.',
+    hide: 'Ocultar cámara',
   },
 };

@@ -142,5 +142,6 @@ export const common = {
     useCode: '使用此条码',
     denied: 'Tillbook 未获得相机权限。请输入条码或使用扫码枪。',
     unavailable: '此设备没有相机。请输入条码或使用扫码枪。',
+    hide: '收起相机',
   },
 };

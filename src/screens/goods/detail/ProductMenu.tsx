@@ -7,6 +7,7 @@ import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { ProductDetail } from '../../../services/products/getProductDetail';
 import { archiveProduct, deleteProduct } from '../../../services/products/removeProduct';
+import { LabelSheet } from '../../printing';
 
 type Removal = 'delete' | 'archive';
 
@@ -57,9 +58,10 @@ interface ProductMenuProps {
 
 export function ProductMenu({ detail, isVisible, onClose }: ProductMenuProps) {
   const { product, hasDocuments } = detail;
-  const { t } = useTranslation(['goods', 'stock', 'common']);
+  const { t } = useTranslation(['goods', 'common']);
   const navigation = useRootNavigation();
   const [removal, setRemoval] = useState<Removal | null>(null);
+  const [isLabelOpen, setIsLabelOpen] = useState(false);
   return (
     <>
       <ActionSheet
@@ -71,6 +73,11 @@ export function ProductMenu({ detail, isVisible, onClose }: ProductMenuProps) {
             label: t('detail.history'),
             icon: 'time-outline',
             onPress: () => navigation.navigate('StockHistory', { productId: product.id }),
+          },
+          {
+            label: t('detail.printLabel'),
+            icon: 'pricetag-outline',
+            onPress: () => setIsLabelOpen(true),
           },
           !product.isArchived && {
             label: t('common:archive'),
@@ -85,6 +92,9 @@ export function ProductMenu({ detail, isVisible, onClose }: ProductMenuProps) {
           },
         ]}
       />
+      {isLabelOpen && (
+        <LabelSheet source={{ productId: product.id }} onClose={() => setIsLabelOpen(false)} />
+      )}
       {removal && (
         <RemovalSheet removal={removal} detail={detail} onClose={() => setRemoval(null)} />
       )}

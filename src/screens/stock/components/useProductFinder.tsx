@@ -67,6 +67,7 @@ export function useProductFinder({
         {isCameraOpen && isVisible && (
           <ScannerView
             onScan={lookUpBarcode}
+            onHide={() => setIsCameraOpen(false)}
             feedback={feedback}
             isPaused={isPaused || matchSheet !== null}
           />
