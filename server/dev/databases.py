@@ -7,7 +7,7 @@ from psycopg import sql
 from psycopg.rows import TupleRow
 
 from dev.settings import get_database_url
-from tillbook.database import CONNECT_TIMEOUT_SECONDS, parse_database_url, to_libpq_url
+from tillbook.database import CONNECTION_OPTIONS, parse_database_url, to_libpq_url
 from tillbook.migrating import migrate_database
 
 
@@ -17,9 +17,7 @@ def replace_database_name(database_url: str, name: str) -> str:
 
 def connect_to_server(database_url: str) -> psycopg.Connection[TupleRow]:
     maintenance_url = to_libpq_url(replace_database_name(database_url, "postgres"))
-    return psycopg.connect(
-        maintenance_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
-    )
+    return psycopg.connect(maintenance_url, autocommit=True, **CONNECTION_OPTIONS)
 
 
 def create_missing_database(database_url: str) -> None:

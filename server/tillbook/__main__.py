@@ -2,6 +2,8 @@
 
 import argparse
 
+from tillbook.billing.apple import create_apple_verifier
+from tillbook.billing.google import create_google_verifier
 from tillbook.database import create_database_engine, create_session_factory
 from tillbook.logs import configure_logging
 from tillbook.main import create_app
@@ -21,6 +23,10 @@ def create_worker_context(settings: Settings) -> WorkerContext:
         session_factory=create_session_factory(create_database_engine(settings.database_url)),
         email_sender=SmtpSender(settings),
         sms_sender=SmsGatewaySender(settings),
+        receipt_verifiers={
+            "apple": create_apple_verifier(settings),
+            "google": create_google_verifier(settings),
+        },
     )
 
 

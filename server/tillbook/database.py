@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, ClassVar
+from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import URL, DateTime, Engine, ForeignKey, MetaData, Text, create_engine, make_url
@@ -7,7 +7,13 @@ from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from tillbook.clock import get_current_time
 
-CONNECT_TIMEOUT_SECONDS = 5
+# libpq options. With keepalives, a connection to a host that vanished fails within a minute.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
 
 SessionFactory = sessionmaker[Session]
 
@@ -51,7 +57,7 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
         pool_pre_ping=True,
         # Bound parameters hold personal data, and exception messages reach the log.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from tillbook.database import SessionFactory
 from tillbook.settings import Settings
+from tillbook.signals.hub import SignalHub
 from tillbook.task_queue import TaskQueue
 
 
@@ -20,6 +21,7 @@ class AppContext:
     task_queue: TaskQueue
     session_factory: SessionFactory
     connection_semaphore: asyncio.Semaphore
+    signal_hub: SignalHub
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -1,19 +1,22 @@
 """Gives every failure the shape of ErrorResponse."""
 
 import logging
-from collections.abc import Sequence
 from http import HTTPStatus
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from tillbook.errors import ApiError, ErrorResponse, InvalidInputError, ServiceUnavailableError
-
-MAX_REPORTED_ERROR_COUNT = 5
+from tillbook.errors import (
+    ApiError,
+    ErrorResponse,
+    InvalidInputError,
+    ServiceUnavailableError,
+    describe_validation_errors,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -26,15 +29,6 @@ def create_error_response(error: ApiError) -> JSONResponse:
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(error.retry_after_seconds)
     return response
-
-
-def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
-    description = "; ".join(
-        f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
-        for error in errors[:MAX_REPORTED_ERROR_COUNT]
-    )
-    # A location can repeat a key of the request, and a lone surrogate in it cannot be encoded.
-    return description.encode(errors="replace").decode()
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -54,7 +48,9 @@ def register_error_handlers(app: FastAPI) -> None:
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 
+    # COPY runs on the driver, whose errors SQLAlchemy does not wrap.
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(OperationalError)
-    async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:
+    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("Database operation failed", exc_info=error)
         return create_error_response(ServiceUnavailableError("The database is unavailable."))

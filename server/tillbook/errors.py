@@ -1,6 +1,12 @@
 """Expected refusals. Each has an HTTP status and a stable `code` that the app translates."""
 
+from collections.abc import Sequence
+
+from pydantic_core import ErrorDetails
+
 from tillbook.schemas import Schema
+
+MAX_REPORTED_ERROR_COUNT = 5
 
 
 class ErrorResponse(Schema):
@@ -61,3 +67,12 @@ class ServiceUnavailableError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__("service_unavailable", message)
+
+
+def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    description = "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
+        for error in errors[:MAX_REPORTED_ERROR_COUNT]
+    )
+    # A location can repeat a key of the request, and a lone surrogate in it cannot be encoded.
+    return description.encode(errors="replace").decode()

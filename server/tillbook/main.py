@@ -7,13 +7,20 @@ from pydantic.alias_generators import to_camel
 
 from tillbook import health
 from tillbook.auth.router import router as auth_router
+from tillbook.billing.router import router as billing_router
+from tillbook.catalog.router import router as catalog_router
 from tillbook.database import create_database_engine, create_session_factory
 from tillbook.dependencies import AppContext
 from tillbook.error_handlers import register_error_handlers
 from tillbook.errors import ErrorResponse
+from tillbook.files.router import router as files_router
 from tillbook.logs import RequestLogMiddleware
 from tillbook.settings import Settings
 from tillbook.shops.router import router as shops_router
+from tillbook.signals.hub import SignalHub
+from tillbook.signals.router import router as signals_router
+from tillbook.staff.router import router as staff_router
+from tillbook.sync.router import router as sync_router
 from tillbook.task_queue import TaskQueue
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
@@ -22,6 +29,12 @@ ROUTERS = (
     health.router,
     auth_router,
     shops_router,
+    staff_router,
+    billing_router,
+    sync_router,
+    signals_router,
+    files_router,
+    catalog_router,
 )
 
 
@@ -57,11 +70,16 @@ def create_app(settings: Settings, task_queue: TaskQueue) -> FastAPI:
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    signal_hub = SignalHub(settings.database_url)
     app.state.context = AppContext(
         settings=settings,
         task_queue=app.state.task_queue,
         session_factory=create_session_factory(engine),
         connection_semaphore=asyncio.Semaphore(settings.database_pool_size),
+        signal_hub=signal_hub,
     )
-    yield
+    async with asyncio.TaskGroup() as tasks:
+        listener = tasks.create_task(signal_hub.listen_forever())
+        yield
+        listener.cancel()
     engine.dispose()

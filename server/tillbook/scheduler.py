@@ -11,9 +11,12 @@ from sqlalchemy.orm import Session
 from tillbook.auth.codes import DELIVER_CODE_TASK, delete_expired_codes
 from tillbook.auth.service import delete_expired_sessions
 from tillbook.auth.tasks import list_undelivered_codes
+from tillbook.billing.tasks import CHECK_RECEIPT_TASK, list_due_receipts
 from tillbook.database import SessionFactory, create_database_engine, create_session_factory
+from tillbook.files.tasks import DELETE_SHOP_FILES_TASK, list_orphaned_directories
 from tillbook.rate_limits import delete_expired_windows
 from tillbook.settings import Settings
+from tillbook.staff.tasks import DELIVER_INVITATION_TASK, list_undelivered_invitations
 from tillbook.task_queue import TaskQueue
 
 
@@ -26,7 +29,12 @@ class Sweep:
     interval: timedelta
 
 
-SWEEPS = (Sweep(DELIVER_CODE_TASK, list_undelivered_codes, timedelta(seconds=15)),)
+SWEEPS = (
+    Sweep(DELIVER_CODE_TASK, list_undelivered_codes, timedelta(seconds=15)),
+    Sweep(DELIVER_INVITATION_TASK, list_undelivered_invitations, timedelta(minutes=5)),
+    Sweep(CHECK_RECEIPT_TASK, list_due_receipts, timedelta(minutes=1)),
+    Sweep(DELETE_SHOP_FILES_TASK, list_orphaned_directories, timedelta(minutes=5)),
+)
 
 CLEANUPS: tuple[Callable[[Session], None], ...] = (
     delete_expired_codes,

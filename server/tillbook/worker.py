@@ -4,6 +4,9 @@ from celery import Celery, signals
 
 from tillbook.auth.codes import DELIVER_CODE_TASK
 from tillbook.auth.tasks import deliver_code
+from tillbook.billing.tasks import CHECK_RECEIPT_TASK, check_receipt
+from tillbook.files.tasks import DELETE_SHOP_FILES_TASK, delete_shop_files
+from tillbook.staff.tasks import DELIVER_INVITATION_TASK, deliver_invitation
 from tillbook.task_queue import create_celery
 from tillbook.worker_context import WorkerContext
 
@@ -12,6 +15,9 @@ Task = Callable[..., None]
 
 TASKS: dict[str, Task] = {
     DELIVER_CODE_TASK: deliver_code,
+    DELIVER_INVITATION_TASK: deliver_invitation,
+    CHECK_RECEIPT_TASK: check_receipt,
+    DELETE_SHOP_FILES_TASK: delete_shop_files,
 }
 
 

@@ -9,6 +9,7 @@ from tillbook.auth.identity import Actor, Identity, load_identity
 from tillbook.auth.tokens import read_auth_session_id
 from tillbook.dependencies import AppSettings, DatabaseSession
 from tillbook.errors import PermissionDeniedError, PlanRequiredError, UnauthenticatedError
+from tillbook.staff.limits import check_limit_for_member
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -45,9 +46,10 @@ async def get_settings_actor(actor: CurrentActor) -> Actor:
     return actor
 
 
-async def require_paid_plan(actor: CurrentActor) -> None:
+def require_paid_plan(actor: CurrentActor, session: DatabaseSession) -> None:
     if actor.shop.plan.tier == "free":
         raise PlanRequiredError("A paid plan is required.")
+    check_limit_for_member(session, actor.shop, actor.membership)
 
 
 OwnerActor = Annotated[Actor, Depends(get_owner)]

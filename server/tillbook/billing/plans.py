@@ -1,7 +1,12 @@
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Literal
 
 PlanTier = Literal["free", "pro"]
+
+# A plan outlives its expiry by this long unless its store confirms the end, so that a renewal
+# causes no gap while the store is unreachable.
+RECHECK_GRACE_PERIOD = timedelta(days=3)
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from tillbook.auth.identity import Actor
@@ -97,3 +97,9 @@ def get_device(session: Session, shop_id: UUID, device_id: UUID) -> Device:
     if device is None:
         raise NotFoundError(f"Device {device_id} does not exist.")
     return device
+
+
+def record_sync_time(session: Session, device: Device) -> None:
+    session.execute(
+        update(Device).filter_by(id=device.id).values(last_synced_at=get_current_time())
+    )

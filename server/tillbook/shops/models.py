@@ -6,7 +6,7 @@ from sqlalchemy import ARRAY, BigInteger, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tillbook.auth.models import User
-from tillbook.billing.plans import FREE_PLAN, PLANS_BY_ID, Plan
+from tillbook.billing.plans import FREE_PLAN, PLANS_BY_ID, RECHECK_GRACE_PERIOD, Plan
 from tillbook.clock import get_current_time
 from tillbook.database import CreationTime, Model, ShopId, UuidPrimaryKey
 
@@ -22,7 +22,7 @@ class Shop(Model):
     address: Mapped[str | None]
     currency: Mapped[str]
     first_store_name: Mapped[str]
-    # The most recent paid plan. It stays set after it lapses; `plan` is the one in force.
+    # Written only by billing/grants.py. Read `plan`, which is the one in force.
     paid_plan_id: Mapped[str | None]
     plan_expires_at: Mapped[datetime | None]
     registered_device_count: Mapped[int] = mapped_column(default=0)
@@ -34,7 +34,7 @@ class Shop(Model):
     def plan(self) -> Plan:
         if self.paid_plan_id is None or self.plan_expires_at is None:
             return FREE_PLAN
-        is_lapsed = self.plan_expires_at <= get_current_time()
+        is_lapsed = self.plan_expires_at + RECHECK_GRACE_PERIOD <= get_current_time()
         return FREE_PLAN if is_lapsed else PLANS_BY_ID[self.paid_plan_id]
 
 

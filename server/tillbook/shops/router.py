@@ -3,8 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter, status
 
 from tillbook.auth.dependencies import CurrentIdentity, OwnerActor, SettingsActor
-from tillbook.dependencies import DatabaseSession
-from tillbook.shops import devices, service
+from tillbook.dependencies import AppTaskQueue, DatabaseSession
+from tillbook.shops import deletion, devices, service
 from tillbook.shops.accounts import describe_shop, load_account
 from tillbook.shops.schemas import (
     Account,
@@ -30,6 +30,14 @@ def update_account(
 ) -> Account:
     identity.user.display_name = body.display_name
     return load_account(session, identity.auth_session)
+
+
+@router.delete("/account", status_code=status.HTTP_204_NO_CONTENT)
+def delete_account(
+    identity: CurrentIdentity, session: DatabaseSession, task_queue: AppTaskQueue
+) -> None:
+    """Delete the account. For the primary owner, also delete every row and file of the shop."""
+    deletion.delete_account(session, task_queue, identity)
 
 
 @router.post("/account/invitations/{invitation_id}/accept")
