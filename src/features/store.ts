@@ -1,8 +1,12 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { activeStoreSlice } from './activeStoreSlice';
+import { cartSlice } from './cartSlice';
 import { draftsSlice } from './draftsSlice';
 import { MIDDLEWARE_OPTIONS, type PersistenceOptions, persistSlice } from './persistence';
+import { printersSlice } from './printersSlice';
+import { printQueueSlice } from './printQueueSlice';
+import { stocktakeSlice } from './stocktakeSlice';
 import { syncStatusSlice } from './syncStatusSlice';
 
 /**
@@ -14,7 +18,11 @@ export async function createShopStore(shopId: string, options: PersistenceOption
   return configureStore({
     reducer: {
       activeStore: await persistSlice(activeStoreSlice, scope, options),
+      cart: await persistSlice(cartSlice, scope, options),
       drafts: await persistSlice(draftsSlice, scope, options),
+      printers: await persistSlice(printersSlice, scope, options),
+      printQueue: await persistSlice(printQueueSlice, scope, options),
+      stocktake: await persistSlice(stocktakeSlice, scope, options),
       syncStatus: await persistSlice(syncStatusSlice, scope, options),
     },
     middleware: getDefaultMiddleware => getDefaultMiddleware(MIDDLEWARE_OPTIONS),

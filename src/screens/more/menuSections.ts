@@ -16,8 +16,37 @@ export interface MenuItem {
 
 export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[] }[] = [
   {
+    key: 'selling',
+    items: [
+      {
+        key: 'priceLevels',
+        icon: 'pricetags-outline',
+        tone: 'warning',
+        permission: 'settings',
+        open: navigation => navigation.navigate('PriceLevels'),
+      },
+    ],
+  },
+  {
+    key: 'stock',
+    items: [
+      {
+        key: 'writeOff',
+        icon: 'trash-outline',
+        tone: 'danger',
+        open: navigation => navigation.navigate('WriteOff'),
+      },
+    ],
+  },
+  {
     key: 'account',
     items: [
+      {
+        key: 'printSettings',
+        icon: 'print-outline',
+        tone: 'neutral',
+        open: navigation => navigation.navigate('PrintSettings'),
+      },
       {
         key: 'preferences',
         icon: 'color-palette-outline',
