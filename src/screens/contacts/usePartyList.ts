@@ -1,22 +1,12 @@
-import { useMemo } from 'react';
-import { useLedgerInfiniteQuery } from '../../hooks/useLedgerQuery';
+import { useLedgerList, type LedgerList } from '../../hooks/useLedgerList';
 import {
   listParties,
-  PARTY_PAGE_SIZE,
   type PartyFilter,
+  type PartySummary,
 } from '../../services/parties/partyQueries';
 
-export function usePartyList(filter: PartyFilter) {
-  const query = useLedgerInfiniteQuery(
-    ['parties', filter],
-    (ledger, offset: number) => listParties(ledger, filter, offset),
-    {
-      initialCursor: 0,
-      getNextCursor: (lastPage, pages) =>
-        lastPage.length < PARTY_PAGE_SIZE ? null : pages.length * PARTY_PAGE_SIZE,
-      shouldKeepPreviousData: true,
-    },
+export function usePartyList(filter: PartyFilter): LedgerList<PartySummary> {
+  return useLedgerList(['parties', filter], (ledger, offset, limit) =>
+    listParties(ledger, filter, offset, limit),
   );
-  const parties = useMemo(() => query.data?.pages.flat(), [query.data]);
-  return { query, parties };
 }

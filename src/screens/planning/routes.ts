@@ -1,3 +1,12 @@
-export type PlanningParamList = {};
+import { DebtRemindersScreen } from './DebtRemindersScreen';
+import { ReorderScreen } from './ReorderScreen';
 
-export const planningRoutes = {};
+export type PlanningParamList = {
+  Reorder: undefined;
+  DebtReminders: undefined;
+};
+
+export const planningRoutes = {
+  Reorder: ReorderScreen,
+  DebtReminders: DebtRemindersScreen,
+};

@@ -38,7 +38,7 @@ export function PartyPickerSheet({
 }: PartyPickerSheetProps) {
   const { t } = useTranslation('contacts');
   const [searchText, setSearchText] = useState('');
-  const { query, parties } = usePartyList({ kind, query: searchText });
+  const { query, items: parties } = usePartyList({ kind, query: searchText });
 
   function selectParty(party: PartySummary) {
     onClose();

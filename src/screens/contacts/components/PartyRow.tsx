@@ -7,7 +7,7 @@ import { getBalanceStatus } from '../getBalanceStatus';
 interface PartyRowProps {
   party: PartySummary;
   isSelected?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function PartyRow({ party, isSelected, onPress }: PartyRowProps) {

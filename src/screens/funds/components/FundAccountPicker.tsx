@@ -1,5 +1,6 @@
+import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, SelectField, type SheetOption } from '../../../components';
+import { FormSelectField, OptionSheet, SelectField, type SheetOption } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { useFundAccounts } from '../useFundAccounts';
 import { FundAccountTile } from './FundAccountTile';
@@ -47,4 +48,14 @@ export function FundAccountField({
       options={options}
     />
   );
+}
+
+export function FormFundAccountField<Values extends FieldValues, Output>(props: {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+}) {
+  const { t } = useTranslation('funds');
+  const options = useFundAccountOptions(useWatch({ control: props.control, name: props.name }));
+  return <FormSelectField {...props} placeholder={t('chooseAccount')} options={options} />;
 }
