@@ -1,10 +1,11 @@
-import type { Database, PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { SqlConnection, SqlRow, SqlValue } from '../../src/database/sqlConnection';
+import { bindParameters, readRow } from './wasmValues';
 
 const MAX_CACHED_STATEMENTS = 300;
 
 /** Adapts a sqlite-wasm database for the tests, the benchmarks and the browser preview. */
-export function createWasmConnection(database: Database): SqlConnection {
+export function createWasmConnection(sqlite: Sqlite3Static, database: Database): SqlConnection {
   const statements = new Map<string, PreparedStatement>();
 
   function finalizeStatements(): void {
@@ -23,9 +24,14 @@ export function createWasmConnection(database: Database): SqlConnection {
   }
 
   function readRows(statement: PreparedStatement, parameters: readonly SqlValue[]): SqlRow[] {
-    if (parameters.length > 0) statement.bind(parameters);
+    const pointer = Number(statement.pointer);
+    bindParameters(sqlite, pointer, parameters);
     const rows: SqlRow[] = [];
-    while (statement.step()) rows.push({ ...statement.get({}) });
+    let columnNames: string[] | undefined;
+    while (statement.step()) {
+      columnNames ??= statement.getColumnNames();
+      rows.push(readRow(sqlite, pointer, columnNames));
+    }
     statement.reset();
     return rows;
   }

@@ -13,5 +13,5 @@ let sqlitePromise: ReturnType<typeof initializeSqlite> | undefined;
 export async function openMemoryConnection(): Promise<SqlConnection> {
   sqlitePromise ??= initializeSqlite();
   const sqlite = await sqlitePromise;
-  return createWasmConnection(new sqlite.oo1.DB(':memory:'));
+  return createWasmConnection(sqlite, new sqlite.oo1.DB(':memory:'));
 }

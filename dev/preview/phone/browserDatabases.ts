@@ -19,7 +19,7 @@ export function createBrowserDatabases(
   async function open(fileName: string): Promise<SqlConnection> {
     const sqlite = await sqlitePromise;
     const database = deserializeDatabase(sqlite, await get<Uint8Array>(fileName, store));
-    const connection = createWasmConnection(database);
+    const connection = createWasmConnection(sqlite, database);
     let savedChangeCount = 0;
 
     async function saveCommittedChanges(): Promise<void> {

@@ -1,0 +1,67 @@
+import { sql, type RawBuilder } from 'kysely';
+import { QUANTITY_SCALE, type Money, type Quantity } from '../../domain/units';
+import { requirePermission, type Ledger } from '../ledger';
+import { PRODUCT_COLUMNS, type ReportedProduct } from './productTotals';
+import { ALL_ROWS, limitToPage, type ReportScope } from './reportScope';
+
+type StoreScope = Pick<ReportScope, 'storeId'>;
+
+export interface StockSummary {
+  stockedProductCount: number;
+  /** Summed over products of every unit. */
+  quantity: Quantity;
+  stockValue: Money;
+  /** Products that have stock but no known cost, and so add no value. */
+  uncostedProductCount: number;
+}
+
+export interface ProductStockValue extends ReportedProduct {
+  quantity: Quantity;
+  /** Null while the cost is unknown. */
+  stockValue: Money | null;
+}
+
+/** Cost is averaged over all stores, so one store's value is its quantity at that average. */
+function selectStocks({ storeId }: StoreScope): RawBuilder<unknown> {
+  if (storeId === null) return sql`productStocks`;
+  return sql`(
+    SELECT productId, level.quantity, averageCost,
+      CAST(round(level.quantity * coalesce(averageCost, 0) / ${QUANTITY_SCALE}) AS INTEGER) AS stockValue
+    FROM stockLevels AS level JOIN productStocks USING (productId) WHERE storeId = ${storeId}
+  )`;
+}
+
+/** Today's stock, archived products included. */
+export async function getStockSummary(ledger: Ledger, scope: StoreScope): Promise<StockSummary> {
+  requirePermission(ledger, 'reports');
+  return ledger.database
+    .selectFrom(selectStocks(scope).as('stocks'))
+    .select([
+      sql<number>`coalesce(sum(quantity <> 0), 0)`.as('stockedProductCount'),
+      sql<Quantity>`coalesce(sum(quantity), 0)`.as('quantity'),
+      sql<Money>`coalesce(sum(stockValue), 0)`.as('stockValue'),
+      sql<number>`coalesce(sum(averageCost IS NULL AND quantity <> 0), 0)`.as(
+        'uncostedProductCount',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Highest value first. */
+export async function listStockValues(
+  ledger: Ledger,
+  scope: StoreScope,
+  page = ALL_ROWS,
+): Promise<ProductStockValue[]> {
+  requirePermission(ledger, 'reports');
+  const { rows } = await sql<ProductStockValue>`
+    SELECT ${PRODUCT_COLUMNS}, quantity, iif(averageCost IS NULL, NULL, stockValue) AS stockValue
+    FROM (
+      SELECT productId, quantity, averageCost, stockValue FROM ${selectStocks(scope)}
+      WHERE quantity <> 0 ORDER BY stockValue DESC, productId ${limitToPage(page)}
+    ) AS stocks
+    LEFT JOIN products ON products.id = productId
+    ORDER BY stocks.stockValue DESC, productId
+  `.execute(ledger.database);
+  return rows;
+}
