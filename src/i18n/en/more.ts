@@ -7,14 +7,27 @@ export const more = {
     staff: 'Staff',
   },
   sections: {
+    books: 'Books',
     selling: 'Selling',
     stock: 'Stock',
     account: 'Settings',
   },
   items: {
+    funds: {
+      title: 'Funds',
+      detail: 'Accounts, expenses and transfers',
+    },
+    debtReminders: {
+      title: 'Debt reminders',
+      detail: 'Who is overdue, and by how much',
+    },
     priceLevels: {
       title: 'Price levels',
       detail: 'Retail, wholesale and your own',
+    },
+    reorder: {
+      title: 'Reorder list',
+      detail: 'What will run out, and when',
     },
     writeOff: {
       title: 'Write off stock',

@@ -7,14 +7,27 @@ export const more = {
     staff: 'Personal',
   },
   sections: {
+    books: 'Contabilidad',
     selling: 'Ventas',
     stock: 'Inventario',
     account: 'Ajustes',
   },
   items: {
+    funds: {
+      title: 'Fondos',
+      detail: 'Cuentas, gastos y transferencias',
+    },
+    debtReminders: {
+      title: 'Recordatorios de pago',
+      detail: 'Quién debe y cuánto',
+    },
     priceLevels: {
       title: 'Niveles de precio',
       detail: 'Minorista, mayorista y los tuyos',
+    },
+    reorder: {
+      title: 'Lista de reposición',
+      detail: 'Qué se acabará y cuándo',
     },
     writeOff: {
       title: 'Dar de baja',

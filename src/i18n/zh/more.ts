@@ -7,14 +7,27 @@ export const more = {
     staff: '员工',
   },
   sections: {
+    books: '账务',
     selling: '销售',
     stock: '库存',
     account: '设置',
   },
   items: {
+    funds: {
+      title: '资金',
+      detail: '账户、支出和转账',
+    },
+    debtReminders: {
+      title: '催款提醒',
+      detail: '谁逾期，欠多少',
+    },
     priceLevels: {
       title: '价格等级',
       detail: '零售、批发和自定义',
+    },
+    reorder: {
+      title: '补货清单',
+      detail: '哪些商品即将售完',
     },
     writeOff: {
       title: '报损',

@@ -16,6 +16,25 @@ export interface MenuItem {
 
 export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[] }[] = [
   {
+    key: 'books',
+    items: [
+      {
+        key: 'funds',
+        icon: 'wallet-outline',
+        tone: 'success',
+        permission: 'funds',
+        open: navigation => navigation.navigate('Funds'),
+      },
+      {
+        key: 'debtReminders',
+        icon: 'chatbubble-ellipses-outline',
+        tone: 'warning',
+        permission: 'reports',
+        open: navigation => navigation.navigate('DebtReminders'),
+      },
+    ],
+  },
+  {
     key: 'selling',
     items: [
       {
@@ -30,6 +49,12 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
   {
     key: 'stock',
     items: [
+      {
+        key: 'reorder',
+        icon: 'cart-outline',
+        tone: 'info',
+        open: navigation => navigation.navigate('Reorder'),
+      },
       {
         key: 'writeOff',
         icon: 'trash-outline',
