@@ -17,6 +17,20 @@ describe('createHardwareScannerReader', () => {
     expect(reader.readChange(`111${terminator}222${terminator}`)).toEqual(['111', '222']);
   });
 
+  it('ends a burst at a pause', () => {
+    const reader = createHardwareScannerReader();
+    reader.readChange('40063813');
+    expect(reader.readPause()).toEqual(['40063813']);
+  });
+
+  it('keeps a code that a person types across pauses', () => {
+    const reader = createHardwareScannerReader();
+    reader.readChange('40');
+    reader.readPause();
+    reader.readChange('40063813');
+    expect(reader.readPause()).toEqual([]);
+  });
+
   it('returns nothing when a code is ended twice', () => {
     const reader = createHardwareScannerReader();
     reader.readChange('111');

@@ -106,3 +106,14 @@ export async function countOverdrawnMembers({ database }: Ledger): Promise<numbe
     .executeTakeFirstOrThrow();
   return memberCount;
 }
+
+/** Returns the one active member with this card number, or else the one that a search for it finds. */
+export async function findMember(ledger: Ledger, text: string): Promise<MemberCard | null> {
+  const query = text.trim();
+  if (query === '') return null;
+  const holders = (await findMembersByCardNumber(ledger, query)).filter(
+    member => !member.isArchived,
+  );
+  const [member, otherMember] = holders.length > 0 ? holders : await listMembers(ledger, { query });
+  return member && !otherMember ? member : null;
+}
