@@ -10,10 +10,12 @@ import type { NetworkService } from '../../src/platform/deviceServices';
 import { FakeHttpError, type FakeRoute, matchPath } from './fakeRoute';
 import { authRoutes } from './routes/authRoutes';
 import { shopRoutes } from './routes/shopRoutes';
+import { syncRoutes } from './routes/syncRoutes';
 
 const ROUTES: FakeRoute[] = [
   // One entry per area.
   ...authRoutes,
+  ...syncRoutes,
   ...shopRoutes,
 ];
 

@@ -17,9 +17,21 @@ export const more = {
       title: 'Funds',
       detail: 'Accounts, expenses and transfers',
     },
+    cashCount: {
+      title: 'Cash count',
+      detail: 'Check the drawer at the end of the day',
+    },
     debtReminders: {
       title: 'Debt reminders',
       detail: 'Who is overdue, and by how much',
+    },
+    orders: {
+      title: 'Orders',
+      detail: 'Accept, fulfil or cancel',
+    },
+    members: {
+      title: 'Members',
+      detail: 'Cards, points and stored value',
     },
     priceLevels: {
       title: 'Price levels',
@@ -36,6 +48,10 @@ export const more = {
     printSettings: {
       title: 'Print settings',
       detail: 'Printer, format and what to show',
+    },
+    scaleLabels: {
+      title: 'Scale labels',
+      detail: 'Read the weight from a barcode',
     },
     preferences: {
       title: 'Preferences',

@@ -17,9 +17,21 @@ export const more = {
       title: 'Fondos',
       detail: 'Cuentas, gastos y transferencias',
     },
+    cashCount: {
+      title: 'Arqueo de caja',
+      detail: 'Cuenta la caja al final del día',
+    },
     debtReminders: {
       title: 'Recordatorios de pago',
       detail: 'Quién debe y cuánto',
+    },
+    orders: {
+      title: 'Pedidos',
+      detail: 'Acepta, entrega o cancela',
+    },
+    members: {
+      title: 'Socios',
+      detail: 'Tarjetas, puntos y saldo',
     },
     priceLevels: {
       title: 'Niveles de precio',
@@ -36,6 +48,10 @@ export const more = {
     printSettings: {
       title: 'Ajustes de impresión',
       detail: 'Impresora, formato y contenido',
+    },
+    scaleLabels: {
+      title: 'Etiquetas de báscula',
+      detail: 'Lee el peso del código de barras',
     },
     preferences: {
       title: 'Preferencias',

@@ -17,9 +17,21 @@ export const more = {
       title: '资金',
       detail: '账户、支出和转账',
     },
+    cashCount: {
+      title: '现金盘点',
+      detail: '日终核对钱箱',
+    },
     debtReminders: {
       title: '催款提醒',
       detail: '谁逾期，欠多少',
+    },
+    orders: {
+      title: '订单',
+      detail: '接单、发货或取消',
+    },
+    members: {
+      title: '会员',
+      detail: '会员卡、积分和储值',
     },
     priceLevels: {
       title: '价格等级',
@@ -36,6 +48,10 @@ export const more = {
     printSettings: {
       title: '打印设置',
       detail: '打印机、格式和内容',
+    },
+    scaleLabels: {
+      title: '秤码',
+      detail: '从条码读取重量',
     },
     preferences: {
       title: '偏好设置',

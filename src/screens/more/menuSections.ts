@@ -26,6 +26,13 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
         open: navigation => navigation.navigate('Funds'),
       },
       {
+        key: 'cashCount',
+        icon: 'calculator-outline',
+        tone: 'success',
+        permission: 'funds',
+        open: navigation => navigation.navigate('CashCount'),
+      },
+      {
         key: 'debtReminders',
         icon: 'chatbubble-ellipses-outline',
         tone: 'warning',
@@ -37,6 +44,18 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
   {
     key: 'selling',
     items: [
+      {
+        key: 'orders',
+        icon: 'bag-handle-outline',
+        tone: 'primary',
+        open: navigation => navigation.navigate('Orders'),
+      },
+      {
+        key: 'members',
+        icon: 'card-outline',
+        tone: 'success',
+        open: navigation => navigation.navigate('Members'),
+      },
       {
         key: 'priceLevels',
         icon: 'pricetags-outline',
@@ -71,6 +90,13 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
         icon: 'print-outline',
         tone: 'neutral',
         open: navigation => navigation.navigate('PrintSettings'),
+      },
+      {
+        key: 'scaleLabels',
+        icon: 'scale-outline',
+        tone: 'neutral',
+        permission: 'settings',
+        open: navigation => navigation.navigate('ScaleLabels'),
       },
       {
         key: 'preferences',
