@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import type { Money } from '../../domain/units';
+import { countOpenOrders } from '../documentQueries/documentCounts';
 import type { Ledger } from '../ledger';
+import { countOverdrawnMembers } from '../members/memberQueries';
+import { countAlerts } from '../stock/stockAlerts';
+import { countDuplicateBarcodes } from '../stock/duplicateBarcodes';
 
 /** What Home shows to every user, whatever their permissions. */
 export interface HomeStatus {
@@ -16,31 +20,38 @@ export interface HomeStatus {
   overdrawnMemberCount: number;
 }
 
-export function getHomeStatus({ database, actor }: Ledger): Promise<HomeStatus> {
-  const countAlerts = (kind: string) =>
-    sql<number>`(SELECT count(*) FROM stockLevels WHERE alertKind = ${kind} AND storeId = ${actor.storeId})`;
-  const isPendingOnline = sql`(status = 'pending' AND source = 'online')`;
-
+function sumPendingOnlineOrders({ database }: Ledger) {
   return database
     .selectFrom('orderStates')
     .crossJoin('documents')
     .whereRef('documents.id', '=', 'orderStates.documentId')
-    .where('status', 'in', ['pending', 'accepted'])
+    .where('status', '=', 'pending')
+    .where('source', '=', 'online')
     .select([
-      sql<boolean>`NOT EXISTS (SELECT 1 FROM documents)
-        AND NOT EXISTS (SELECT 1 FROM products WHERE isDeleted = 0)`.as('isShopEmpty'),
-      countAlerts('low').as('lowStockCount'),
-      countAlerts('high').as('highStockCount'),
-      sql<number>`count(*) FILTER (WHERE ${isPendingOnline})`.as('pendingOnlineOrderCount'),
-      sql<Money>`coalesce(sum(total) FILTER (WHERE ${isPendingOnline}), 0)`.as(
-        'pendingOnlineOrderTotal',
-      ),
-      sql<number>`count(*) FILTER (WHERE NOT ${isPendingOnline})`.as('openOrderCount'),
-      sql<number>`(SELECT count(*) FROM documentConflicts)`.as('conflictCount'),
-      sql<number>`(SELECT count(*) FROM duplicateBarcodes)`.as('duplicateBarcodeCount'),
-      sql<number>`(SELECT count(*) FROM memberBalances WHERE storedValue < 0)`.as(
-        'overdrawnMemberCount',
-      ),
+      sql<number>`count(*)`.as('pendingOnlineOrderCount'),
+      sql<Money>`coalesce(sum(total), 0)`.as('pendingOnlineOrderTotal'),
     ])
     .executeTakeFirstOrThrow();
+}
+
+export async function getHomeStatus(ledger: Ledger): Promise<HomeStatus> {
+  const { isShopEmpty, conflictCount } = await ledger.database
+    .selectNoFrom([
+      sql<boolean>`NOT EXISTS (SELECT 1 FROM documents)
+        AND NOT EXISTS (SELECT 1 FROM products WHERE isDeleted = 0)`.as('isShopEmpty'),
+      sql<number>`(SELECT count(*) FROM documentConflicts)`.as('conflictCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  const { lowCount, highCount } = await countAlerts(ledger);
+  const onlineOrders = await sumPendingOnlineOrders(ledger);
+  return {
+    isShopEmpty,
+    conflictCount,
+    lowStockCount: lowCount,
+    highStockCount: highCount,
+    ...onlineOrders,
+    openOrderCount: (await countOpenOrders(ledger)) - onlineOrders.pendingOnlineOrderCount,
+    duplicateBarcodeCount: await countDuplicateBarcodes(ledger),
+    overdrawnMemberCount: await countOverdrawnMembers(ledger),
+  };
 }
