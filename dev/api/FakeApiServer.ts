@@ -9,12 +9,14 @@ import { createEmitter } from '../../src/platform/createEmitter';
 import type { NetworkService } from '../../src/platform/deviceServices';
 import { FakeHttpError, type FakeRoute, matchPath } from './fakeRoute';
 import { authRoutes } from './routes/authRoutes';
+import { lookupRoutes } from './routes/lookupRoutes';
 import { shopRoutes } from './routes/shopRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 
 const ROUTES: FakeRoute[] = [
   // One entry per area.
   ...authRoutes,
+  ...lookupRoutes,
   ...syncRoutes,
   ...shopRoutes,
 ];
