@@ -5,10 +5,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlatformContext } from './context/PlatformContext';
 import { ToastProvider } from './context/ToastContext';
 import { DeviceGate } from './navigation/DeviceGate';
+import { LedgerGate } from './navigation/LedgerGate';
 import { RootNavigator, type RootNavigatorProps } from './navigation/RootNavigator';
 import { SessionGate } from './navigation/SessionGate';
 import { ShopGate } from './navigation/ShopGate';
-import { LedgerGate } from './navigation/LedgerGate';
+import { SyncProvider } from './navigation/SyncProvider';
 import type { PlatformServices } from './platform/platformServices';
 
 interface AppProps extends RootNavigatorProps {
@@ -28,9 +29,11 @@ export function App({ platformServices, httpAdapter, navigationRef }: AppProps) 
             <DeviceGate>
               <SessionGate httpAdapter={httpAdapter}>
                 <ShopGate>
-                  <LedgerGate>
-                    <RootNavigator navigationRef={navigationRef} />
-                  </LedgerGate>
+                  <SyncProvider>
+                    <LedgerGate>
+                      <RootNavigator navigationRef={navigationRef} />
+                    </LedgerGate>
+                  </SyncProvider>
                 </ShopGate>
               </SessionGate>
             </DeviceGate>

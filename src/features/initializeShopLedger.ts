@@ -1,6 +1,7 @@
 import { i18n } from '../i18n';
 import type { Ledger } from '../services/ledger';
 import { initializeLedger } from '../services/shop/initializeLedger';
+import { setInitialSyncPending } from '../sync/initialSync';
 import type { Session } from './sessionSlice';
 
 /** Creates the default records of empty books, named in the app's language. */
@@ -14,4 +15,6 @@ export async function initializeShopLedger(ledger: Ledger, shop: Session['shop']
     retailLevelName: i18n.t('auth:defaults.retailLevel'),
     wholesaleLevelName: i18n.t('auth:defaults.wholesaleLevel'),
   });
+  // A first sync that a lapsed plan interrupted must no longer hold the books closed.
+  await setInitialSyncPending(ledger, false);
 }

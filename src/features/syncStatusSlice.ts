@@ -16,3 +16,5 @@ export const syncStatusSlice = createSlice({
     },
   },
 });
+
+export const { syncCompleted } = syncStatusSlice.actions;

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, Ref } from 'react';
+import { CaptureProvider } from '../screens/printing/components/CaptureProvider';
 import { BackgroundWork } from './BackgroundWork';
 import { ConfirmDiscardProvider } from './ConfirmDiscardProvider';
 import { stackRoutes } from './stackRoutes';
@@ -24,15 +25,17 @@ export interface RootNavigatorProps {
 export function RootNavigator({ navigationRef }: RootNavigatorProps) {
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
-      <ConfirmDiscardProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {routeEntries.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </ConfirmDiscardProvider>
-      <BackgroundWork />
+      <CaptureProvider>
+        <ConfirmDiscardProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {routeEntries.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </ConfirmDiscardProvider>
+        <BackgroundWork />
+      </CaptureProvider>
     </NavigationContainer>
   );
 }

@@ -30,7 +30,7 @@ export type TabParamList = {
   Home: undefined;
   Documents: undefined;
   Goods: undefined;
-  Contacts: { kind?: PartyKind; status?: 'owing' } | undefined;
+  Contacts: { kind?: PartyKind; status?: 'active' | 'owing' | 'archived' } | undefined;
   More: undefined;
 };
 

@@ -10,12 +10,9 @@ export function setInitialSyncPending(ledger: Ledger, isPending: boolean): Promi
   return setLocalValue(ledger.database, INITIAL_SYNC_KEY, isPending);
 }
 
-export async function isInitialSyncPending(ledger: Ledger): Promise<boolean> {
-  return (await getLocalValue<boolean>(ledger.database, INITIAL_SYNC_KEY)) ?? false;
-}
-
 /** Returns null while the ledger is empty or only partly pulled, when its figures would be wrong. */
 export async function findReadyShopSettings(ledger: Ledger): Promise<ShopSettings | null> {
   const [settings] = await getRecords(ledger, 'shopSettings', [SHOP_SETTINGS_ID]);
-  return settings && !(await isInitialSyncPending(ledger)) ? settings : null;
+  const isPending = await getLocalValue<boolean>(ledger.database, INITIAL_SYNC_KEY);
+  return settings && !isPending ? settings : null;
 }

@@ -11,6 +11,7 @@ import { getDatabaseFileName } from '../features/openShop';
 import type { RootStackParamList } from '../navigation/types';
 import type { Ledger } from '../services/ledger';
 import { createSharedDatabaseService } from './createSharedDatabaseService';
+import { readViewText } from './readViewText';
 
 interface DeviceOptions {
   /** The initial state of the fake device, such as `{ isOnline: false }`. */
@@ -20,7 +21,11 @@ interface DeviceOptions {
 /** A device and a server with no account. Nothing is rendered until `start` is called. */
 export function createTestApp(options: DeviceOptions = {}) {
   const databases = createSharedDatabaseService();
-  const { services, controls } = createFakeServices({ databases, initialState: options.device });
+  const { services, controls } = createFakeServices({
+    databases,
+    initialState: options.device,
+    renderView: readViewText,
+  });
   const apiServer = new FakeApiServer({ network: services.network });
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
 

@@ -54,9 +54,18 @@ export const auth = {
       title: 'Your books are on another phone',
       message: 'On the free plan, your books stay on the phone where you made them.',
     },
+    notUploaded: {
+      title: 'Your books are on another phone',
+      message: 'Open Tillbook on that phone while it is online, and they arrive here.',
+    },
+    lapsed: {
+      title: 'Your plan has ended',
+      message:
+        'Your books are kept in the cloud. Start here and renew under More › Subscription to get them back.',
+    },
     missing: {
       title: 'Your books are not on this phone',
-      message: 'They were here before. On the free plan, a backup brings them back.',
+      message: 'They were here before. A backup brings them back.',
     },
     backup: {
       title: 'Use a backup',

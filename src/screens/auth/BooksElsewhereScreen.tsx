@@ -14,13 +14,16 @@ import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useSession } from '../../hooks/useSession';
 import { useSignOutAction } from '../../hooks/useSignOutAction';
 
+interface BooksElsewhereScreenProps {
+  situation: 'otherDevice' | 'notUploaded' | 'missing' | 'lapsed';
+}
+
 /** The shop exists, but neither this device nor the server can supply its books. */
-export function BooksElsewhereScreen({ wasOpenedHere }: { wasOpenedHere: boolean }) {
+export function BooksElsewhereScreen({ situation }: BooksElsewhereScreenProps) {
   const { t } = useTranslation('auth');
   const { shop } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const startEmptyLedger = useLedgerMutation(initializeShopLedger);
-  const situation = wasOpenedHere ? 'missing' : 'otherDevice';
 
   return (
     <Screen
@@ -45,7 +48,7 @@ export function BooksElsewhereScreen({ wasOpenedHere }: { wasOpenedHere: boolean
           title={t('elsewhere.backup.title')}
           subtitle={t('elsewhere.backup.message')}
         />
-        {shop.hasOtherDevices && (
+        {situation === 'otherDevice' && (
           <ListRow
             leading={<IconTile icon="sync-outline" tone="info" />}
             title={t('elsewhere.upgrade.title')}

@@ -6,6 +6,8 @@ import { initializeShopLedger } from '../../features/initializeShopLedger';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useSession } from '../../hooks/useSession';
 import { useSignOutAction } from '../../hooks/useSignOutAction';
+import { useSync } from '../../hooks/useSync';
+import { InitialSyncScreen } from '../sync/InitialSyncScreen';
 import { BooksElsewhereScreen } from './BooksElsewhereScreen';
 import { LaunchScreen } from './LaunchScreen';
 
@@ -27,10 +29,14 @@ function NewLedgerScreen() {
 
 /** Starts empty books unasked only when the shop cannot have books anywhere else. */
 export function EmptyLedgerScreen() {
-  const { shop } = useSession();
+  const { shop, membership } = useSession();
+  const sync = useSync();
   const wasOpenedHere = useDeviceSelector(state => state.session.openedShopIds.includes(shop.id));
+  const canPullLedger = sync.isEnabled && (shop.hasSyncedLedger || sync.progress !== null);
 
-  if (wasOpenedHere || shop.hasOtherDevices || shop.hasSyncedLedger)
-    return <BooksElsewhereScreen wasOpenedHere={wasOpenedHere} />;
-  return <NewLedgerScreen />;
+  if (canPullLedger || membership.role === 'staff') return <InitialSyncScreen />;
+  if (shop.hasSyncedLedger) return <BooksElsewhereScreen situation="lapsed" />;
+  if (wasOpenedHere) return <BooksElsewhereScreen situation="missing" />;
+  if (!shop.hasOtherDevices) return <NewLedgerScreen />;
+  return <BooksElsewhereScreen situation={sync.isEnabled ? 'notUploaded' : 'otherDevice'} />;
 }

@@ -1,3 +1,9 @@
-export type SyncParamList = {};
+import { SyncScreen } from './SyncScreen';
 
-export const syncRoutes = {};
+export type SyncParamList = {
+  Sync: undefined;
+};
+
+export const syncRoutes = {
+  Sync: SyncScreen,
+};
