@@ -1,5 +1,6 @@
 import { useAlertNotifications } from '../hooks/useAlertNotifications';
 import { useShopProfileUpload } from '../hooks/useShopProfileUpload';
+import { usePrintQueueRunner } from '../screens/printing/hooks/usePrintQueueRunner';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 /** Runs while a shop is open, whichever screen is showing. Each area adds one hook call here. */
@@ -7,5 +8,6 @@ export function BackgroundWork() {
   useShopProfileUpload();
   useAlertNotifications();
   useNotificationNavigation();
+  usePrintQueueRunner();
   return null;
 }

@@ -10,6 +10,7 @@ export const more = {
     books: 'Books',
     selling: 'Selling',
     stock: 'Stock',
+    data: 'Your data',
     account: 'Settings',
   },
   items: {
@@ -44,6 +45,10 @@ export const more = {
     writeOff: {
       title: 'Write off stock',
       detail: 'Damaged, expired or lost goods',
+    },
+    sync: {
+      title: 'Sync',
+      detail: 'Keep every device up to date',
     },
     printSettings: {
       title: 'Print settings',

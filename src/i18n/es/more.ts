@@ -10,6 +10,7 @@ export const more = {
     books: 'Contabilidad',
     selling: 'Ventas',
     stock: 'Inventario',
+    data: 'Tus datos',
     account: 'Ajustes',
   },
   items: {
@@ -44,6 +45,10 @@ export const more = {
     writeOff: {
       title: 'Dar de baja',
       detail: 'Artículos dañados, caducados o perdidos',
+    },
+    sync: {
+      title: 'Sincronización',
+      detail: 'Todos tus dispositivos al día',
     },
     printSettings: {
       title: 'Ajustes de impresión',

@@ -10,6 +10,7 @@ export const more = {
     books: '账务',
     selling: '销售',
     stock: '库存',
+    data: '数据',
     account: '设置',
   },
   items: {
@@ -44,6 +45,10 @@ export const more = {
     writeOff: {
       title: '报损',
       detail: '损坏、过期或丢失的商品',
+    },
+    sync: {
+      title: '同步',
+      detail: '让每台设备保持一致',
     },
     printSettings: {
       title: '打印设置',

@@ -83,6 +83,17 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
     ],
   },
   {
+    key: 'data',
+    items: [
+      {
+        key: 'sync',
+        icon: 'sync-outline',
+        tone: 'primary',
+        open: navigation => navigation.navigate('Sync'),
+      },
+    ],
+  },
+  {
     key: 'account',
     items: [
       {
