@@ -5,7 +5,7 @@ import type { Party, PartyKind } from '../../domain/masterRecords';
 import type { Money } from '../../domain/units';
 import type { Ledger } from '../ledger';
 
-export const PARTY_PAGE_SIZE = 40;
+const DEFAULT_RESULT_COUNT = 40;
 
 export interface PartySummary extends Party {
   /** Positive when a customer owes the shop, or the shop owes a supplier. */
@@ -76,7 +76,7 @@ export function listParties(
   ledger: Ledger,
   { kind, query = '', status = 'active' }: PartyFilter,
   offset = 0,
-  limit = PARTY_PAGE_SIZE,
+  limit = DEFAULT_RESULT_COUNT,
 ): Promise<PartySummary[]> {
   let parties = selectParties(ledger)
     .where(STATUS_CONDITIONS[status])

@@ -23,7 +23,7 @@ interface SharedStatement {
 /** Reads a whole statement on demand, since the screens hold only its first pages. */
 export function useLoadSharedStatement(): UseMutationResult<
   SharedStatement,
-  Error,
+  unknown,
   StatementRequest
 > {
   const { t } = useTranslation(['contacts', 'common']);
