@@ -15,6 +15,8 @@ from tillbook.error_handlers import register_error_handlers
 from tillbook.errors import ErrorResponse
 from tillbook.files.router import router as files_router
 from tillbook.logs import RequestLogMiddleware
+from tillbook.printing.cloudprnt import router as cloudprnt_router
+from tillbook.printing.router import router as printing_router
 from tillbook.settings import Settings
 from tillbook.shops.router import router as shops_router
 from tillbook.signals.hub import SignalHub
@@ -35,6 +37,8 @@ ROUTERS = (
     signals_router,
     files_router,
     catalog_router,
+    printing_router,
+    cloudprnt_router,
 )
 
 

@@ -14,6 +14,8 @@ from tillbook.auth.tasks import list_undelivered_codes
 from tillbook.billing.tasks import CHECK_RECEIPT_TASK, list_due_receipts
 from tillbook.database import SessionFactory, create_database_engine, create_session_factory
 from tillbook.files.tasks import DELETE_SHOP_FILES_TASK, list_orphaned_directories
+from tillbook.printing.jobs import delete_expired_jobs
+from tillbook.printing.tasks import CONVERT_PRINT_JOB_TASK, list_unconverted_jobs
 from tillbook.rate_limits import delete_expired_windows
 from tillbook.settings import Settings
 from tillbook.staff.tasks import DELIVER_INVITATION_TASK, list_undelivered_invitations
@@ -33,11 +35,13 @@ SWEEPS = (
     Sweep(DELIVER_CODE_TASK, list_undelivered_codes, timedelta(seconds=15)),
     Sweep(DELIVER_INVITATION_TASK, list_undelivered_invitations, timedelta(minutes=5)),
     Sweep(CHECK_RECEIPT_TASK, list_due_receipts, timedelta(minutes=1)),
+    Sweep(CONVERT_PRINT_JOB_TASK, list_unconverted_jobs, timedelta(seconds=15)),
     Sweep(DELETE_SHOP_FILES_TASK, list_orphaned_directories, timedelta(minutes=5)),
 )
 
 CLEANUPS: tuple[Callable[[Session], None], ...] = (
     delete_expired_codes,
+    delete_expired_jobs,
     delete_expired_sessions,
     delete_expired_windows,
 )

@@ -6,6 +6,7 @@ from tillbook.auth.codes import DELIVER_CODE_TASK
 from tillbook.auth.tasks import deliver_code
 from tillbook.billing.tasks import CHECK_RECEIPT_TASK, check_receipt
 from tillbook.files.tasks import DELETE_SHOP_FILES_TASK, delete_shop_files
+from tillbook.printing.tasks import CONVERT_PRINT_JOB_TASK, convert_print_job
 from tillbook.staff.tasks import DELIVER_INVITATION_TASK, deliver_invitation
 from tillbook.task_queue import create_celery
 from tillbook.worker_context import WorkerContext
@@ -18,6 +19,7 @@ TASKS: dict[str, Task] = {
     DELIVER_INVITATION_TASK: deliver_invitation,
     CHECK_RECEIPT_TASK: check_receipt,
     DELETE_SHOP_FILES_TASK: delete_shop_files,
+    CONVERT_PRINT_JOB_TASK: convert_print_job,
 }
 
 
