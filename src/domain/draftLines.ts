@@ -4,6 +4,7 @@ import { createId } from './ids';
 import { MAX_LINE_COUNT, MAX_QUANTITY } from './limits';
 import type { Pack, Product, ShopSettings } from './masterRecords';
 import { getPackPrices, resolvePackSalePrice, resolveSalePrice, resolveTaxRate } from './pricing';
+import { DEFAULT_UNIT } from './recordDefaults';
 import { normalizeText } from './text';
 import { QUANTITY_SCALE, type Money, type Quantity, type Rate } from './units';
 
@@ -22,6 +23,8 @@ export interface DraftLine {
   /** An `override` survives repricing. With `missing` the product has no price: `unitPrice` is 0. */
   priceSource: 'list' | 'override' | 'missing';
   taxRate: Rate;
+  /** The unknown barcode that started a free-text line. Its product will get it. */
+  barcode?: string;
 }
 
 export interface PriceableProduct extends Product {
@@ -73,7 +76,7 @@ export function createProductLine(
 }
 
 export function createFreeTextLine(
-  fields: Pick<DraftLine, 'name' | 'unit' | 'quantity' | 'unitPrice'>,
+  fields: Pick<DraftLine, 'name'> & Partial<DraftLine>,
   settings: PricingContext['settings'],
 ): DraftLine {
   return {
@@ -81,11 +84,24 @@ export function createFreeTextLine(
     productId: null,
     packId: null,
     imageFileName: null,
+    unit: DEFAULT_UNIT,
     packFactor: QUANTITY_SCALE,
-    priceSource: 'override',
+    quantity: QUANTITY_SCALE,
+    unitPrice: 0,
+    priceSource: fields.unitPrice === undefined ? 'missing' : 'override',
     taxRate: resolveTaxRate(settings, null),
     ...fields,
   };
+}
+
+/** A price that differs from both the line's former price and `listPrice` is an override. */
+export function setLinePrice(
+  line: DraftLine,
+  unitPrice: Money,
+  listPrice: Money | null,
+): DraftLine {
+  if (unitPrice === line.unitPrice && line.priceSource !== 'missing') return line;
+  return { ...line, unitPrice, priceSource: unitPrice === listPrice ? 'list' : 'override' };
 }
 
 /** A repeat at the list price joins the line whatever its price, so a haggled price is kept. */

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
@@ -9,10 +10,17 @@ interface DocumentRowProps {
   summary: DocumentSummary;
   /** Shows the time instead of the date, under a header that names the day. */
   isUnderDayHeader?: boolean;
+  /** Names the type instead of the party, in a list where every row has the same party. */
+  isTitledByType?: boolean;
 }
 
 /** Opens the document when pressed. */
-export function DocumentRow({ summary, isUnderDayHeader = false }: DocumentRowProps) {
+export function DocumentRow({
+  summary,
+  isUnderDayHeader = false,
+  isTitledByType = false,
+}: DocumentRowProps) {
+  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { formatTime, formatRelativeDate } = useFormatters();
   const { getTitle, getBadge, getValue } = useDocumentLabels();
@@ -23,7 +31,7 @@ export function DocumentRow({ summary, isUnderDayHeader = false }: DocumentRowPr
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={summary.isVoid ? 'neutral' : tone} />}
-      title={getTitle(summary)}
+      title={isTitledByType ? t(`documentTypes.${summary.type}`) : getTitle(summary)}
       subtitle={`${summary.number} · ${time}`}
       value={getValue(summary)}
       valueColor={summary.isVoid ? 'textMuted' : 'text'}

@@ -3,9 +3,9 @@ import { AppText, ListRow, Stepper, SwipeableRow, type BadgeProps } from '../../
 import { useFormatters } from '../../../context/FormatContext';
 import { multiplyPrice } from '../../../domain/arithmetic';
 import type { DraftLine } from '../../../domain/draftLines';
-import { DEFAULT_UNIT } from '../../../domain/recordDefaults';
 import type { Quantity } from '../../../domain/units';
 import { ProductImage } from '../../goods/components/ProductImage';
+import { useUnitPriceText } from '../useUnitPriceText';
 
 interface LineRowProps {
   line: DraftLine;
@@ -18,12 +18,8 @@ interface LineRowProps {
 
 export function LineRow({ line, onPress, onQuantityChange, onRemove }: LineRowProps) {
   const { t } = useTranslation(['editor', 'common']);
-  const { formatMoney, formatUnit } = useFormatters();
-  const price = formatMoney(line.unitPrice);
-  const priceText =
-    line.unit === DEFAULT_UNIT
-      ? t('line.priceEach', { price })
-      : t('line.pricePerUnit', { price, unit: formatUnit(line.unit) });
+  const { formatMoney } = useFormatters();
+  const priceText = useUnitPriceText(line);
 
   function getBadge(): BadgeProps | undefined {
     if (line.productId === null) return { label: t('line.new'), tone: 'info' };

@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import { DomainError } from '../../domain/errors';
+import { useLedger } from '../../hooks/useLedger';
+import { useLedgerMutation } from '../../hooks/useLedgerMutation';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useShowError } from '../../hooks/useShowError';
+import type { ReturnInput, TradeInput } from '../../services/documents/documentInput';
+import { postDocument } from '../../services/documents/postDocument';
+
+interface DocumentPosting {
+  submitDocument: (input: TradeInput | ReturnInput) => void;
+  isPending: boolean;
+  /** Set while the owner decides whether to sell past the customer's credit limit. */
+  creditLimitError: DomainError | null;
+  clearCreditLimitError: () => void;
+}
+
+/** Posts the editor's document, then replaces the editor with the saved screen. */
+export function usePostDocument(onPosted: () => void): DocumentPosting {
+  const navigation = useRootNavigation();
+  const { actor } = useLedger();
+  const showError = useShowError();
+  const [creditLimitError, setCreditLimitError] = useState<DomainError | null>(null);
+  // A second tap can arrive before the button has rendered as busy.
+  const isSubmitted = useRef(false);
+
+  const posting = useLedgerMutation(postDocument, {
+    onSuccess: ({ id }) => {
+      onPosted();
+      navigation.replace('DocumentDetail', { documentId: id, isJustSaved: true });
+    },
+    onError: error => {
+      isSubmitted.current = false;
+      const isOverLimit =
+        error instanceof DomainError && error.code === 'ledger.creditLimitExceeded';
+      if (isOverLimit && actor.role === 'owner') setCreditLimitError(error);
+      else showError(error);
+    },
+  });
+
+  function submitDocument(input: TradeInput | ReturnInput): void {
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+    setCreditLimitError(null);
+    posting.mutate(input);
+  }
+
+  return {
+    submitDocument,
+    isPending: posting.isPending,
+    creditLimitError,
+    clearCreditLimitError: () => setCreditLimitError(null),
+  };
+}

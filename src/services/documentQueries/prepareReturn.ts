@@ -1,0 +1,30 @@
+import type { LedgerDocument } from '../../domain/documents';
+import type { ReturnBasis } from '../../domain/returns';
+import { getReturnBasis } from '../documents/buildReturnContent';
+import { getDocument } from '../documents/getDocuments';
+import type { Ledger } from '../ledger';
+
+export interface PreparedReturn {
+  basis: ReturnBasis;
+  /** The return that is being corrected. */
+  replaced: LedgerDocument | null;
+}
+
+/** When a return is corrected, the basis is as if that return had not been posted. */
+export async function prepareReturn(
+  ledger: Ledger,
+  originalId: string,
+  replacedDocumentId?: string,
+): Promise<PreparedReturn> {
+  const basis = await getReturnBasis(ledger, originalId);
+  if (!replacedDocumentId) return { basis, replaced: null };
+
+  const replaced = await getDocument(ledger, replacedDocumentId);
+  const { original } = basis;
+  const earlierReturns = basis.earlierReturns.filter(({ id }) => id !== replaced.id);
+  const outstanding = Math.min(
+    basis.outstanding + replaced.total - replaced.paid,
+    original.total - original.paid,
+  );
+  return { basis: { original, earlierReturns, outstanding }, replaced };
+}
