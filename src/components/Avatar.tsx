@@ -7,6 +7,8 @@ import { Tile } from './Tile';
 interface AvatarProps {
   name: string;
   imageUri?: string | null;
+  /** A picture that failed to load is tried again when this changes. */
+  retryKey?: number;
   tone?: Tone;
   size?: number;
 }
@@ -20,17 +22,24 @@ function getInitials(name: string): string {
 }
 
 /** Shows the picture, or the name's initials when there is none or it fails to load. */
-export function Avatar({ name, imageUri, tone = 'primary', size = sizes.tile }: AvatarProps) {
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+export function Avatar({
+  name,
+  imageUri,
+  retryKey = 0,
+  tone = 'primary',
+  size = sizes.tile,
+}: AvatarProps) {
+  const attempt = `${retryKey} ${imageUri}`;
+  const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
 
-  if (imageUri && imageUri !== failedUri) {
+  if (imageUri && attempt !== failedAttempt) {
     return (
       <Tile tone="neutral" size={size}>
         <Image
           source={{ uri: imageUri }}
           style={{ width: size, height: size }}
           resizeMethod="resize"
-          onError={() => setFailedUri(imageUri)}
+          onError={() => setFailedAttempt(attempt)}
         />
       </Tile>
     );

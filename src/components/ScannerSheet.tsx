@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { MAX_BARCODE_LENGTH } from '../domain/limits';
 import { radii } from '../theme';
 import { IconButton } from './IconButton';
@@ -19,6 +19,15 @@ interface ScannerSheetProps {
 function BarcodeEntry({ onScan }: Pick<ScannerSheetProps, 'onScan'>) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  // The field has focus from the start, for a scanner gun, but raises the keyboard only on a tap.
+  const [isTyping, setIsTyping] = useState(false);
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!isTyping) return;
+    input.current?.blur();
+    input.current?.focus();
+  }, [isTyping]);
 
   function submitBarcode(barcode: string) {
     setText('');
@@ -27,6 +36,10 @@ function BarcodeEntry({ onScan }: Pick<ScannerSheetProps, 'onScan'>) {
 
   return (
     <TextField
+      ref={input}
+      autoFocus
+      showSoftInputOnFocus={isTyping}
+      onPressIn={() => setIsTyping(true)}
       label={t('scanner.typeLabel')}
       hint={t('scanner.typeHint')}
       value={text}

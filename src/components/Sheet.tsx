@@ -126,13 +126,16 @@ export function Sheet({ isVisible = true, ...props }: SheetProps) {
   return isVisible ? <SheetModal {...props} /> : null;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxSheetWidth,
+    borderWidth: isDark ? 1 : 0,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

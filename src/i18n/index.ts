@@ -23,11 +23,27 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   zh: '简体中文',
 };
 
+/**
+ * Spanish has a separate plural category, `many`, for whole millions. Without a `_many` text
+ * i18next would fall back to English, so each `_other` text stands in for it.
+ */
+function addManyForms(translations: object): Record<string, object | string> {
+  return Object.fromEntries(
+    Object.entries(translations).flatMap(([key, value]: [string, object | string]) => {
+      if (typeof value !== 'string') return [[key, addManyForms(value)]];
+      return [key, key.replace(/_other$/, '_many')].map((name): [string, object | string] => [
+        name,
+        value,
+      ]);
+    }),
+  );
+}
+
 export const i18n = createInstance();
 
 // Resources are bundled and `initAsync` is off, so initialization completes synchronously.
 void i18n.use(initReactI18next).init({
-  resources: { en, es, zh },
+  resources: { en, es: addManyForms(es), zh },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -6,7 +6,6 @@ import {
   Card,
   FormNumberField,
   FormTextField,
-  Row,
   SectionTitle,
 } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
@@ -29,20 +28,17 @@ function PackPriceFields({ control, index }: { control: ProductFormControl; inde
   const isCostVisible = usePermission('reports');
   return (
     <>
-      <Row align="flex-end">
-        <FormNumberField
-          isFlexible
-          control={control}
-          name={`packs.${index}.retailPrice`}
-          label={t('packs.retailPrice')}
-        />
-        <FormNumberField
-          isFlexible
-          control={control}
-          name={`packs.${index}.wholesalePrice`}
-          label={t('packs.wholesalePrice')}
-        />
-      </Row>
+      <FormNumberField
+        control={control}
+        name={`packs.${index}.retailPrice`}
+        label={t('packs.retailPrice')}
+      />
+      <FormNumberField
+        control={control}
+        name={`packs.${index}.wholesalePrice`}
+        label={t('packs.wholesalePrice')}
+      />
+
       {isCostVisible && (
         <FormNumberField
           control={control}
@@ -71,23 +67,20 @@ export function PackFields({ control }: { control: ProductFormControl }) {
       )}
       {packs.map((pack, index) => (
         <Card key={pack.id} gap="lg">
-          <Row align="flex-start">
-            <FormTextField
-              isFlexible
-              control={control}
-              name={`packs.${index}.name`}
-              label={t('packs.name')}
-              placeholder={formatUnit('carton')}
-              autoCapitalize="none"
-            />
-            <FormNumberField
-              isFlexible
-              control={control}
-              name={`packs.${index}.factor`}
-              label={t('packs.factor')}
-              suffix={formatUnit(unit, 0)}
-            />
-          </Row>
+          <FormTextField
+            control={control}
+            name={`packs.${index}.name`}
+            label={t('packs.name')}
+            placeholder={formatUnit('carton')}
+            autoCapitalize="none"
+          />
+          <FormNumberField
+            control={control}
+            name={`packs.${index}.factor`}
+            label={t('packs.factor')}
+            suffix={formatUnit(unit, 0)}
+          />
+
           <BarcodeField
             control={control}
             name={`packs.${index}.barcode`}

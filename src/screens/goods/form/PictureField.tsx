@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, AppText, Avatar, IconTile, Touchable } from '../../../components';
+import { ActionSheet, Avatar, IconTile, Touchable } from '../../../components';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useToast } from '../../../context/ToastContext';
 import { createId } from '../../../domain/ids';
 import { useShowError } from '../../../hooks/useShowError';
 import type { ImageSource } from '../../../platform/mediaServices';
-import { spacing } from '../../../theme';
 import { ProductImage } from '../components/ProductImage';
 import type { ProductFormControl } from './productFormValues';
 
-const PICTURE_SIZE = 88;
+const PICTURE_SIZE = 72;
 
 export function PictureField({ control }: { control: ProductFormControl }) {
   const { t } = useTranslation(['goods', 'common']);
@@ -44,13 +43,10 @@ export function PictureField({ control }: { control: ProductFormControl }) {
   return (
     <>
       <Touchable
+        aria-label={image ? t('picture.change') : t('picture.add')}
         onPress={() => setIsMenuOpen(true)}
-        style={{ alignSelf: 'center', alignItems: 'center', gap: spacing.sm }}
       >
         {renderPicture()}
-        <AppText variant="captionStrong" color="primary">
-          {image ? t('picture.change') : t('picture.add')}
-        </AppText>
       </Touchable>
       <ActionSheet
         isVisible={isMenuOpen}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, FormTextField, FormUnitField } from '../../../components';
+import { Card, FormTextField, FormUnitField, Row, SectionTitle } from '../../../components';
 import { useShopSettings } from '../../../hooks/useShopSettings';
 import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
@@ -15,10 +15,17 @@ export function ProductFields({ control, data }: Pick<ProductForm, 'control' | '
   return (
     <>
       <Card gap="lg">
-        <PictureField control={control} />
-        <FormTextField control={control} name="name" label={t('common:fields.name')} />
+        <Row align="flex-start">
+          <PictureField control={control} />{' '}
+          <FormTextField isFlexible control={control} name="name" label={t('common:fields.name')} />
+        </Row>
         <BarcodeField control={control} name="barcode" label={t('common:fields.barcode')} />
         <FormUnitField control={control} name="unit" label={t('common:fields.unit')} />
+      </Card>
+      <PriceFields control={control} data={data} />
+      <StockFields control={control} data={data} />
+      <SectionTitle title={t('detail.details')} />
+      <Card gap="lg">
         <CategoryField control={control} />
         <FormTextField
           control={control}
@@ -29,8 +36,6 @@ export function ProductFields({ control, data }: Pick<ProductForm, 'control' | '
           autoCorrect={false}
         />
       </Card>
-      <PriceFields control={control} data={data} />
-      <StockFields control={control} data={data} />
       {isPacksEnabled && <PackFields control={control} />}
     </>
   );

@@ -45,13 +45,12 @@ export function StockFields({ control, data }: Pick<ProductForm, 'control' | 'da
             </AppText>
           )}
         </Column>
-        {data.stores.length > 1 && actor.role === 'owner' && (
+        {data.stores.length > 1 && actor.role === 'owner' && !data.hasDocuments && (
           <FormSelectField
             control={control}
             name="openingStoreId"
             label={t('form.openingStore')}
             options={data.stores.map(({ id, name }) => ({ value: id, label: name }))}
-            isDisabled={data.hasDocuments}
           />
         )}
         <Column gap="xs">
