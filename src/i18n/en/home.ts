@@ -1,5 +1,4 @@
 export const home = {
-  savedOnPhone: 'Saved on this phone',
   alerts: 'Alerts',
   recent: 'Latest documents',
   welcome: {
@@ -39,6 +38,12 @@ export const home = {
   },
   attention: {
     title: 'Needs attention',
+    rejectedChanges_one: '{{count}} change not synced',
+    rejectedChanges_other: '{{count}} changes not synced',
+    rejectedChangesDetail: 'See why, then retry or discard',
+    printJobs_one: '{{count}} job not printed',
+    printJobs_other: '{{count}} jobs not printed',
+    printJobsDetail: 'Check the printer, then retry',
     stockAlerts_one: '{{count}} stock alert',
     stockAlerts_other: '{{count}} stock alerts',
     lowStock_one: '{{count}} running low',

@@ -1,5 +1,4 @@
 export const home = {
-  savedOnPhone: 'Guardado en este teléfono',
   alerts: 'Alertas',
   recent: 'Últimos documentos',
   welcome: {
@@ -39,6 +38,12 @@ export const home = {
   },
   attention: {
     title: 'Requiere atención',
+    rejectedChanges_one: '{{count}} cambio sin sincronizar',
+    rejectedChanges_other: '{{count}} cambios sin sincronizar',
+    rejectedChangesDetail: 'Mira el motivo y reintenta o descarta',
+    printJobs_one: '{{count}} trabajo sin imprimir',
+    printJobs_other: '{{count}} trabajos sin imprimir',
+    printJobsDetail: 'Revisa la impresora y reintenta',
     stockAlerts_one: '{{count}} alerta de existencias',
     stockAlerts_other: '{{count}} alertas de existencias',
     lowStock_one: '{{count}} por agotarse',

@@ -1,5 +1,4 @@
 export const home = {
-  savedOnPhone: '已保存在本机',
   alerts: '库存预警',
   recent: '最新单据',
   welcome: {
@@ -36,6 +35,10 @@ export const home = {
   },
   attention: {
     title: '待处理',
+    rejectedChanges_other: '{{count}} 项更改未同步',
+    rejectedChangesDetail: '查看原因后重试或放弃',
+    printJobs_other: '{{count}} 个任务未打印',
+    printJobsDetail: '请检查打印机后重试',
     stockAlerts_other: '{{count}} 条库存预警',
     lowStock_other: '{{count}} 件库存不足',
     highStock_other: '{{count}} 件库存过多',

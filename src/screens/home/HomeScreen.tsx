@@ -3,8 +3,10 @@ import { QueryState, Screen } from '../../components';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useShopSettings } from '../../hooks/useShopSettings';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { useToday } from '../../hooks/useToday';
 import { getHome } from '../../services/home/getHome';
+import { ClockNotice } from '../sync/components/ClockNotice';
 import { AttentionList } from './components/AttentionList';
 import { BalanceCards } from './components/BalanceCards';
 import { QuickActions } from './components/QuickActions';
@@ -15,6 +17,7 @@ import { WelcomeCard } from './components/WelcomeCard';
 export function HomeScreen() {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useRootNavigation();
+  const sync = useSyncSummary();
   const query = useLedgerQuery(['home', useToday()], getHome);
   const { lowStockCount = 0, highStockCount = 0 } = query.data?.status ?? {};
 
@@ -22,7 +25,8 @@ export function HomeScreen() {
     <Screen
       isTab
       title={useShopSettings().name}
-      subtitle={t('savedOnPhone')}
+      subtitle={[query.data?.storeName, sync.text].filter(Boolean).join(' · ')}
+      status={sync.status}
       actions={[
         {
           icon: 'search-outline',
@@ -37,6 +41,7 @@ export function HomeScreen() {
         },
       ]}
     >
+      <ClockNotice />
       <QueryState query={query}>
         {({ status, figures, recentDocuments }) => (
           <>

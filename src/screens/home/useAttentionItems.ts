@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
+import { selectFaultyJobCount } from '../../features/printQueueSlice';
+import { useAppSelector } from '../../features/store';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSync } from '../../hooks/useSync';
 import type { HomeStatus } from '../../services/home/getHomeStatus';
 import type { Tone } from '../../theme';
 
@@ -18,6 +21,8 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
   const { t } = useTranslation('home');
   const { formatMoney } = useFormatters();
   const { navigate } = useRootNavigation();
+  const { rejectedCount } = useSync();
+  const faultyJobCount = useAppSelector(selectFaultyJobCount);
   const { lowStockCount, highStockCount } = status;
   const alertDetails = [
     lowStockCount > 0 && t('attention.lowStock', { count: lowStockCount }),
@@ -25,6 +30,20 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
   ];
 
   const items: (AttentionItem | false)[] = [
+    rejectedCount > 0 && {
+      icon: 'cloud-offline-outline',
+      tone: 'danger',
+      title: t('attention.rejectedChanges', { count: rejectedCount }),
+      subtitle: t('attention.rejectedChangesDetail'),
+      onPress: () => navigate('Sync'),
+    },
+    faultyJobCount > 0 && {
+      icon: 'print-outline',
+      tone: 'danger',
+      title: t('attention.printJobs', { count: faultyJobCount }),
+      subtitle: t('attention.printJobsDetail'),
+      onPress: () => navigate('PrintQueue'),
+    },
     status.conflictCount > 0 && {
       icon: 'git-compare-outline',
       tone: 'danger',
