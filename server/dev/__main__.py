@@ -5,6 +5,7 @@ import contextlib
 import logging
 import shutil
 import sys
+from pathlib import Path
 
 import psycopg
 from alembic import command
@@ -12,7 +13,8 @@ from alembic import command
 from dev.app import create_development_app, create_development_worker_context
 from dev.databases import create_missing_database, create_temporary_database, drop_database
 from dev.settings import DATA_DIRECTORY, create_development_settings, get_database_url
-from tillbook.database import parse_database_url
+from tillbook.catalog.loading import load_catalog
+from tillbook.database import create_database_engine, create_session_factory, parse_database_url
 from tillbook.migrating import create_alembic_config, migrate_database
 from tillbook.scheduler import run_scheduler
 from tillbook.serving import serve_app
@@ -20,10 +22,14 @@ from tillbook.settings import Settings
 from tillbook.task_queue import CeleryTaskQueue, create_celery
 from tillbook.worker import run_worker
 
+SAMPLE_CATALOG_PATH = Path(__file__).parent / "catalog" / "products.csv"
+
 
 def prepare_database(settings: Settings) -> None:
     create_missing_database(settings.database_url)
     migrate_database(settings.database_url)
+    with create_session_factory(create_database_engine(settings.database_url)).begin() as session:
+        load_catalog(session, SAMPLE_CATALOG_PATH)
     # The broker creates its tables on first use, and processes that start together would race.
     celery = create_celery(settings)
     with celery.connection_for_write() as connection:

@@ -29,7 +29,7 @@ def issue_tokens(settings: Settings, auth_session: AuthSession) -> Tokens:
         "sid": str(auth_session.id),
         "exp": now + timedelta(seconds=settings.access_token_lifetime_seconds),
     }
-    access_token = jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    access_token = jwt.encode(claims, load_signing_key(settings), ALGORITHM)
     return Tokens(access_token=access_token, refresh_token=refresh_token)
 
 
@@ -37,7 +37,7 @@ def read_auth_session_id(settings: Settings, access_token: str) -> UUID:
     try:
         claims = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["exp", "sid"]},
@@ -45,3 +45,7 @@ def read_auth_session_id(settings: Settings, access_token: str) -> UUID:
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("invalid_token", "The access token is not valid.") from None
     return UUID(claims["sid"])
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)

@@ -43,6 +43,7 @@ def render_page(session: Session, actor: Actor, since: int, limit: int) -> str:
             "latestCursor": json.dumps(latest_cursor),
             "hasMore": json.dumps(end < latest_cursor),
             "accessKey": json.dumps(get_access_key(actor.membership)),
+            "isFundsWithheld": json.dumps(not actor.membership.has_permission("funds")),
             "serverTime": json.dumps(to_timestamp(get_current_time())),
         }
     )

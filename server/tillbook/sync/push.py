@@ -33,14 +33,19 @@ def push_changes(
     documents = DocumentBatch(session, membership, insert_changes)
     results = [apply_change(change, records, documents) for change in changes]
 
-    counters = itertools.count(shop.change_counter + 1)
+    previous_cursor = shop.change_counter
+    counters = itertools.count(previous_cursor + 1)
     records.write_rows(counters)
     documents.write_rows(counters)
-    last_counter = next(counters) - 1
-    if last_counter > shop.change_counter:
-        shop.change_counter = last_counter
+    shop.change_counter = next(counters) - 1
+    if shop.change_counter > previous_cursor:
         publish_signal(session, shop.id, "changes")
-    return PushResponse(results=results, records=records.get_current_records())
+    return PushResponse(
+        results=results,
+        records=records.get_current_records(),
+        previous_cursor=previous_cursor,
+        cursor=shop.change_counter,
+    )
 
 
 def apply_change(

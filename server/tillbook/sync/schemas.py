@@ -102,10 +102,15 @@ class PushResponse(Schema):
 
     `records` holds the current state of each record that a change named, whatever its result. A
     record that is absent does not exist on the server.
+
+    The push moved the shop from `previousCursor` to `cursor`, so a device at `previousCursor` can
+    skip pulling its own changes.
     """
 
     results: list[ChangeResult]
     records: RecordsByTable
+    previous_cursor: int
+    cursor: int
 
 
 class PullResponse(Schema):
@@ -118,4 +123,5 @@ class PullResponse(Schema):
     latest_cursor: int
     has_more: bool
     access_key: str
+    is_funds_withheld: bool
     server_time: int
