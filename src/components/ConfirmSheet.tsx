@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -51,11 +51,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet {...sheetProps} footer={footer}>
-      {Boolean(message) && (
-        <AppText color="textMuted" style={styles.message}>
-          {message}
-        </AppText>
-      )}
+      {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
       {effects.length > 0 && (
         <Card>
           {effects.map((effect, index) => (
@@ -72,6 +68,5 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: spacing.sm },
   effect: { flex: 1 },
 });

@@ -142,9 +142,9 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   },
   fill: { flex: 1 },
   header: {
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.md,
-    paddingTop: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingTop: 20,
     paddingBottom: spacing.sm,
   },
   scroller: { flexGrow: 0 },

@@ -22,7 +22,6 @@ export const goods = {
   },
   menu: {
     import: 'Import from a spreadsheet',
-    reorder: 'What to reorder',
   },
   matches: {
     title: 'Which product?',

@@ -22,7 +22,6 @@ export const goods = {
   },
   menu: {
     import: 'Importar de una hoja de cálculo',
-    reorder: 'Qué reponer',
   },
   matches: {
     title: '¿Qué producto?',

@@ -22,7 +22,6 @@ export const goods = {
   },
   menu: {
     import: '从表格导入',
-    reorder: '补货建议',
   },
   matches: {
     title: '是哪件商品？',

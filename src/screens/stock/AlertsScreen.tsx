@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CardList, ListRow, Screen } from '../../components';
+import { Button, CardList, ListRow, Screen } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useAlertCounts } from '../../hooks/useAlertCounts';
 import { useLedger } from '../../hooks/useLedger';
@@ -36,7 +36,7 @@ function AlertRow({ alert, isStoreShown, onPress }: AlertRowProps) {
 }
 
 export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation(['stock', 'planning']);
   const { formatCount } = useFormatters();
   const { actor } = useLedger();
   const list = useLedgerList(['alerts'], listAlerts);
@@ -44,7 +44,20 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
   const hasSeveralStores = useStoreOptions().length > 1;
 
   return (
-    <Screen layout="fill" title={t('alerts.title')} onBack={navigation.goBack}>
+    <Screen
+      layout="fill"
+      title={t('alerts.title')}
+      onBack={navigation.goBack}
+      footer={
+        counts.lowCount > 0 && (
+          <Button
+            label={t('planning:reorder.title')}
+            icon="cart-outline"
+            onPress={() => navigation.navigate('Reorder')}
+          />
+        )
+      }
+    >
       <CardList
         {...list}
         getKey={alert => `${alert.productId} ${alert.storeId}`}

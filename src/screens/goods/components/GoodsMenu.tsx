@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useStoreOptions } from '../../stock/components/useStoreOptions';
 
 export function GoodsMenu({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
-  const { t } = useTranslation(['goods', 'stock', 'common']);
+  const { t } = useTranslation(['goods', 'stock', 'planning', 'common']);
   const navigation = useRootNavigation();
   const hasSettingsAccess = usePermission('settings');
   const hasSeveralStores = useStoreOptions().length > 1;
@@ -29,6 +29,11 @@ export function GoodsMenu({ isVisible, onClose }: { isVisible: boolean; onClose:
           label: t('common:documentTypes.stockTransfer'),
           icon: 'git-compare-outline',
           onPress: () => navigation.navigate('StockTransfer'),
+        },
+        {
+          label: t('planning:reorder.title'),
+          icon: 'cart-outline',
+          onPress: () => navigation.navigate('Reorder'),
         },
         {
           label: t('categories.title'),

@@ -4,6 +4,7 @@ import { ScannerView, type ScanFeedback, type SearchField } from '../../../compo
 import { useToast } from '../../../context/ToastContext';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import type { BarcodeMatch } from '../../../services/products/findProductsByBarcode';
+import { HardwareScannerInput } from '../../checkout/scanning/HardwareScannerInput';
 import { useBarcodeLookup } from '../../goods/components/useBarcodeLookup';
 
 const BARCODE_PATTERN = /^\d{6,}$/;
@@ -16,10 +17,10 @@ interface ProductFinderOptions {
 }
 
 interface ProductFinder {
-  /** For the screen's header. A scanner gun types into it and submits. */
+  /** For the screen's header. Submitting a barcode in it counts as a scan. */
   search: ComponentProps<typeof SearchField>;
   isCameraOpen: boolean;
-  /** Render this above the list: the camera, and the choice between duplicate barcodes. */
+  /** Render this above the list: the camera, the scanner gun's field and the duplicate chooser. */
   scanner: ReactNode;
 }
 
@@ -47,6 +48,8 @@ export function useProductFinder({
     },
   });
 
+  const isListening = isVisible && !isPaused && matchSheet === null;
+
   function submitSearch(text: string) {
     if (!BARCODE_PATTERN.test(text.trim())) return;
     setSearchText('');
@@ -69,10 +72,11 @@ export function useProductFinder({
             onScan={lookUpBarcode}
             onHide={() => setIsCameraOpen(false)}
             feedback={feedback}
-            isPaused={isPaused || matchSheet !== null}
+            isPaused={!isListening}
           />
         )}
-        {matchSheet}
+        {isListening && <HardwareScannerInput onScan={lookUpBarcode} shouldKeepFocus={false} />}
+        {matchSheet}{' '}
       </>
     ),
   };
