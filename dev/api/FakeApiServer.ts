@@ -10,12 +10,14 @@ import type { NetworkService } from '../../src/platform/deviceServices';
 import { FakeHttpError, type FakeRoute, matchPath } from './fakeRoute';
 import { authRoutes } from './routes/authRoutes';
 import { lookupRoutes } from './routes/lookupRoutes';
+import { printRoutes } from './routes/printRoutes';
 import { shopRoutes } from './routes/shopRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 
 const ROUTES: FakeRoute[] = [
   // One entry per area.
   ...authRoutes,
+  ...printRoutes,
   ...lookupRoutes,
   ...syncRoutes,
   ...shopRoutes,

@@ -14,6 +14,10 @@ export const more = {
     account: 'Settings',
   },
   items: {
+    reports: {
+      title: 'Reports',
+      detail: 'Sales, profit, stock and ageing',
+    },
     funds: {
       title: 'Funds',
       detail: 'Accounts, expenses and transfers',

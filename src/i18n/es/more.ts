@@ -14,6 +14,10 @@ export const more = {
     account: 'Ajustes',
   },
   items: {
+    reports: {
+      title: 'Informes',
+      detail: 'Ventas, beneficio, existencias y deudas',
+    },
     funds: {
       title: 'Fondos',
       detail: 'Cuentas, gastos y transferencias',

@@ -14,6 +14,10 @@ export const more = {
     account: '设置',
   },
   items: {
+    reports: {
+      title: '报表',
+      detail: '销售、利润、库存和账龄',
+    },
     funds: {
       title: '资金',
       detail: '账户、支出和转账',

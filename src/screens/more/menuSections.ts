@@ -19,6 +19,13 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
     key: 'books',
     items: [
       {
+        key: 'reports',
+        icon: 'bar-chart-outline',
+        tone: 'primary',
+        permission: 'reports',
+        open: navigation => navigation.navigate('Reports'),
+      },
+      {
         key: 'funds',
         icon: 'wallet-outline',
         tone: 'success',
