@@ -69,3 +69,8 @@ export function explainCashDifference(
     .sort((first, second) => REASONS.indexOf(first.reason) - REASONS.indexOf(second.reason))
     .slice(0, MAX_EXPLANATION_COUNT);
 }
+
+/** Positive when the drawer holds more than it should. */
+export function getCashDifference(counted: Money, expected: Money): Money {
+  return counted - expected;
+}

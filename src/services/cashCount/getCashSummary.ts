@@ -4,7 +4,7 @@ import type { DocumentType, LedgerDocument } from '../../domain/documents';
 import { DomainError } from '../../domain/errors';
 import type { BusinessDate, Money, Timestamp } from '../../domain/units';
 import { getFundBalance } from '../balances';
-import { getDocument } from '../documents/getDocuments';
+import { getDocument, isDocumentVoid } from '../documents/getDocuments';
 import { getToday, requirePermission, type Ledger } from '../ledger';
 import { getRecord } from '../records/getRecords';
 
@@ -25,6 +25,7 @@ export interface CashSummary {
 
 export interface CashCountReport extends CashSummary {
   document: LedgerDocument;
+  isVoid: boolean;
   accountName: string;
   counted: Money;
   difference: Money;
@@ -78,5 +79,6 @@ export async function getCashCountReport(
   const account = await getRecord(ledger, 'fundAccounts', fundAccountId);
   const day = { businessDate, endTime: ledgerTime, expected: counted - difference };
   const summary = await summarizeDay(ledger, fundAccountId, day);
-  return { ...summary, document, accountName: account.name, counted, difference };
+  const isVoid = await isDocumentVoid(ledger, documentId);
+  return { ...summary, document, isVoid, accountName: account.name, counted, difference };
 }

@@ -7,8 +7,6 @@ import type { Money } from '../../domain/units';
 import { getDocuments } from '../documents/getDocuments';
 import type { Ledger } from '../ledger';
 
-export const HISTORY_PAGE_SIZE = 30;
-
 export interface MemberHistoryEntry {
   document: LedgerDocument;
   isVoid: boolean;
@@ -19,7 +17,8 @@ export interface MemberHistoryEntry {
 export async function listMemberHistory(
   ledger: Ledger,
   memberId: string,
-  offset = 0,
+  offset: number,
+  limit: number,
 ): Promise<MemberHistoryEntry[]> {
   const rows = await ledger.database
     .selectFrom('documents')
@@ -27,7 +26,7 @@ export async function listMemberHistory(
     .where('memberId', '=', memberId)
     .orderBy('businessDate', 'desc')
     .orderBy('ledgerTime', 'desc')
-    .limit(HISTORY_PAGE_SIZE)
+    .limit(limit)
     .offset(offset)
     .execute();
   const documentIds = rows.map(row => row.id);

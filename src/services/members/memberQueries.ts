@@ -5,8 +5,6 @@ import type { Member } from '../../domain/masterRecords';
 import type { Money } from '../../domain/units';
 import type { Ledger } from '../ledger';
 
-export const MEMBER_PAGE_SIZE = 40;
-
 export interface MemberCard extends Member {
   /** Negative when two offline devices have overdrawn the card. */
   storedValue: Money;
@@ -50,7 +48,8 @@ function matchesMemberSearch(query: string) {
 export function listMembers(
   ledger: Ledger,
   { query = '', status = 'active' }: { query?: string; status?: MemberStatus },
-  offset = 0,
+  offset: number,
+  limit: number,
 ): Promise<MemberCard[]> {
   const members = selectMemberCards(ledger)
     .where('isDeleted', '=', false)
@@ -62,7 +61,7 @@ export function listMembers(
   return membersWithStatus
     .orderBy('normalizedName')
     .orderBy('id')
-    .limit(MEMBER_PAGE_SIZE)
+    .limit(limit)
     .offset(offset)
     .execute();
 }
@@ -114,6 +113,7 @@ export async function findMember(ledger: Ledger, text: string): Promise<MemberCa
   const holders = (await findMembersByCardNumber(ledger, query)).filter(
     member => !member.isArchived,
   );
-  const [member, otherMember] = holders.length > 0 ? holders : await listMembers(ledger, { query });
+  const [member, otherMember] =
+    holders.length > 0 ? holders : await listMembers(ledger, { query }, 0, 2);
   return member && !otherMember ? member : null;
 }

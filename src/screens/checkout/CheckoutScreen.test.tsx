@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import {
+  BREAD_BARCODE,
+  findButton,
+  OIL_BARCODE,
+  renderCheckout,
+  scanWithHardware,
+} from '../../testing/checkoutSteps';
+import { createMember } from '../../testing/factories';
+
+test('Undo restores a removed line', async () => {
+  const { user } = await renderCheckout();
+  await scanWithHardware([OIL_BARCODE, BREAD_BARCODE]);
+  await findButton('Charge $37.00');
+  await user.press(await findButton('Fewer Oil'));
+  await findButton('Charge $30.00');
+  await user.press(await findButton('Undo'));
+  expect(await findButton('Charge $37.00')).toBeOnTheScreen();
+});
+
+test('the cart survives a restart', async () => {
+  const { restart, navigate } = await renderCheckout();
+  await scanWithHardware([OIL_BARCODE]);
+  await findButton('Charge $7.00');
+  await restart();
+  await navigate('Checkout');
+  expect(await findButton('Charge $7.00')).toBeOnTheScreen();
+});
+
+test('a suspended cart is resumed after another customer', async () => {
+  const { user } = await renderCheckout();
+  await scanWithHardware([OIL_BARCODE]);
+  await findButton('Charge $7.00');
+  await user.press(await findButton('Suspended carts'));
+  await user.press(await findButton('Suspend this cart'));
+  await scanWithHardware([BREAD_BARCODE]);
+  await findButton('Charge $30.00');
+
+  await user.press(await findButton('Suspended carts, 1'));
+  await user.press(await findButton(/^Oil/));
+  expect(await findButton('Charge $7.00')).toBeOnTheScreen();
+});
+
+test('a best seller is added with a tap', async () => {
+  const { user } = await renderCheckout();
+  // Jest's window is as wide as a tablet, so the grid is beside the cart.
+  await user.press(await findButton(/Bread/));
+  expect(await findButton('Charge $30.00')).toBeOnTheScreen();
+});
+
+test('a member found by phone number gets their discount', async () => {
+  const { user } = await renderCheckout({
+    seed: ledger =>
+      createMember(ledger, { name: 'Maria', phone: '+1 202 555 0161', discountRate: 9000 }),
+  });
+  await scanWithHardware([BREAD_BARCODE]);
+  await findButton('Charge $30.00');
+  await user.press(await findButton(/Add a member/));
+  await user.type(await screen.findByRole('searchbox'), '555-0161', { submitEditing: true });
+  expect(await findButton('Charge $27.00')).toBeOnTheScreen();
+});
+
+test('a member enrolled at Checkout joins the cart', async () => {
+  const { user } = await renderCheckout();
+  await user.press(await findButton(/Add a member/));
+  await user.press(await findButton('New member'));
+  await user.paste(await screen.findByLabelText('Name'), 'Maria');
+  await user.press(await findButton('Save member'));
+  expect(await screen.findByText('$0.00 on card · 0 points')).toBeOnTheScreen();
+});

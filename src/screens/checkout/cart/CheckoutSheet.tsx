@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../../components';
+import type { CartInput } from '../../../domain/cart';
+import type { DraftLine } from '../../../domain/draftLines';
+import { inputQueued } from '../../../features/cartSlice';
+import { useAppDispatch } from '../../../features/store';
+import { useShopSettings } from '../../../hooks/useShopSettings';
+import { LineSheet } from '../../editor/components/LineSheet';
+import { BestSellerGrid } from './BestSellerGrid';
+import { CartMemberSheet } from './CartMemberSheet';
+import { ProductSearchSheet } from './ProductSearchSheet';
+import { SuspendedCartsSheet } from './SuspendedCartsSheet';
+import { useCartLineActions } from './useCartLineActions';
+
+export type OpenSheet =
+  { kind: 'search' | 'bestSellers' | 'suspended' | 'member' } | { kind: 'line'; line: DraftLine };
+
+export function CheckoutSheet({ sheet, onClose }: { sheet: OpenSheet; onClose: () => void }) {
+  const { t } = useTranslation('checkout');
+  const dispatch = useAppDispatch();
+  const settings = useShopSettings();
+  const { changeLine, removeLineWithUndo } = useCartLineActions();
+
+  function queueInput(input: CartInput) {
+    dispatch(inputQueued(input));
+    onClose();
+  }
+
+  switch (sheet.kind) {
+    case 'search':
+      return <ProductSearchSheet onSelect={queueInput} onClose={onClose} />;
+    case 'bestSellers':
+      return (
+        <Sheet title={t('products.bestSellers')} onClose={onClose}>
+          <BestSellerGrid onSelect={productId => queueInput({ kind: 'product', productId })} />
+        </Sheet>
+      );
+    case 'suspended':
+      return <SuspendedCartsSheet onClose={onClose} />;
+    case 'member':
+      return <CartMemberSheet onClose={onClose} />;
+    case 'line':
+      return (
+        <LineSheet
+          line={sheet.line}
+          context={{ side: 'sale', priceLevelId: null, settings }}
+          onSubmit={line => {
+            changeLine(line);
+            onClose();
+          }}
+          onRemove={() => {
+            removeLineWithUndo(sheet.line);
+            onClose();
+          }}
+          onClose={onClose}
+        />
+      );
+  }
+}

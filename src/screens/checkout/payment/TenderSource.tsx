@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ChipGroup, EmptyState, ListRow, Notice, RowGroup } from '../../../components';
+import { useFormatters } from '../../../context/FormatContext';
+import { usePermission } from '../../../hooks/usePermission';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { FundAccountTile } from '../../funds/components/FundAccountTile';
+import { CartMemberCard } from '../cart/CartMemberCard';
+import type { Payment } from './usePayment';
+
+interface TenderSourceProps {
+  payment: Payment;
+  onFindMember: () => void;
+}
+
+function StoredValueSource({ payment, onFindMember }: TenderSourceProps) {
+  const { t } = useTranslation(['checkout', 'ledger']);
+  const { formatMoney } = useFormatters();
+  const { isBalanceRefused, usableStoredValue, takeStoredValue } = payment;
+  const amount = formatMoney(usableStoredValue);
+  return (
+    <>
+      <CartMemberCard onFindMember={onFindMember} />
+      {isBalanceRefused && (
+        <Notice
+          tone="danger"
+          title={t('ledger:errors.insufficientBalance')}
+          message={t('payment.cardCovers', { amount })}
+        />
+      )}
+      {isBalanceRefused && usableStoredValue > 0 && (
+        <Button
+          variant="secondary"
+          label={t('payment.useStoredValue', { amount })}
+          onPress={takeStoredValue}
+        />
+      )}
+    </>
+  );
+}
+
+function OtherAccountSource({ payment: { entry } }: Pick<TenderSourceProps, 'payment'>) {
+  const { t } = useTranslation('checkout');
+  const navigation = useRootNavigation();
+  const canAddAccount = usePermission('funds');
+  if (entry.accounts.length === 0) {
+    return (
+      <EmptyState
+        icon="business-outline"
+        title={t('payment.noAccountTitle')}
+        message={canAddAccount ? t('payment.noAccountMessage') : t('payment.noAccountStaffMessage')}
+        action={
+          canAddAccount
+            ? {
+                variant: 'secondary',
+                label: t('payment.openFunds'),
+                onPress: () => navigation.navigate('Funds'),
+              }
+            : undefined
+        }
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      {entry.accounts.map(account => (
+        <ListRow
+          key={account.id}
+          leading={<FundAccountTile account={account} />}
+          title={account.name}
+          isSelected={account.id === entry.tender?.fundAccountId}
+          onPress={() => entry.selectAccount(account.id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** The card, account or drawer that the selected method uses. */
+export function TenderSource({ payment, onFindMember }: TenderSourceProps) {
+  const { method, accounts, tender, selectAccount } = payment.entry;
+  if (method === 'storedValue')
+    return <StoredValueSource payment={payment} onFindMember={onFindMember} />;
+  if (method === 'other') return <OtherAccountSource payment={payment} />;
+  if (accounts.length < 2) return null;
+  const options = accounts.map(account => ({ value: account.id, label: account.name }));
+  return (
+    <ChipGroup options={options} value={tender?.fundAccountId ?? null} onChange={selectAccount} />
+  );
+}
