@@ -11,8 +11,7 @@ export type PrintSource = { documentId: string } | { content: PrintContent };
 
 /** `errorCode` is a DomainError code. A `waiting` job is on the server, for a cloud printer. */
 export type PrintJobState =
-  | { status: 'queued' | 'sending' | 'printed' }
-  | { status: 'waiting'; cloudJobId: string; errorCode: string | null }
+  | { status: 'queued' | 'sending' | 'waiting' | 'printed' }
   | { status: 'failed'; errorCode: string };
 
 export interface PrintJob {
@@ -36,6 +35,11 @@ export function getDocumentId({ source }: PrintJob): string | null {
 
 export function getPrinterRole({ source }: Pick<PrintJob, 'source'>): PrinterRole {
   return 'labels' in source ? 'label' : 'receipt';
+}
+
+/** A job that is in flight cannot be called back. */
+export function isInFlight({ state }: PrintJob): boolean {
+  return state.status === 'sending' || state.status === 'waiting';
 }
 
 function removeOldPrintedJobs(jobs: PrintJob[]): PrintJob[] {
@@ -73,9 +77,7 @@ export const printQueueSlice = createSlice({
       }
     },
     printJobsRemoved(state, { payload: ids }: PayloadAction<string[]>) {
-      state.jobs = state.jobs.filter(
-        job => job.state.status === 'sending' || !ids.includes(job.id),
-      );
+      state.jobs = state.jobs.filter(job => isInFlight(job) || !ids.includes(job.id));
     },
     /** A job that was being sent when the app stopped may have printed, so the user decides. */
     printQueueResumed(state) {
@@ -97,7 +99,7 @@ export const printQueueSlice = createSlice({
 });
 
 export function getErrorCode({ state }: PrintJob): string | null {
-  return 'errorCode' in state ? state.errorCode : null;
+  return state.status === 'failed' ? state.errorCode : null;
 }
 
 export const {

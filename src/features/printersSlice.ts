@@ -30,6 +30,9 @@ export const printersSlice = createSlice({
     printerSelected(state, action: PayloadAction<{ role: PrinterRole; printer: Printer | null }>) {
       state.printersByRole[action.payload.role] = action.payload.printer;
     },
+    cloudPrinterRemoved(state, { payload: id }: PayloadAction<string>) {
+      if (state.printersByRole.receipt?.address === id) state.printersByRole.receipt = null;
+    },
     labelSizeSelected(state, action: PayloadAction<LabelSize>) {
       state.labelSize = action.payload;
     },
@@ -39,4 +42,5 @@ export const printersSlice = createSlice({
   },
 });
 
-export const { printerSelected, labelSizeSelected, threePartSizeSelected } = printersSlice.actions;
+export const { printerSelected, cloudPrinterRemoved, labelSizeSelected, threePartSizeSelected } =
+  printersSlice.actions;

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { ActionSheet, Button, CardList, Screen } from '../../components';
-import { getDocumentId, getErrorCode, type PrintJob } from '../../features/printQueueSlice';
+import {
+  getDocumentId,
+  getErrorCode,
+  isInFlight,
+  type PrintJob,
+} from '../../features/printQueueSlice';
 import { useAppSelector } from '../../features/store';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
@@ -81,7 +86,7 @@ export function PrintQueueScreen({ navigation }: RootScreenProps<'PrintQueue'>) 
               onPress: () =>
                 navigation.navigate('DocumentDetail', { documentId: selectedDocumentId }),
             },
-            selectedJob.state.status !== 'sending' && {
+            !isInFlight(selectedJob) && {
               icon: 'trash-outline',
               label: t('queue.remove'),
               isDestructive: true,

@@ -3,6 +3,7 @@ import { printerSelected, type Printer, type PrinterRole } from '../../../featur
 import { useAppDispatch, useAppSelector } from '../../../features/store';
 import { useWording } from '../hooks/useWording';
 import { BluetoothPrinterList } from './BluetoothPrinterList';
+import { CloudPrinterList } from './CloudPrinterList';
 
 export function PrinterSheet({ role, onClose }: { role: PrinterRole; onClose: () => void }) {
   const { t } = useWording();
@@ -17,6 +18,9 @@ export function PrinterSheet({ role, onClose }: { role: PrinterRole; onClose: ()
   return (
     <Sheet title={t(`printerRoles.${role}`)} onClose={onClose}>
       <BluetoothPrinterList selectedPrinter={selectedPrinter} onSelect={selectPrinter} />
+      {role === 'receipt' && (
+        <CloudPrinterList selectedPrinter={selectedPrinter} onSelect={selectPrinter} />
+      )}
       {selectedPrinter && (
         <Button variant="text" label={t('picker.useNone')} onPress={() => selectPrinter(null)} />
       )}

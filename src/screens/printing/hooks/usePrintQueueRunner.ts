@@ -5,27 +5,27 @@ import {
   printJobUpdated,
   printQueueResumed,
   selectNextJob,
-  type PrintJob,
 } from '../../../features/printQueueSlice';
 import { useAppDispatch, useAppSelector } from '../../../features/store';
-import { useShowError } from '../../../hooks/useShowError';
+import { useCloudJobUpdates } from './useCloudJobUpdates';
 import { useSendPrintJob } from './useSendPrintJob';
+import { useUpdatePrintJob } from './useUpdatePrintJob';
 
 /** Sends queued jobs one at a time. It reads the ledger and never writes to it. */
 export function usePrintQueueRunner(): void {
   const dispatch = useAppDispatch();
-  const showError = useShowError();
-  const sendJob = useSendPrintJob();
+  const updateJob = useUpdatePrintJob();
   const nextJob = useAppSelector(selectNextJob);
+  useCloudJobUpdates();
 
-  const { mutate } = useMutation({
-    mutationFn: (job: PrintJob) => sendJob(job),
-    onSuccess: (state, { id }) => dispatch(printJobUpdated({ id, state })),
-    onError(error, { id }) {
-      const errorCode = error instanceof DomainError ? error.code : 'unexpected';
-      dispatch(printJobUpdated({ id, state: { status: 'failed', errorCode } }));
-      showError(error);
-    },
+  const { mutate: sendJob } = useMutation({
+    mutationFn: useSendPrintJob(),
+    onSuccess: (state, job) => updateJob(job.id, state),
+    onError: (error, job) =>
+      updateJob(job.id, {
+        status: 'failed',
+        errorCode: error instanceof DomainError ? error.code : 'unexpected',
+      }),
   });
 
   useEffect(() => {
@@ -35,6 +35,6 @@ export function usePrintQueueRunner(): void {
   useEffect(() => {
     if (!nextJob) return;
     dispatch(printJobUpdated({ id: nextJob.id, state: { status: 'sending' } }));
-    mutate(nextJob);
-  }, [nextJob, dispatch, mutate]);
+    sendJob(nextJob);
+  }, [nextJob, dispatch, sendJob]);
 }

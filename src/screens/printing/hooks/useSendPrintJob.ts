@@ -6,6 +6,7 @@ import {
   type PrintJobState,
 } from '../../../features/printQueueSlice';
 import { useAppSelector } from '../../../features/store';
+import { useApi } from '../../../hooks/useApi';
 import { useShopSettings } from '../../../hooks/useShopSettings';
 import { convertPngToBitmap } from '../../../printing/bitmap';
 import {
@@ -15,6 +16,7 @@ import {
 } from '../../../printing/encodeEscPos';
 import { encodeTspl } from '../../../printing/encodeTspl';
 import { isReceiptFormat, RECEIPT_PAPERS } from '../../../printing/papers';
+import { submitCloudJob } from '../cloudJobs';
 import { useCapture } from '../components/CaptureProvider';
 import { drawLabels, drawReceiptStrips } from '../drawings';
 import { usePrintLoaders } from './usePrintLoaders';
@@ -25,6 +27,7 @@ export function useSendPrintJob(): (job: PrintJob) => Promise<PrintJobState> {
   const { printersByRole, labelSize } = useAppSelector(state => state.printers);
   const { printFormat } = useShopSettings();
   const { loadLayout } = usePrintLoaders();
+  const api = useApi();
   const capture = useCapture();
   // The shop may have changed to a form since the job was queued. Narrow receipts fit either roll.
   const receiptFormat = isReceiptFormat(printFormat) ? printFormat : 'receipt58';
@@ -45,6 +48,10 @@ export function useSendPrintJob(): (job: PrintJob) => Promise<PrintJobState> {
   return async job => {
     const printer = printersByRole[getPrinterRole(job)];
     if (!printer) throw new DomainError('printing.noPrinter');
+    if (printer.kind === 'cloud' && !('labels' in job.source)) {
+      const strips = await drawReceiptStrips(capture, await loadLayout(job.source), receiptFormat);
+      return submitCloudJob(api, job.id, printer.address, strips);
+    }
     if ((await permissions.check('bluetooth')) !== 'granted')
       throw new DomainError('printing.bluetoothDenied');
     await bluetoothPrinter.print(printer.address, await encodeForBluetooth(job));
