@@ -1,4 +1,5 @@
 import { PROJECTION_TABLE_NAMES } from '../database/projectionTables';
+import type { Tables } from '../database/tables';
 import type { Ledger } from '../services/ledger';
 
 function isZeroRow(row: object): boolean {
@@ -25,7 +26,10 @@ export async function getProjectionSnapshot(ledger: Ledger): Promise<Record<stri
 export async function getDatabaseSnapshot(ledger: Ledger): Promise<Record<string, object[]>> {
   const snapshot: Record<string, object[]> = {};
   for (const { name } of await ledger.database.introspection.getTables()) {
-    snapshot[name] = await ledger.database.selectFrom(name).selectAll().execute();
+    snapshot[name] = await ledger.database
+      .selectFrom(name as keyof Tables)
+      .selectAll()
+      .execute();
   }
   return snapshot;
 }
@@ -38,7 +42,10 @@ export function getProductStock(ledger: Ledger, productId: string) {
     .executeTakeFirstOrThrow();
 }
 
-export async function sumDailyTotals(ledger: Ledger, column: string): Promise<number> {
+export async function sumDailyTotals(
+  ledger: Ledger,
+  column: Exclude<keyof Tables['dailyTotals'], 'businessDate' | 'storeId'>,
+): Promise<number> {
   const rows = await ledger.database.selectFrom('dailyTotals').selectAll().execute();
   return rows.reduce((total, row) => total + row[column], 0);
 }
