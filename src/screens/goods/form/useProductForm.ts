@@ -103,7 +103,8 @@ export function useProductForm({ prefill, onSaved, ...options }: ProductFormOpti
     control,
     data,
     isDirty: formState.isDirty,
-    isSaving: mutation.isPending,
+    // Stays true after success, so that a second tap cannot land while the form closes.
+    isSaving: formState.isSubmitting || mutation.isPending || mutation.isSuccess,
     submit: () => void submit(),
   };
 }
