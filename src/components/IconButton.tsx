@@ -1,11 +1,9 @@
-import { View } from 'react-native';
 import { createThemedStyles } from '../context/ThemeContext';
-import { radii, sizes, spacing } from '../theme';
-import { AppText } from './AppText';
+import { radii, sizes } from '../theme';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-const MAX_BADGE_COUNT = 99;
 const ICON_COLORS = { plain: 'text', tinted: 'primary', header: 'onAccent' } as const;
 const SIZES = { regular: sizes.touchTarget, input: sizes.input, button: sizes.button };
 
@@ -39,13 +37,7 @@ export function IconButton({
       style={[styles.button, styles[variant], { width: SIZES[size], height: SIZES[size] }]}
     >
       <Icon name={icon} color={ICON_COLORS[variant]} />
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <AppText variant="tab" color="onAccent" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </AppText>
-        </View>
-      )}
+      <CountBadge count={badgeCount} />
     </Touchable>
   );
 }
@@ -55,16 +47,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   plain: {},
   tinted: { backgroundColor: colors.primaryTint },
   header: { backgroundColor: colors.headerControl },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.xs,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.countBackground,
-  },
 }));

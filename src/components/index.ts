@@ -9,6 +9,7 @@ export { CardList } from './CardList';
 export type { ListSection } from './cardListEntries';
 export { Chip, ChipGroup, ChipRow, type Option } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
 export { DateRangeSheet } from './DateRangeSheet';
 export { Divider } from './Divider';
