@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { INJECTED_FAULT_MESSAGE } from '../../dev/preview/phone/instrumentDatabases';
 
-/** Fails the test if `page` throws an uncaught error while `runTest` runs. */
+/** Fails the test on an uncaught error, or on a crash report that no injected fault explains. */
 export async function failOnPageErrors(page: Page, runTest: () => Promise<void>): Promise<void> {
   const errors: Error[] = [];
   page.on('pageerror', error => errors.push(error));
@@ -10,4 +11,9 @@ export async function failOnPageErrors(page: Page, runTest: () => Promise<void>)
   });
   await runTest();
   expect(errors.map(error => error.stack)).toEqual([]);
+
+  const crashReports = await page.evaluate(
+    () => window.phone?.controls.getState().crashReports.map(String) ?? [],
+  );
+  expect(crashReports.filter(report => !report.includes(INJECTED_FAULT_MESSAGE))).toEqual([]);
 }

@@ -1,5 +1,12 @@
 import Papa from 'papaparse';
-import { MONEY_SCALE, QUANTITY_SCALE, type Money, type Quantity } from './units';
+import {
+  MONEY_SCALE,
+  QUANTITY_SCALE,
+  RATE_SCALE,
+  type Money,
+  type Quantity,
+  type Rate,
+} from './units';
 
 /** A string is text, a number is a spreadsheet number, and null is a blank cell. */
 export type CsvCell = string | number | null;
@@ -16,6 +23,10 @@ export function toMoneyCell(amount: Money | null): CsvCell {
 
 export function toQuantityCell(quantity: Quantity | null): CsvCell {
   return quantity === null ? null : quantity / QUANTITY_SCALE;
+}
+
+export function toPercentCell(rate: Rate | null): CsvCell {
+  return rate === null ? null : (rate * 100) / RATE_SCALE;
 }
 
 /** Text that a spreadsheet would evaluate gets a leading apostrophe. Numbers never do. */

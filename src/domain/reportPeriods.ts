@@ -8,7 +8,7 @@ import {
   type DateRange,
 } from './businessDate';
 import { getPresetRange, type DateRangePreset } from './dateRange';
-import type { BusinessDate, Money, Rate } from './units';
+import { RATE_SCALE, type BusinessDate, type Money, type Rate } from './units';
 
 export const REPORT_PERIODS = ['day', 'week', 'month', 'year'] as const;
 
@@ -24,7 +24,6 @@ const PRESETS_BY_PERIOD: Record<ReportPeriod, DateRangePreset> = {
 
 const MAX_DAILY_CHART_DAYS = 45;
 const MAX_MONTHLY_CHART_DAYS = 731;
-const RATE_PER_PERCENT = 100;
 
 export function countDays({ from, to }: DateRange): number {
   return countDaysBetween(from, to) + 1;
@@ -46,9 +45,16 @@ export function getPreviousRange(range: DateRange, period: ReportPeriod | null):
   return { from: shiftDate(range.from), to: shiftDate(range.to) };
 }
 
-/** `part` as a share of `whole`, to a whole percent. Null unless `whole` is positive. */
-export function getPercentShare(part: Money, whole: Money): Rate | null {
-  return whole > 0 ? scaleAndRound(part, 100, whole) * RATE_PER_PERCENT : null;
+/** To a tenth of a percent. Null unless `netSales` is positive. */
+export function getGrossMargin(grossProfit: Money, netSales: Money): Rate | null {
+  return netSales > 0 ? scaleAndRound(grossProfit, 1000, netSales) * (RATE_SCALE / 1000) : null;
+}
+
+/** To a whole percent. Null unless `previous` is positive. */
+export function getRelativeChange(current: Money, previous: Money): Rate | null {
+  return previous > 0
+    ? scaleAndRound(current - previous, 100, previous) * (RATE_SCALE / 100)
+    : null;
 }
 
 /** Splits `range` into the periods that a chart draws as bars. The outer two may be partial. */

@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import type { FakeControls } from '../../fakes/createFakeServices';
+import { drawPrintout } from '../../fakes/printouts/drawPrintout';
 import { SharedFile } from './SharedFile';
 
 interface OutputListProps<Entry> {
@@ -34,7 +35,13 @@ export function DeviceOutput({ controls }: { controls: FakeControls }) {
       <OutputList
         title="Bluetooth printer"
         entries={state.prints}
-        renderEntry={({ bytes }) => <SharedFile file={{ name: 'print.bin', bytes }} />}
+        renderEntry={({ bytes }) => (
+          <img
+            className="paper"
+            alt="Printout"
+            src={`data:image/svg+xml,${encodeURIComponent(drawPrintout(bytes))}`}
+          />
+        )}
       />
       <OutputList
         title="Print dialog"

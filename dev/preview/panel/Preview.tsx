@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { getPhonePath, type LaunchOptions } from '../launchOptions';
 import { PHONE_STARTED_MESSAGE, type PhoneHandle } from '../phoneHandle';
 import { BarcodeScanner } from './BarcodeScanner';
+import { CloudPrinter } from './CloudPrinter';
 import { DeviceOutput } from './DeviceOutput';
 import { DeviceSwitches } from './DeviceSwitches';
 import { SelectField } from './SelectField';
@@ -85,6 +86,7 @@ export function Preview() {
             <SentCodes phone={phone} />
             <BarcodeScanner controls={phone.controls} />
             <DeviceSwitches controls={phone.controls} />
+            {server === 'real' && REAL_API_URL && <CloudPrinter apiUrl={REAL_API_URL} />}
             <DeviceOutput controls={phone.controls} />
           </>
         )}

@@ -1,6 +1,8 @@
 import type { SqlConnection, SqlRow } from '../../../src/database/sqlConnection';
 import type { DatabaseService } from '../../../src/platform/storageServices';
 
+export const INJECTED_FAULT_MESSAGE = 'SQLITE_IOERR: injected fault';
+
 /** Applies to the app's statements whose SQL matches `pattern`, a regular expression. */
 export interface SqlFault {
   /** `fail` shows a screen's error state, and `block` its loading state. */
@@ -25,7 +27,7 @@ export function instrumentDatabases(databases: DatabaseService): {
 
   async function applyFault(sql: string): Promise<void> {
     if (activeFault === null || !new RegExp(activeFault.pattern, 'i').test(sql)) return;
-    if (activeFault.type === 'fail') throw new Error('SQLITE_IOERR: injected fault');
+    if (activeFault.type === 'fail') throw new Error(INJECTED_FAULT_MESSAGE);
     await new Promise<void>(resolve => (unblockStatement = resolve));
   }
 

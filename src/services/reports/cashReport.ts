@@ -13,7 +13,8 @@ export interface CashFlow {
   netChange: Money;
 }
 
-export interface AccountCashFlow extends CashFlow, Pick<FundAccount, 'id' | 'name' | 'kind'> {}
+export interface AccountCashFlow
+  extends CashFlow, Pick<FundAccount, 'id' | 'name' | 'kind' | 'isArchived'> {}
 
 /** Accounts belong to the whole shop, so there is no store filter. Transfers count. */
 export async function listCashFlowByAccount(
@@ -24,7 +25,7 @@ export async function listCashFlowByAccount(
   requirePermission(ledger, 'reports');
   requirePermission(ledger, 'funds');
   const { rows } = await sql<AccountCashFlow>`
-    SELECT id, name, kind,
+    SELECT id, name, kind, isArchived,
       sum(max(amount, 0)) AS moneyIn, sum(max(-amount, 0)) AS moneyOut, sum(amount) AS netChange
     FROM fundAccounts CROSS JOIN fundEntries ON fundAccountId = id AND ${isInRange(range)}
     GROUP BY id ORDER BY id ${limitToPage(page)}

@@ -1,6 +1,11 @@
 import { sumBy } from '../../domain/arithmetic';
 import { shiftBusinessDate, type DateRange } from '../../domain/businessDate';
-import { getPercentShare, getPreviousRange, splitForChart } from '../../domain/reportPeriods';
+import {
+  getGrossMargin,
+  getRelativeChange,
+  getPreviousRange,
+  splitForChart,
+} from '../../domain/reportPeriods';
 import type { ChartUnit, ReportPeriod } from '../../domain/reportPeriods';
 import type { Money, Rate } from '../../domain/units';
 import type { Ledger } from '../ledger';
@@ -48,8 +53,8 @@ export async function getTrend(
 
   return {
     totals,
-    margin: getPercentShare(totals.grossProfit, totals.netSales),
-    change: getPercentShare(totals[measure] - previous[measure], previous[measure]),
+    margin: getGrossMargin(totals.grossProfit, totals.netSales),
+    change: getRelativeChange(totals[measure], previous[measure]),
     chartUnit: unit,
     bars,
   };

@@ -26,7 +26,9 @@ interface ProductSums {
 type ProductRow<Column extends keyof ProductSums> = ReportedProduct & Pick<ProductSums, Column>;
 
 export type ProductSales = ProductRow<'soldQuantity' | 'netSales'>;
-export type ProductProfit = ProductRow<'netSales' | 'costOfGoods' | 'uncostedSales'>;
+export type ProductProfit = ProductRow<'netSales' | 'costOfGoods' | 'uncostedSales'> & {
+  grossProfit: Money;
+};
 export type ProductMovement = ProductRow<'quantityIn' | 'quantityOut'>;
 
 /** What one row of `stockEntries` adds to each column of `monthlyProductTotals`. */
@@ -89,15 +91,16 @@ export function listSalesByProduct(
   });
 }
 
-export function listProfitByProduct(
+export async function listProfitByProduct(
   ledger: Ledger,
   scope: ReportScope,
   page = ALL_ROWS,
 ): Promise<ProductProfit[]> {
-  return listProductSums(ledger, scope, page, {
+  const rows = await listProductSums(ledger, scope, page, {
     columns: ['netSales', 'costOfGoods', 'uncostedSales'],
     rank: sql`netSales - costOfGoods`,
   });
+  return rows.map(row => ({ ...row, grossProfit: row.netSales - row.costOfGoods }));
 }
 
 /** Every movement counts: trade, counts, write-offs and transfers between stores. */

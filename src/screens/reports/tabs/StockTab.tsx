@@ -1,0 +1,46 @@
+import { Notice, QueryState } from '../../../components';
+import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
+import { getPeriodTotals } from '../../../services/reports/periodTotals';
+import { getStockSummary } from '../../../services/reports/stockValueReport';
+import { BreakdownSection } from '../components/BreakdownSection';
+import { HeadlineCard } from '../components/HeadlineCard';
+import { useReportContext } from '../useReportContext';
+import type { ReportTabProps } from './tabProps';
+
+const VALUE_MOVEMENTS = ['netPurchases', 'costOfGoods', 'stockLoss'] as const;
+
+export function StockTab({ scope }: ReportTabProps) {
+  const { t, formatMoney, getCountValues, navigation, openFigure } = useReportContext(scope);
+  const query = useLedgerQuery(['stockReport', scope], async ledger => ({
+    stock: await getStockSummary(ledger, scope),
+    totals: await getPeriodTotals(ledger, scope),
+  }));
+  return (
+    <QueryState query={query}>
+      {({ stock, totals }) => (
+        <>
+          <HeadlineCard
+            label={t('figures.stockValueToday')}
+            value={formatMoney(stock.stockValue)}
+            isNegative={stock.stockValue < 0}
+            caption={t('rows.stockedProductCount', getCountValues(stock.stockedProductCount))}
+            onPress={() => navigation.push('ReportBreakdown', { name: 'stockValue', scope })}
+            statistics={VALUE_MOVEMENTS.map(type => ({
+              label: t(`figures.${type}`),
+              value: formatMoney(totals[type]),
+              onPress: () => openFigure({ type }, t(`figures.${type}`)),
+            }))}
+          />
+          {stock.uncostedProductCount > 0 && (
+            <Notice
+              tone="warning"
+              message={t('notices.uncostedStock', getCountValues(stock.uncostedProductCount))}
+            />
+          )}
+          <BreakdownSection name="stockMovement" scope={scope} rowCount={5} />
+          <BreakdownSection name="stockValue" scope={scope} title={t('sections.highestValue')} />
+        </>
+      )}
+    </QueryState>
+  );
+}
