@@ -85,7 +85,9 @@ export function createImageSync(options: ImageSyncOptions): () => Promise<void> 
     let remainingCount = fileNames.length;
     options.onProgress?.(remainingCount);
     for (const fileName of fileNames) {
-      if (await tryTransfer(fileName)) options.onProgress?.(--remainingCount);
+      if (!(await tryTransfer(fileName))) continue;
+      remainingCount -= 1;
+      options.onProgress?.(remainingCount);
     }
     if (remainingCount > 0) throw new DomainError('sync.imagesPending', { count: remainingCount });
   };

@@ -5,8 +5,8 @@ import type { MasterTableName } from '../domain/masterRecords';
 import type { Timestamp } from '../domain/units';
 import { deleteDocuments } from '../services/documents/storeDocuments';
 import { type Ledger, runInTransaction } from '../services/ledger';
+import { updateRecordProjections } from '../services/projections/updateRecordProjections';
 import { getRecords } from '../services/records/getRecords';
-import { storeRecords } from '../services/records/storeRecords';
 import { updatePullPosition } from './pullPosition';
 
 type OutboxEntry = Selectable<OutboxTable>;
@@ -112,7 +112,11 @@ async function undoRecordChange(
     Object.keys(record).every(
       name => name === 'id' || name === 'updatedAt' || name in changedFields,
     );
-  if (isCreation) await storeRecords(transaction, tableName, [{ ...record, isDeleted: true }]);
+  if (isCreation) {
+    // A tombstone would turn the next save of this id into an edit of a record that the server lacks.
+    await transaction.database.deleteFrom(tableName).where('id', '=', recordId).execute();
+    await updateRecordProjections(transaction, tableName, [recordId]);
+  }
 
   // Another device can create a price with the same derived id, and the answer to an invalid
   // change may hold no record. In both cases only a full pull shows what the server has.

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
+import type { DocumentType, LedgerDocument, TradeDocumentType } from '../domain/documents';
 import { DomainError } from '../domain/errors';
 import { createId } from '../domain/ids';
 import { CASH_ACCOUNT_ID, DEFAULT_STORE_ID } from '../domain/masterRecords';
+import type { TradeInput } from '../services/documents/documentInput';
 import { getDocument } from '../services/documents/getDocuments';
 import { acceptOrder, cancelOrder } from '../services/documents/orderEvents';
 import { postDocument } from '../services/documents/postDocument';
 import { voidDocument } from '../services/documents/voidDocument';
+import type { Ledger } from '../services/ledger';
 import { updateRecord } from '../services/records/saveRecords';
 import { createTestLedger, TEST_TODAY } from './createTestLedger';
 import { buildLine, payCash, postMoney, postReturn } from './factories';
@@ -17,17 +20,30 @@ import {
   createStore,
 } from './factories';
 
+const TRADE_KINDS = ['sale', 'purchase', 'saleReturn', 'purchaseReturn', 'order'] as const;
+const STOCK_KINDS = ['stocktake', 'stockTransfer', 'writeOff'] as const;
+const MONEY_KINDS = ['receipt', 'payment', 'expense', 'transfer', 'topUp'] as const;
+const FOLLOW_UP_KINDS = ['return', 'void', 'correct', 'orderEvent', 'fulfil', 'editCost'] as const;
+const FREQUENT_KINDS = ['sale', 'sale', 'purchase', 'return'] as const;
 const STEP_KINDS = [
-  ...['sale', 'sale', 'sale', 'purchase', 'purchase', 'saleReturn', 'purchaseReturn', 'order'],
-  ...['stocktake', 'stockTransfer', 'writeOff', 'receipt', 'payment', 'expense', 'transfer'],
-  ...['topUp', 'return', 'return', 'void', 'correct', 'orderEvent', 'fulfil', 'editCost'],
+  ...TRADE_KINDS,
+  ...STOCK_KINDS,
+  ...MONEY_KINDS,
+  ...FOLLOW_UP_KINDS,
+  ...FREQUENT_KINDS,
 ];
 
 /** One random action of a shopkeeper. `choice` selects among whatever exists when it runs. */
 export const tradeStepArbitrary = fc.record({
   kind: fc.constantFrom(...STEP_KINDS),
   choice: fc.nat(1000),
-  businessDate: fc.constantFrom(TEST_TODAY, TEST_TODAY, '2025-03-13', '2025-03-01', '2025-02-20'),
+  businessDate: fc.constantFrom<string>(
+    TEST_TODAY,
+    TEST_TODAY,
+    '2025-03-13',
+    '2025-03-01',
+    '2025-02-20',
+  ),
   amount: fc.integer({ min: 1, max: 20_000 }),
   lines: fc.array(
     fc.record({
@@ -42,8 +58,12 @@ export const tradeStepArbitrary = fc.record({
 
 export const tradeStepsArbitrary = fc.array(tradeStepArbitrary, { maxLength: 40, size: 'max' });
 
-export async function createTradingShop() {
-  const ledger = await createTestLedger();
+type TradeStep = typeof tradeStepArbitrary extends fc.Arbitrary<infer Step> ? Step : never;
+type TradingShop = Awaited<ReturnType<typeof createTradingShop>>;
+
+/** Adds a few records of each kind to `emptyLedger`, or to a new test ledger. */
+export async function createTradingShop(emptyLedger?: Ledger) {
+  const ledger = emptyLedger ?? (await createTestLedger());
   return {
     ledger,
     products: [
@@ -59,13 +79,19 @@ export async function createTradingShop() {
   };
 }
 
-async function chooseDocument({ ledger }, choice, types) {
+function chooseItem<Item>(items: readonly Item[], choice: number): Item {
+  const item = items[choice % items.length];
+  if (item === undefined) throw new RangeError('items must not be empty');
+  return item;
+}
+
+async function chooseDocument({ ledger }: TradingShop, choice: number, types?: DocumentType[]) {
   const query = ledger.database.selectFrom('documents').select('id').orderBy('number');
   const rows = await (types ? query.where('type', 'in', types) : query).execute();
   return getDocument(ledger, rows[choice % rows.length]?.id ?? 'missing');
 }
 
-function buildTradeInput(shop, step, type) {
+function buildTradeInput(shop: TradingShop, step: TradeStep, type: TradeDocumentType): TradeInput {
   const party = type.startsWith('purchase') ? shop.supplier : shop.customer;
   return {
     id: createId(),
@@ -75,7 +101,7 @@ function buildTradeInput(shop, step, type) {
     partyId: party.id,
     memberId: type === 'sale' && step.choice % 3 === 0 ? shop.member.id : null,
     lines: step.lines.map(({ productIndex, quantity, unitPrice, taxRate }) => ({
-      ...buildLine(shop.products[productIndex], quantity, unitPrice),
+      ...buildLine(chooseItem(shop.products, productIndex), quantity, unitPrice),
       taxRate,
     })),
     discount: { kind: 'percentage', rateOff: step.choice },
@@ -84,7 +110,7 @@ function buildTradeInput(shop, step, type) {
   };
 }
 
-async function executeStep(shop, step) {
+async function executeStep(shop: TradingShop, step: TradeStep): Promise<LedgerDocument | void> {
   const { ledger } = shop;
   const { kind, choice, businessDate, amount } = step;
   const [storeId, destinationId] = choice % 2 ? shop.storeIds : [...shop.storeIds].reverse();
@@ -92,7 +118,10 @@ async function executeStep(shop, step) {
     case 'stocktake':
     case 'stockTransfer':
     case 'writeOff': {
-      const { lines } = buildTradeInput(shop, step, kind);
+      const lines = step.lines.map(({ productIndex, quantity }) => ({
+        productId: chooseItem(shop.products, productIndex).id,
+        quantity,
+      }));
       const fields = { storeId, destinationId, businessDate, category: 'Damaged' };
       return postDocument(ledger, { id: createId(), type: kind, lines, ...fields });
     }
@@ -100,7 +129,13 @@ async function executeStep(shop, step) {
     case 'payment': {
       const { id, partyId } = await chooseDocument(shop, choice, ['sale', 'purchase']);
       const referenceDocumentId = amount % 2 ? id : null;
-      return postMoney(ledger, { type: kind, amount, businessDate, partyId, referenceDocumentId });
+      return postMoney(ledger, {
+        type: kind,
+        amount,
+        businessDate,
+        partyId: partyId ?? undefined,
+        referenceDocumentId,
+      });
     }
     case 'expense':
     case 'transfer':
@@ -110,13 +145,16 @@ async function executeStep(shop, step) {
     }
     case 'return': {
       const original = await chooseDocument(shop, choice, ['sale', 'purchase']);
-      return postReturn(ledger, original, Math.ceil(original.lines[0].quantity / 3));
+      return postReturn(ledger, original, Math.ceil(chooseItem(original.lines, 0).quantity / 3));
     }
     case 'void':
       return voidDocument(ledger, { documentId: (await chooseDocument(shop, choice)).id });
     case 'correct': {
       const { id, type } = await chooseDocument(shop, choice, ['sale', 'purchase']);
-      return postDocument(ledger, { ...buildTradeInput(shop, step, type), replacedDocumentId: id });
+      return postDocument(ledger, {
+        ...buildTradeInput(shop, step, type === 'sale' ? 'sale' : 'purchase'),
+        replacedDocumentId: id,
+      });
     }
     case 'orderEvent': {
       const order = await chooseDocument(shop, choice, ['order']);
@@ -128,7 +166,7 @@ async function executeStep(shop, step) {
     }
     case 'editCost': {
       const changes = { openingUnitCost: amount % 2 ? amount : null };
-      return updateRecord(ledger, 'products', shop.products[choice % 3].id, changes);
+      return updateRecord(ledger, 'products', chooseItem(shop.products, choice).id, changes);
     }
     default:
       return postDocument(ledger, buildTradeInput(shop, step, kind));
@@ -136,7 +174,10 @@ async function executeStep(shop, step) {
 }
 
 /** Runs one step and returns the document that it posted, if any. A refusal is a valid outcome. */
-export async function runTradeStep(shop, step) {
+export async function runTradeStep(
+  shop: TradingShop,
+  step: TradeStep,
+): Promise<LedgerDocument | void> {
   try {
     return await executeStep(shop, step);
   } catch (error) {
@@ -146,7 +187,10 @@ export async function runTradeStep(shop, step) {
 }
 
 /** Asserts `check` on shops that each went through a random month of trade. */
-export function assertOverRandomMonths(check, numRuns = 25): Promise<void> {
+export function assertOverRandomMonths(
+  check: (shop: TradingShop, generate: fc.GeneratorValue) => Promise<void>,
+  numRuns = 25,
+): Promise<void> {
   const property = fc.asyncProperty(tradeStepsArbitrary, fc.gen(), async (steps, generate) => {
     const shop = await createTradingShop();
     for (const step of steps) await runTradeStep(shop, step);

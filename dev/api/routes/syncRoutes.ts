@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 import type { Schemas } from '../../../src/api/operationTypes';
+import type { FakeApiServer } from '../FakeApiServer';
 import { defineRoute, FakeHttpError, type FakeRequestContext } from '../fakeRoute';
 
 type Change = Schemas['PushRequest']['changes'][number];
@@ -9,6 +10,15 @@ interface FakeLedger {
   /** A change's counter is its index plus one. */
   changes: Change[];
   recordsByKey: Record<string, object>;
+}
+
+interface SyncSwitches {
+  /** While set, every pushed change is rejected with this code. */
+  rejectionCode: Schemas['ChangeResult']['code'];
+}
+
+export function getSyncSwitches(server: FakeApiServer): SyncSwitches {
+  return server.getAreaState<SyncSwitches>('syncSwitches', { rejectionCode: null });
 }
 
 function getLedger({ server, getShop }: FakeRequestContext): FakeLedger {
@@ -65,13 +75,14 @@ export const syncRoutes = [
     const ledger = getLedger(request);
     const { changes } = request.body;
     const previousCursor = ledger.changes.length;
-    for (const change of changes) storeChange(ledger, change);
-    request.getShop().hasSyncedLedger = true;
+    const { rejectionCode: code } = getSyncSwitches(request.server);
+    if (code === null) changes.forEach(change => storeChange(ledger, change));
+    request.getShop().hasSyncedLedger = ledger.changes.length > 0;
     return {
       results: changes.map(({ id }) => ({
         id,
-        status: 'accepted' as const,
-        code: null,
+        status: code ? ('rejected' as const) : ('accepted' as const),
+        code,
         message: null,
       })),
       records: listRecords(ledger, changes),
