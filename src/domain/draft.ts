@@ -81,7 +81,13 @@ export function listLineProductIds(lines: readonly { productId: string | null }[
 
 /** `paid` never exceeds the total, which can fall after the amount paid was typed. */
 export function calculateDraftTotals(draft: Draft): DraftTotals {
-  const { lines, ...amounts } = calculateTotals(draft.lines, draft.discount, draft.isTaxInclusive);
+  // `calculateTotals` copies each line, so a long draft passes only the fields that it reads.
+  const pricedLines = draft.lines.map(({ quantity, unitPrice, taxRate }) => ({
+    quantity,
+    unitPrice,
+    taxRate,
+  }));
+  const { lines, ...amounts } = calculateTotals(pricedLines, draft.discount, draft.isTaxInclusive);
   if (draft.type === 'order') return { ...amounts, paid: 0, unpaid: 0 };
   const paid = Math.min(draft.paidAmount ?? amounts.total, amounts.total);
   return { ...amounts, paid, unpaid: amounts.total - paid };

@@ -29,6 +29,14 @@ export function getReturnedQuantities(returned: LedgerDocument | null): Quantity
   return quantities;
 }
 
+/** Returns the method that settled `returned`, or the default when there is no such return. */
+export function getRefundMethod(returned: LedgerDocument | null): RefundMethod {
+  const [refund, ...otherRefunds] = returned?.payments ?? [];
+  if (returned?.partyId && !refund) return { kind: 'credit' };
+  if (!refund?.fundAccountId || otherRefunds.length > 0) return { kind: 'asPaid' };
+  return { kind: 'account', fundAccountId: refund.fundAccountId };
+}
+
 /** `quantities` are capped, since another device's return can arrive while they are chosen. */
 export function planReturn(
   basis: ReturnBasis,

@@ -34,7 +34,9 @@ export const editor = {
   },
   search: {
     placeholder: 'Search or type a new item',
+    shortPlaceholder: 'Search or add item',
     goods: 'Your goods',
+    typeForMore: 'Type above to find the rest of your goods.',
     addNamed: 'Add "{{name}}"',
     addHint: 'Joins your goods when you save',
     emptyTitle: 'Type the first item',
@@ -88,7 +90,7 @@ export const editor = {
   details: { title: 'Date and note' },
   draft: {
     kept: 'Draft kept in Documents',
-    unfinished: 'You have an unfinished draft',
+    unfinished: 'Unfinished draft',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: "Its items are removed for good. Your stock and money don't change.",
@@ -109,6 +111,7 @@ export const editor = {
     allReturned: 'Already returned',
     value: 'Value returned',
   },
+  saveFailed: "That wasn't saved. Everything you entered is still here, so try again.",
   errors: {
     discountTooLarge: "The discount can't be more than the subtotal.",
     paidTooLarge: "This can't be more than the total.",

@@ -1,4 +1,6 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../context/ToastContext';
 import { DomainError } from '../../domain/errors';
 import { useLedger } from '../../hooks/useLedger';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
@@ -17,6 +19,8 @@ interface DocumentPosting {
 
 /** Posts the editor's document, then replaces the editor with the saved screen. */
 export function usePostDocument(onPosted: () => void): DocumentPosting {
+  const { t } = useTranslation('editor');
+  const { showToast } = useToast();
   const navigation = useRootNavigation();
   const { actor } = useLedger();
   const showError = useShowError();
@@ -31,9 +35,9 @@ export function usePostDocument(onPosted: () => void): DocumentPosting {
     },
     onError: error => {
       isSubmitted.current = false;
-      const isOverLimit =
-        error instanceof DomainError && error.code === 'ledger.creditLimitExceeded';
-      if (isOverLimit && actor.role === 'owner') setCreditLimitError(error);
+      if (!(error instanceof DomainError)) showToast({ message: t('saveFailed'), tone: 'error' });
+      else if (error.code === 'ledger.creditLimitExceeded' && actor.role === 'owner')
+        setCreditLimitError(error);
       else showError(error);
     },
   });

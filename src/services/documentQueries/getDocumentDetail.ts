@@ -32,6 +32,7 @@ export interface DetailLine extends DocumentLine {
 
 export interface DocumentDetail {
   summary: DocumentSummary;
+  /** In their own order, except that a stocktake lists its differences first. */
   lines: DetailLine[];
   payments: (DocumentPayment & { accountName: string | null })[];
   storeName: string | null;
@@ -122,10 +123,15 @@ export async function getDocumentDetail(
   const recordsById = indexBy([...accounts, ...stores], record => record.id);
   const getName = (id: string | null) => recordsById.get(id ?? '')?.name ?? null;
   const adjustments = await getAdjustments(ledger, documentId);
+  const detailLines = lines.map((line, index) => ({
+    ...line,
+    adjustment: adjustments.get(index) ?? null,
+  }));
+  const isAdjusted = (line: DetailLine) => Boolean(line.adjustment?.difference);
 
   return {
     summary,
-    lines: lines.map((line, index) => ({ ...line, adjustment: adjustments.get(index) ?? null })),
+    lines: [...detailLines.filter(isAdjusted), ...detailLines.filter(line => !isAdjusted(line))],
     payments: payments.map(item => ({ ...item, accountName: getName(item.fundAccountId) })),
     storeName: getName(storeId),
     destinationName: getName(destinationId),

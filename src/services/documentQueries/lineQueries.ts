@@ -10,6 +10,8 @@ import { getProducts } from '../products/getProducts';
 import type { SellableProduct } from '../products/productQueries';
 import { searchProducts } from '../products/searchProducts';
 
+const CANDIDATE_COUNT = 30;
+
 export interface LastPrice {
   unitPrice: Money;
   businessDate: BusinessDate;
@@ -60,6 +62,7 @@ export interface LineCandidates {
   /** The products named exactly as the query come first. */
   products: SellableProduct[];
   exactMatchCount: number;
+  isTruncated: boolean;
 }
 
 export async function findLineCandidates(
@@ -68,7 +71,14 @@ export async function findLineCandidates(
   storeId?: string,
 ): Promise<LineCandidates> {
   const exactMatches = await getProductsNamed(ledger, query, storeId);
-  const matches = await searchProducts(ledger, query, { storeId });
-  const productsById = indexBy([...exactMatches, ...matches], product => product.id);
-  return { products: [...productsById.values()], exactMatchCount: exactMatches.length };
+  const matches = await searchProducts(ledger, query, { storeId, limit: CANDIDATE_COUNT + 1 });
+  const productsById = indexBy(
+    [...exactMatches, ...matches.slice(0, CANDIDATE_COUNT)],
+    product => product.id,
+  );
+  return {
+    products: [...productsById.values()],
+    exactMatchCount: exactMatches.length,
+    isTruncated: matches.length > CANDIDATE_COUNT,
+  };
 }

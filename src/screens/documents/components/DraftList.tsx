@@ -23,7 +23,7 @@ function DraftRow({ draft }: { draft: Draft }) {
       subtitle={details.join(' · ')}
       value={formatMoney(calculateDraftTotals(draft).total)}
       badge={{ label: t('common:statuses.draft'), tone: 'neutral' }}
-      onPress={() => navigation.push('DocumentEditor', { type: draft.type, draftId: draft.id })}
+      onPress={() => navigation.navigate('DocumentEditor', { type: draft.type, draftId: draft.id })}
     />
   );
 }

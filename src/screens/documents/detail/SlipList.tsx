@@ -57,7 +57,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { padding: spacing.lg },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
+  // Slices overlap by a pixel, so that rounding leaves no seam between them.
   slice: {
+    marginBottom: -1,
+    paddingBottom: 1,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderLeftWidth: 1,

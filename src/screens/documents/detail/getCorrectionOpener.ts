@@ -6,34 +6,38 @@ export function getCorrectionOpener(
   summary: DocumentSummary,
   navigation: ReturnType<typeof useRootNavigation>,
 ): (() => void) | null {
-  const { id: replacedDocumentId, type, partyId, orderStatus } = summary;
+  const { id: replacedDocumentId, type, partyId, memberId, orderStatus } = summary;
   switch (type) {
     case 'sale':
     case 'purchase':
-      return () => navigation.push('DocumentEditor', { type, replacedDocumentId });
+      return () => navigation.navigate('DocumentEditor', { type, replacedDocumentId });
     case 'order': {
       // An online order is the customer's own record; its changes are made on the sale.
       const isEditable =
         summary.source !== 'online' && (orderStatus === 'pending' || orderStatus === 'accepted');
       return isEditable
-        ? () => navigation.push('DocumentEditor', { type, replacedDocumentId })
+        ? () => navigation.navigate('DocumentEditor', { type, replacedDocumentId })
         : null;
     }
     case 'saleReturn':
     case 'purchaseReturn': {
       const referenceDocumentId = summary.referenceDocumentId ?? undefined;
       return () =>
-        navigation.push('DocumentEditor', { type, referenceDocumentId, replacedDocumentId });
+        navigation.navigate('DocumentEditor', { type, referenceDocumentId, replacedDocumentId });
     }
     case 'receipt':
     case 'payment':
       return partyId === null
         ? null
-        : () => navigation.push('RecordPayment', { partyId, replacedDocumentId });
+        : () => navigation.navigate('RecordPayment', { partyId, replacedDocumentId });
     case 'expense':
     case 'income':
     case 'transfer':
-      return () => navigation.push('FundEntry', { type, replacedDocumentId });
+      return () => navigation.navigate('FundEntry', { type, replacedDocumentId });
+    case 'topUp':
+      return memberId === null
+        ? null
+        : () => navigation.navigate('TopUp', { memberId, replacedDocumentId });
     default:
       return null;
   }

@@ -21,7 +21,7 @@ export function useDocumentActions(
   { summary, isReturnable }: DocumentDetail,
   openSheet: (sheetName: DetailSheetName) => void,
 ): DocumentActions {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'checkout']);
   const navigation = useRootNavigation();
   const { showToast } = useToast();
   const { id, type, partyId, orderStatus, isVoid } = summary;
@@ -41,23 +41,30 @@ export function useDocumentActions(
     isOpenOrder && {
       label: t('actions.fulfil'),
       icon: 'receipt-outline',
-      onPress: () => navigation.push('DocumentEditor', { type: 'sale', referenceDocumentId: id }),
+      onPress: () =>
+        navigation.navigate('DocumentEditor', { type: 'sale', referenceDocumentId: id }),
     },
     partyId !== null &&
       summary.outstanding > 0 && {
         label: t('actions.recordPayment'),
         icon: 'cash-outline',
-        onPress: () => navigation.push('RecordPayment', { partyId, documentId: id }),
+        onPress: () => navigation.navigate('RecordPayment', { partyId, documentId: id }),
       },
     isReturnable && {
       label: t('actions.return'),
       icon: 'arrow-undo-outline',
       onPress: () =>
-        navigation.push('DocumentEditor', {
+        navigation.navigate('DocumentEditor', {
           type: type === 'sale' ? 'saleReturn' : 'purchaseReturn',
           referenceDocumentId: id,
         }),
     },
+    type === 'cashCount' &&
+      !isVoid && {
+        label: t('checkout:cashCount.print'),
+        icon: 'list-outline',
+        onPress: () => navigation.navigate('CashCountSummary', { documentId: id }),
+      },
   ];
   const menu: (SheetAction | false)[] = [
     ...nextSteps,

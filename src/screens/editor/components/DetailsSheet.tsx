@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, FormDateField, FormTextField, Sheet, useFieldSchemas } from '../../../components';
 import type { Draft } from '../../../domain/draft';
+import type { BusinessDate } from '../../../domain/units';
 import { useLedger } from '../../../hooks/useLedger';
 import { getToday } from '../../../services/ledger';
 
@@ -13,11 +14,18 @@ interface DetailsSheetProps {
   details: DocumentDetails;
   /** A correction with no date takes its original's, so it always states one. */
   isCorrection: boolean;
+  minimumDate?: BusinessDate;
   onSubmit: (details: DocumentDetails) => void;
   onClose: () => void;
 }
 
-export function DetailsSheet({ details, isCorrection, onSubmit, onClose }: DetailsSheetProps) {
+export function DetailsSheet({
+  details,
+  isCorrection,
+  minimumDate,
+  onSubmit,
+  onClose,
+}: DetailsSheetProps) {
   const { t } = useTranslation(['editor', 'common']);
   const today = getToday(useLedger());
   const fields = useFieldSchemas();
@@ -38,6 +46,7 @@ export function DetailsSheet({ details, isCorrection, onSubmit, onClose }: Detai
         control={control}
         name="date"
         label={t('common:fields.date')}
+        minimumDate={minimumDate}
         maximumDate={today}
       />
       <FormTextField control={control} name="note" label={t('common:fields.note')} multiline />

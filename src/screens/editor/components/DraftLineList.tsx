@@ -15,6 +15,7 @@ import type { DraftLine, PricingContext } from '../../../domain/draftLines';
 import { spacing } from '../../../theme';
 import type { DraftControls } from '../useDraft';
 import type { DraftLineControls } from '../useDraftLines';
+import { useIsNarrow } from '../useIsNarrow';
 import { useItemEntry } from '../useItemEntry';
 import { ItemEntrySheets } from './ItemEntrySheets';
 import { LineRow } from './LineRow';
@@ -38,6 +39,7 @@ export function DraftLineList(props: DraftLineListProps) {
   const { t } = useTranslation(['editor', 'common']);
   const styles = useStyles();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrow();
   const entry = useItemEntry(controls, lineControls, pricing);
   const { lines, storeId, partyId } = controls.draft;
   const { openedLine, openLine, removeDraftLine } = lineControls;
@@ -53,7 +55,7 @@ export function DraftLineList(props: DraftLineListProps) {
               value={entry.searchText}
               onChangeText={entry.setSearchText}
               onSubmit={entry.submitSearch}
-              placeholder={t('search.placeholder')}
+              placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
             />
           </Column>
           <IconButton

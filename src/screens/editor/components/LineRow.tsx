@@ -5,6 +5,7 @@ import { multiplyPrice } from '../../../domain/arithmetic';
 import type { DraftLine } from '../../../domain/draftLines';
 import type { Quantity } from '../../../domain/units';
 import { ProductImage } from '../../goods/components/ProductImage';
+import { useIsNarrow } from '../useIsNarrow';
 import { useUnitPriceText } from '../useUnitPriceText';
 
 interface LineRowProps {
@@ -19,6 +20,7 @@ interface LineRowProps {
 export function LineRow({ line, onPress, onQuantityChange, onRemove }: LineRowProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { formatMoney } = useFormatters();
+  const isNarrow = useIsNarrow();
   const priceText = useUnitPriceText(line);
 
   function getBadge(): BadgeProps | undefined {
@@ -34,7 +36,7 @@ export function LineRow({ line, onPress, onQuantityChange, onRemove }: LineRowPr
       action={{ label: t('common:remove'), icon: 'trash-outline', onPress: onRemove }}
     >
       <ListRow
-        leading={<ProductImage product={line} />}
+        leading={!isNarrow && <ProductImage product={line} />}
         title={line.name}
         titleBadge={getBadge()}
         subtitle={

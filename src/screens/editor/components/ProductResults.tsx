@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CardList, IconTile, ListRow, RowGroup } from '../../../components';
+import { AppText, CardList, IconTile, ListRow, RowGroup } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { getListPrice, type PricingContext } from '../../../domain/draftLines';
 import { cleanName } from '../../../domain/text';
@@ -62,6 +62,13 @@ export function ProductResults({
       renderItem={renderProduct}
       getSection={() => ({ title: t('search.goods') })}
       header={createRow}
+      footer={
+        query.data?.isTruncated && (
+          <AppText variant="caption" color="textMuted" align="center">
+            {t('search.typeForMore')}
+          </AppText>
+        )
+      }
       empty={
         name === ''
           ? {

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, Notice, Screen, SectionTitle } from '../../../components';
 import { createId } from '../../../domain/ids';
-import { getReturnedQuantities, planReturn, type RefundMethod } from '../../../domain/returnDraft';
+import { getRefundMethod, getReturnedQuantities, planReturn } from '../../../domain/returnDraft';
 import { indexBy } from '../../../domain/collections';
 import { listLineProductIds } from '../../../domain/draft';
 import type { Quantity } from '../../../domain/units';
@@ -27,7 +27,7 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
   const [id] = useState(createId);
   const [initialQuantities] = useState(() => getReturnedQuantities(replaced));
   const [quantities, setQuantities] = useState(initialQuantities);
-  const [method, setMethod] = useState<RefundMethod>({ kind: 'asPaid' });
+  const [method, setMethod] = useState(() => getRefundMethod(replaced));
   const [editedDetails, setEditedDetails] = useState<DocumentDetails | null>(null);
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
   const details = editedDetails ?? replaced ?? { businessDate: null, note: '' };
@@ -131,6 +131,7 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
         <DetailsSheet
           details={details}
           isCorrection={replaced !== null}
+          minimumDate={original.businessDate}
           onSubmit={submitted => {
             setEditedDetails(submitted);
             setIsDetailsOpen(false);

@@ -5,6 +5,7 @@ import { useFormatters } from '../../../context/FormatContext';
 import type { DocumentLine } from '../../../domain/documents';
 import type { Quantity } from '../../../domain/units';
 import { ProductImage } from '../../goods/components/ProductImage';
+import { useIsNarrow } from '../useIsNarrow';
 
 interface ReturnLineRowProps {
   line: DocumentLine;
@@ -25,7 +26,7 @@ export function ReturnLineRow({
   const { formatQuantity, formatQuantityInput, formatUnit } = useFormatters();
   const fields = useFieldSchemas();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const leading = <ProductImage product={{ name: line.name, imageFileName }} />;
+  const leading = !useIsNarrow() && <ProductImage product={{ name: line.name, imageFileName }} />;
   if (returnableQuantity === 0) {
     return (
       <ListRow
