@@ -111,6 +111,9 @@ export const cartSlice = createSlice({
         state.lastSale = payload.sale;
       },
     },
+    lastSaleDismissed(state) {
+      state.lastSale = null;
+    },
     cameraToggled(state) {
       state.isCameraShown = !state.isCameraShown;
     },
@@ -131,6 +134,7 @@ export const {
   cartResumed,
   cartDiscarded,
   saleCompleted,
+  lastSaleDismissed,
   cameraToggled,
   cashAccountSelected,
 } = cartSlice.actions;

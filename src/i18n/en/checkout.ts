@@ -5,7 +5,7 @@ export const checkout = {
     ready: 'Scanner ready',
     paused: 'Scanner paused',
     input: 'Scanner gun input',
-    gunHint: 'Scan with the scanner gun, or search.',
+    gunHint: 'Use the scanner gun',
     showCamera: 'Use camera',
     added: '{{name}} added',
     memberFound: 'Member {{name}}',
@@ -43,7 +43,7 @@ export const checkout = {
   },
   member: {
     add: 'Add a member',
-    addHint: 'Scan their card or find their phone number',
+    addHint: 'By card or phone number',
     remove: 'Remove member',
   },
   products: {
@@ -114,6 +114,7 @@ export const checkout = {
     differenceEffect: 'A difference of {{amount}} is posted, so that the books match the drawer.',
     nextFloat: 'Float for tomorrow',
     nextFloatHint: 'Leave blank to keep all the cash in the drawer.',
+    deposit: 'Moved to {{name}}',
     destination: 'Move the rest to',
     post: 'Post count',
     print: 'Print summary',

@@ -5,7 +5,7 @@ export const checkout = {
     ready: 'Lector listo',
     paused: 'Lector en pausa',
     input: 'Entrada del lector',
-    gunHint: 'Escanea con el lector o busca.',
+    gunHint: 'Usa el lector',
     showCamera: 'Usar cámara',
     added: 'Añadido: {{name}}',
     memberFound: 'Socio: {{name}}',
@@ -43,7 +43,7 @@ export const checkout = {
   },
   member: {
     add: 'Añadir socio',
-    addHint: 'Escanea su tarjeta o busca su teléfono',
+    addHint: 'Por tarjeta o teléfono',
     remove: 'Quitar socio',
   },
   products: {
@@ -115,6 +115,7 @@ export const checkout = {
       'Se registra una diferencia de {{amount}} para que los libros coincidan con la caja.',
     nextFloat: 'Fondo para mañana',
     nextFloatHint: 'Déjalo en blanco para mantener todo el efectivo en la caja.',
+    deposit: 'Pasado a {{name}}',
     destination: 'Pasar el resto a',
     post: 'Registrar arqueo',
     print: 'Imprimir resumen',

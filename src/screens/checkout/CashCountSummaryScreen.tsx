@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
+  Card,
   Column,
   IconTile,
   Notice,
@@ -21,7 +22,8 @@ function CashCountResult({ report }: { report: CashCountReport }) {
   const { t } = useTranslation(['checkout', 'ledger']);
   const { formatMoney, formatSignedMoney, formatDateTime } = useFormatters();
   const { document, difference } = report;
-  const { label, tone } = useCashLabels().describeDifference(difference);
+  const { describeDifference, listDepositRows } = useCashLabels();
+  const { label, tone } = describeDifference(difference);
   return (
     <>
       <Column align="center" gap="xs">
@@ -48,6 +50,13 @@ function CashCountResult({ report }: { report: CashCountReport }) {
           valueColor={tone}
         />
       </CashSummaryCard>
+      {report.deposit && (
+        <Card>
+          {listDepositRows(report).map(row => (
+            <SummaryRow key={row.label} {...row} />
+          ))}
+        </Card>
+      )}
       {document.note !== '' && (
         <Notice tone="neutral" icon="document-text-outline" message={document.note} />
       )}

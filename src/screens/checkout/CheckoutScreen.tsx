@@ -1,10 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Screen, SectionTitle } from '../../components';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { DraftLine } from '../../domain/draftLines';
-import { inputQueued } from '../../features/cartSlice';
+import { inputQueued, lastSaleDismissed } from '../../features/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../features/store';
 import type { RootScreenProps } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
@@ -24,6 +24,11 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const editLine = useCallback((line: DraftLine) => setSheet({ kind: 'line', line }), []);
   const findMember = useCallback(() => setSheet({ kind: 'member' }), []);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(lastSaleDismissed())),
+    [navigation, dispatch],
+  );
 
   return (
     <Screen

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Button, Column, Keypad, Screen, SegmentedControl } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { inputQueued } from '../../features/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../features/store';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import type { RootScreenProps } from '../../navigation/types';
-import { usePrint } from '../printing';
 import { CartMemberSheet } from './cart/CartMemberSheet';
+import { AmountDue } from './payment/AmountDue';
 import { TakenTenders } from './payment/TakenTenders';
 import { TenderAmountCard } from './payment/TenderAmountCard';
 import { TenderSource } from './payment/TenderSource';
@@ -17,12 +17,15 @@ import { HardwareScannerInput } from './scanning/HardwareScannerInput';
 
 const METHODS = ['cash', 'storedValue', 'other'] as const;
 
+/** On a shorter window the amount due shrinks and Split payment moves under the keypad. */
+const FULL_LAYOUT_HEIGHT = 780;
+
 export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>) {
   const { t } = useTranslation('checkout');
   const { formatMoney } = useFormatters();
   const dispatch = useAppDispatch();
   const isVisible = useIsVisible();
-  const { canPrintUnattended } = usePrint();
+  const isCompact = useWindowDimensions().height < FULL_LAYOUT_HEIGHT;
   const payment = usePayment(() => navigation.popTo('Checkout'));
   const { entry, outcome, isSplit, isPosting } = payment;
   const [isFindingMember, setIsFindingMember] = useState(false);
@@ -34,37 +37,38 @@ export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>
   }, [hasQueuedInput, isPosting, navigation]);
 
   const isAmountEditable = entry.method === 'cash' || (isSplit && entry.tender !== null);
-  const finishAction = canPrintUnattended
+  const finishAction = payment.isReceiptPrinted
     ? ({ icon: 'print-outline', label: t('payment.finishAndPrint') } as const)
     : ({ icon: 'checkmark', label: t('payment.finish') } as const);
   const action =
     isSplit && outcome.kind === 'short'
       ? { label: t('payment.takePart', { amount: formatMoney(entry.amount) }) }
       : finishAction;
+  const splitButton = !isSplit && entry.method !== 'storedValue' && (
+    <Button variant="text" size="small" label={t('payment.split')} onPress={payment.startSplit} />
+  );
 
   return (
     <Screen
       title={t('payment.title')}
       onBack={navigation.goBack}
       footer={
-        <Button
-          {...action}
-          isDisabled={!payment.canSubmit}
-          isLoading={isPosting}
-          onPress={payment.submitTender}
-        />
+        <>
+          {isVisible && !isFindingMember && (
+            <HardwareScannerInput
+              onScan={barcode => dispatch(inputQueued({ kind: 'barcode', barcode }))}
+            />
+          )}
+          <Button
+            {...action}
+            isDisabled={!payment.canSubmit}
+            isLoading={isPosting}
+            onPress={payment.submitTender}
+          />
+        </>
       }
     >
-      <Column gap="none" accessible>
-        <AppText variant="label" color="textMuted" align="center">
-          {payment.amountDue === payment.total
-            ? t('payment.amountDue')
-            : t('payment.amountLeft', { amount: formatMoney(payment.total) })}
-        </AppText>
-        <AppText variant="hero" align="center" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(payment.amountDue)}
-        </AppText>
-      </Column>
+      <AmountDue payment={payment} isCompact={isCompact} />
       <TakenTenders />
       <SegmentedControl
         options={METHODS.map(value => ({ value, label: t(`payment.methods.${value}`) }))}
@@ -73,14 +77,7 @@ export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>
       />
       <TenderSource payment={payment} onFindMember={() => setIsFindingMember(true)} />
       {isAmountEditable && <TenderAmountCard payment={payment} />}
-      {!isSplit && entry.method !== 'storedValue' && (
-        <Button
-          variant="text"
-          size="small"
-          label={t('payment.split')}
-          onPress={payment.startSplit}
-        />
-      )}
+      {!isCompact && splitButton}
       {isSplit && isAmountEditable && payment.amountDue === payment.total && (
         <AppText variant="caption" color="textMuted" align="center">
           {t('payment.splitHint')}
@@ -91,11 +88,7 @@ export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>
           <Keypad value={entry.keypadText} onChange={entry.typeAmount} />
         </Column>
       )}
-      {isVisible && !isFindingMember && (
-        <HardwareScannerInput
-          onScan={barcode => dispatch(inputQueued({ kind: 'barcode', barcode }))}
-        />
-      )}
+      {isCompact && splitButton}
       {isFindingMember && <CartMemberSheet onClose={() => setIsFindingMember(false)} />}
     </Screen>
   );

@@ -35,7 +35,9 @@ export function useMemberLabels(): MemberLabels {
         t('onCard', { amount: formatMoney(member.storedValue) }),
         getPoints(member),
       ]
-        .filter(Boolean)
+        .filter(part => part !== null)
+        // A line breaks between the parts, never inside one.
+        .map(part => part.replace(/ /g, '\u00A0'))
         .join(' · '),
     getBadge(member) {
       if (member.storedValue < 0) return { label: t('overdrawn'), tone: 'danger' };

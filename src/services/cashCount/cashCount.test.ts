@@ -99,6 +99,13 @@ test('getCashCountReport leaves out the sales after the count', async () => {
   });
 });
 
+test('getCashCountReport names the deposit and the float that it left', async () => {
+  const { ledger, bankId, postCount } = await createShop();
+  const count = await postCount(10_000, { deposit: { nextFloat: 8000, destinationId: bankId } });
+  const { deposit } = await getCashCountReport(ledger, count.id);
+  expect(deposit).toEqual({ accountName: 'Bank', amount: 2000, nextFloat: 8000 });
+});
+
 describe('findCashExplanations', () => {
   it('explains a shortage by a sale recorded as cash', async () => {
     const { postSale, listExplanations } = await createShop();

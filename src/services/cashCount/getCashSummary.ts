@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isNotVoid } from '../../database/expressions';
 import { sumBy } from '../../domain/arithmetic';
 import type { DocumentType, LedgerDocument } from '../../domain/documents';
 import { DomainError } from '../../domain/errors';
@@ -29,6 +30,8 @@ export interface CashCountReport extends CashSummary {
   accountName: string;
   counted: Money;
   difference: Money;
+  /** The cash that was taken out after the count, and the float that this left. */
+  deposit: { accountName: string; amount: Money; nextFloat: Money } | null;
 }
 
 async function summarizeDay(
@@ -65,6 +68,24 @@ export async function getCashSummary(ledger: Ledger, fundAccountId: string): Pro
   });
 }
 
+/** `postCashCount` writes the count's number in the note of the transfer that follows it. */
+async function findDeposit(
+  { database }: Ledger,
+  count: LedgerDocument,
+  counted: Money,
+): Promise<CashCountReport['deposit']> {
+  const transfer = await database
+    .selectFrom('documents')
+    .innerJoin('fundAccounts', 'fundAccounts.id', 'documents.destinationId')
+    .select(['fundAccounts.name as accountName', 'total as amount'])
+    .where('type', '=', 'transfer')
+    .where('businessDate', '=', count.businessDate)
+    .where('note', '=', count.number)
+    .where(isNotVoid('documents.id'))
+    .executeTakeFirst();
+  return transfer ? { ...transfer, nextFloat: counted - transfer.amount } : null;
+}
+
 /** The day as it stood when the cash count `documentId` was posted. */
 export async function getCashCountReport(
   ledger: Ledger,
@@ -80,5 +101,6 @@ export async function getCashCountReport(
   const day = { businessDate, endTime: ledgerTime, expected: counted - difference };
   const summary = await summarizeDay(ledger, fundAccountId, day);
   const isVoid = await isDocumentVoid(ledger, documentId);
-  return { ...summary, document, isVoid, accountName: account.name, counted, difference };
+  const deposit = await findDeposit(ledger, document, counted);
+  return { ...summary, document, deposit, isVoid, accountName: account.name, counted, difference };
 }

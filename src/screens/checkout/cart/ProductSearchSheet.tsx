@@ -13,6 +13,11 @@ interface ProductSearchSheetProps {
   onClose: () => void;
 }
 
+/** One word with a run of digits is a barcode or a card number, not a name. */
+function isCode(text: string): boolean {
+  return /\d{4}/.test(text) && !/\s/.test(text.trim());
+}
+
 /** Also takes a typed code, which is then read like a scan. Mount only while open. */
 export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProps) {
   const { t } = useTranslation(['checkout', 'common']);
@@ -20,9 +25,10 @@ export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProp
   const query = useLedgerQuery(['checkoutSearch', text], ledger => searchProducts(ledger, text), {
     shouldKeepPreviousData: true,
   });
-  const barcode = text.trim();
-  const isCode = /^\S*\d{4}\S*$/.test(barcode);
-  const submitCode = () => onSelect({ kind: 'barcode', barcode });
+
+  function submitCode(typedText: string) {
+    if (isCode(typedText)) onSelect({ kind: 'barcode', barcode: typedText.trim() });
+  }
 
   return (
     <Sheet
@@ -30,8 +36,12 @@ export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProp
       layout="fill"
       onClose={onClose}
       footer={
-        isCode && (
-          <Button icon="barcode-outline" label={t('common:scanner.useCode')} onPress={submitCode} />
+        isCode(text) && (
+          <Button
+            icon="barcode-outline"
+            label={t('common:scanner.useCode')}
+            onPress={() => submitCode(text)}
+          />
         )
       }
     >
@@ -40,14 +50,14 @@ export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProp
           autoFocus
           value={text}
           onChangeText={setText}
-          onSubmit={() => isCode && submitCode()}
+          onSubmit={submitCode}
           placeholder={t('products.searchPlaceholder')}
         />
       </View>
       <CardList
         items={query.data}
         query={query}
-        isFiltered={barcode !== ''}
+        isFiltered={text.trim() !== ''}
         empty={{
           icon: 'cube-outline',
           title: t('products.emptyTitle'),

@@ -10,7 +10,7 @@ import { useCashLabels } from './useCashLabels';
 function useCashCountContent(report: CashCountReport): PrintContent {
   const { t } = useTranslation(['checkout', 'common']);
   const { formatMoney, formatSignedMoney, formatDate, formatTime } = useFormatters();
-  const { getMovementLabel } = useCashLabels();
+  const { getMovementLabel, listDepositRows } = useCashLabels();
   const { document } = report;
   return {
     title: t('cashCount.title'),
@@ -37,6 +37,7 @@ function useCashCountContent(report: CashCountReport): PrintContent {
         value: formatSignedMoney(report.difference),
         isStrong: true,
       },
+      ...listDepositRows(report),
     ],
     note: document.note,
   };

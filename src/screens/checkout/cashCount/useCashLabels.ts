@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../context/FormatContext';
 import type { Money } from '../../../domain/units';
-import type { CashMovement } from '../../../services/cashCount/getCashSummary';
+import type { CashCountReport, CashMovement } from '../../../services/cashCount/getCashSummary';
 
 interface CashLabels {
   /** `Sale × 12` */
   getMovementLabel: (movement: CashMovement) => string;
+  listDepositRows: (report: CashCountReport) => { label: string; value: string }[];
   describeDifference: (difference: Money) => {
     label: string;
     tone: 'success' | 'warning' | 'danger';
@@ -18,6 +19,16 @@ export function useCashLabels(): CashLabels {
   return {
     getMovementLabel: ({ type, documentCount }) =>
       `${t(`common:documentTypes.${type}`)} × ${formatCount(documentCount)}`,
+    listDepositRows({ deposit }) {
+      if (!deposit) return [];
+      return [
+        {
+          label: t('cashCount.deposit', { name: deposit.accountName }),
+          value: formatMoney(deposit.amount),
+        },
+        { label: t('cashCount.nextFloat'), value: formatMoney(deposit.nextFloat) },
+      ];
+    },
     describeDifference(difference) {
       if (difference === 0) return { label: t('cashCount.balanced'), tone: 'success' };
       if (difference > 0)

@@ -29,6 +29,7 @@ export interface Payment {
   isBalanceRefused: boolean;
   canSubmit: boolean;
   isPosting: boolean;
+  isReceiptPrinted: boolean;
   startSplit: () => void;
   /** Takes all that is on the card as one part of a split payment. */
   takeStoredValue: () => void;
@@ -93,6 +94,7 @@ export function usePayment(onCompleted: () => void): Payment {
       hasSource &&
       (outcome.kind === 'settled' || isPart),
     isPosting: posting.isPending || posting.isSuccess,
+    isReceiptPrinted: canPrintUnattended,
     startSplit: () => setIsSplitStarted(true),
     takeStoredValue() {
       dispatch(

@@ -110,7 +110,7 @@ test('a barcode that two products share lets the cashier choose', async () => {
       createProduct(ledger, { name: 'Vinegar', barcode: OIL_BARCODE, retailPrice: 300 }),
   });
   await scanWithHardware([OIL_BARCODE]);
-  await user.press(await findButton(/Vinegar/));
+  await user.press(await findButton(/Vinegar.*0 pieces/));
   expect(await findButton('Charge $3.00')).toBeOnTheScreen();
 });
 

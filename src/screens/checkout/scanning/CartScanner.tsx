@@ -25,10 +25,16 @@ export function CartScanner({ isCovered }: { isCovered: boolean }) {
   const queueBarcode = (barcode: string) => dispatch(inputQueued({ kind: 'barcode', barcode }));
   const toggleCamera = () => dispatch(cameraToggled());
 
+  // Feedback is drawn over the idle notice, so that the cart does not move under a finger.
   function renderNotice(idleNotice: ReactNode) {
     return (
-      <View aria-live="polite" style={styles.notice}>
-        {feedback ? <Notice {...feedback} /> : idleNotice}
+      <View style={styles.notice}>
+        <View aria-hidden={feedback !== null} style={feedback && styles.covered}>
+          {idleNotice}
+        </View>
+        <View aria-live="polite" pointerEvents="none" style={styles.feedback}>
+          {feedback && <Notice {...feedback} />}
+        </View>
       </View>
     );
   }
@@ -62,5 +68,7 @@ export function CartScanner({ isCovered }: { isCovered: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+  covered: { opacity: 0 },
+  feedback: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
 });
