@@ -1,11 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Icon, type IconName } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { AppText, CountBadge, Icon, type IconName, Touchable } from '../components';
 import { useIsKeyboardVisible } from '../components/useIsKeyboardVisible';
 import { createThemedStyles } from '../context/ThemeContext';
+import { useAlertCounts } from '../hooks/useAlertCounts';
 import { radii, sizes, spacing } from '../theme';
 import type { TabParamList } from './types';
 
@@ -19,15 +18,14 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
   More: { selected: 'grid', unselected: 'grid-outline' },
 };
 
-function TabButton({
-  name,
-  isSelected,
-  onPress,
-}: {
+interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
+  badgeCount: number;
   onPress: () => void;
-}) {
+}
+
+function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'textMuted';
@@ -37,11 +35,15 @@ function TabButton({
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
+      accessibilityHint={badgeCount > 0 ? t('stockAlertCount', { count: badgeCount }) : undefined}
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
+      <View>
+        <View style={[styles.pill, isSelected && styles.selectedPill]}>
+          <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
+        </View>
+        <CountBadge count={badgeCount} />
       </View>
       <AppText
         variant="tab"
@@ -58,6 +60,7 @@ function TabButton({
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const { alertCount } = useAlertCounts();
   if (useIsKeyboardVisible()) return null;
 
   function selectTab(route: (typeof state.routes)[number]): void {
@@ -83,6 +86,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={route.key}
             name={route.name as TabName}
             isSelected={index === state.index}
+            badgeCount={route.name === 'Goods' ? alertCount : 0}
             onPress={() => selectTab(route)}
           />
         ))}

@@ -6,6 +6,8 @@ export const settings = {
     Contacts: 'Contacts',
     More: 'More',
   },
+  stockAlertCount_one: '{{count}} stock alert',
+  stockAlertCount_other: '{{count}} stock alerts',
   shop: {
     title: 'Shop details',
     saved: 'Shop details saved',

@@ -1,1 +1,34 @@
-export const settings = {};
+export const settings = {
+  tabs: {
+    Home: 'Inicio',
+    Documents: 'Documentos',
+    Goods: 'Productos',
+    Contacts: 'Contactos',
+    More: 'Más',
+  },
+  stockAlertCount_one: '{{count}} alerta de existencias',
+  stockAlertCount_other: '{{count}} alertas de existencias',
+  shop: {
+    title: 'Datos del negocio',
+    saved: 'Datos del negocio guardados',
+    currencyLockedHint: 'Es fija, porque tus documentos la usan.',
+    optionsSection: 'Presentaciones e impuesto',
+    packs: 'Usar presentaciones',
+    packsHint: 'Cajas o bultos con su propio código de barras y precios.',
+    tax: 'Cobrar impuesto',
+    taxHint: 'Solo se aplica a los documentos nuevos.',
+    taxInclusive: 'Incluido en el precio',
+    taxExclusive: 'Se suma al precio',
+    taxRate: 'Tasa predeterminada',
+    taxRateHint: 'Para los productos sin tasa propia.',
+  },
+  preferences: {
+    title: 'Preferencias',
+    theme: 'Tema',
+    themes: { system: 'Igual que el teléfono', light: 'Claro', dark: 'Oscuro' },
+    language: 'Idioma',
+    systemLanguage: 'Idioma del teléfono',
+    signedInAs: 'Sesión iniciada con {{address}}',
+  },
+  errors: { currencyLocked: 'La moneda es fija, porque tus documentos la usan.' },
+};

@@ -1,1 +1,27 @@
-export const settings = {};
+export const settings = {
+  tabs: { Home: '首页', Documents: '单据', Goods: '商品', Contacts: '往来', More: '更多' },
+  stockAlertCount_other: '{{count}} 条库存预警',
+  shop: {
+    title: '店铺信息',
+    saved: '店铺信息已保存',
+    currencyLockedHint: '已有单据使用该币种，不可更改。',
+    optionsSection: '包装和税',
+    packs: '按包装买卖',
+    packsHint: '整箱或整件，可有单独的条码和价格。',
+    tax: '计税',
+    taxHint: '只对新单据生效。',
+    taxInclusive: '价格含税',
+    taxExclusive: '价外加税',
+    taxRate: '默认税率',
+    taxRateHint: '用于没有单独税率的商品。',
+  },
+  preferences: {
+    title: '偏好设置',
+    theme: '主题',
+    themes: { system: '跟随手机', light: '浅色', dark: '深色' },
+    language: '语言',
+    systemLanguage: '手机语言',
+    signedInAs: '登录账号：{{address}}',
+  },
+  errors: { currencyLocked: '已有单据使用该币种，不可更改。' },
+};
