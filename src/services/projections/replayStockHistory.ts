@@ -17,6 +17,7 @@ type Opening = Pick<ProductStock, 'openingStoreId' | 'openingQuantity' | 'starti
 
 export interface StockReplay {
   stock: ProductStock;
+  /** Empty when the product has neither a record nor a movement. */
   levels: StockLevel[];
   entries: StockEntry[];
 }
@@ -90,11 +91,10 @@ export function replayStockHistory(
   const { averageCost } = state;
   const quantity = sumValues([...state.storeQuantities.values()]);
   const stockValue = getStockValue(quantity, averageCost);
+  const defaultStoreId = product ? opening.openingStoreId : null;
   return {
     stock: { productId, quantity, averageCost, stockValue, ...opening },
-    levels: levels.filter(
-      level => level.entryCount > 0 || level.storeId === opening.openingStoreId,
-    ),
+    levels: levels.filter(level => level.entryCount > 0 || level.storeId === defaultStoreId),
     entries,
   };
 }

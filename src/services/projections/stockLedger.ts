@@ -56,14 +56,14 @@ async function writeEntries(
 }
 
 async function writeLevels(database: Database, replays: readonly StockReplay[]): Promise<void> {
-  const stocks = replays.map(replay => replay.stock);
+  const productIds = toSqlList(replays.map(replay => replay.stock.productId));
+  await database.deleteFrom('stockLevels').where('productId', 'in', productIds).execute();
+  await database.deleteFrom('productStocks').where('productId', 'in', productIds).execute();
+
   const levels = replays.flatMap(replay => replay.levels);
-  await database
-    .deleteFrom('stockLevels')
-    .where('productId', 'in', toSqlList(stocks.map(stock => stock.productId)))
-    .execute();
+  const stocks = replays.filter(replay => replay.levels.length > 0).map(replay => replay.stock);
   await insertRows(database, 'stockLevels', levels);
-  await replaceRows(database, 'productStocks', stocks);
+  await insertRows(database, 'productStocks', stocks);
 }
 
 /**

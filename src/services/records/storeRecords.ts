@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import { replaceRows } from '../../database/bulkWrite';
+import { toSqlList } from '../../database/expressions';
 import type { Tables, VersionedRecord } from '../../database/tables';
 import type { MasterTableName } from '../../domain/masterRecords';
 import { runInTransaction, type Ledger } from '../ledger';
@@ -19,5 +20,17 @@ export async function storeRecords<Table extends MasterTableName>(
   await runInTransaction(ledger, async transaction => {
     await replaceRows(transaction.database, table, rows);
     await updateRecordProjections(transaction, table, recordIds);
+  });
+}
+
+/** Removes records as if they had never been stored, for a discarded creation. */
+export function deleteRecords(
+  ledger: Ledger,
+  table: MasterTableName,
+  ids: readonly string[],
+): Promise<void> {
+  return runInTransaction(ledger, async transaction => {
+    await transaction.database.deleteFrom(table).where('id', 'in', toSqlList(ids)).execute();
+    await updateRecordProjections(transaction, table, ids);
   });
 }
