@@ -80,3 +80,35 @@ test('product', async ({ phone, page }) => {
   await page.getByRole('button', { name: 'Add a pack' }).scrollIntoViewIfNeeded();
   await phone.capture('form-packs', ['narrow']);
 });
+
+test('long names and large figures', async ({ phone, page }) => {
+  await phone.openEmptyShop();
+  await phone.navigate('ProductForm');
+  await page
+    .getByLabel('Name', { exact: true })
+    .fill('Stainless steel countersunk self-tapping screw 不锈钢沉头自攻螺丝 M4');
+  for (const label of ['Retail price', 'Purchase price'])
+    await page.getByLabel(label).fill('9,999,999.99');
+  await page.getByLabel('Opening stock').fill('999.999');
+  await page.getByLabel('Safe maximum').fill('10');
+  await page.getByRole('button', { name: 'Save product' }).click();
+  await phone.navigate('Tabs', { screen: 'Goods' });
+  await phone.capture('long-list', ['narrow', 'chinese']);
+
+  await page.getByRole('button', { name: /Stainless/ }).click();
+  await phone.capture('long-detail', ['narrow']);
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await phone.capture('delete', ['narrow']);
+});
+
+test('product as staff', async ({ phone, page }) => {
+  await phone.openDemoShop({ plan: 'pro', role: 'staff', permissions: [] });
+  await phone.navigate('ProductForm', {
+    productId: await phone.findRecordId('products', 'Orange juice 1 L'),
+  });
+  await expect(page.getByText(/can change prices/)).toBeVisible();
+  await phone.capture('form-staff');
+  await phone.navigate('PriceLevels');
+  await phone.capture('locked');
+});

@@ -67,3 +67,13 @@ test('movements and price levels', async ({ phone, page }) => {
   }
   await phone.capture('transfer', ['narrow']);
 });
+
+test('empty shop', async ({ phone }) => {
+  await phone.openEmptyShop();
+  await phone.navigate('Stocktake');
+  await phone.capture('stocktake-empty');
+  await phone.navigate('Alerts');
+  await phone.capture('alerts-empty');
+  await phone.navigate('StockTransfer');
+  await phone.capture('transfer-one-store');
+});

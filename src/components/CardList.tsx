@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { CardListCell } from './CardListCell';
 import { buildCardListEntries, type CardListEntry, type ListSection } from './cardListEntries';
+import { ContentInsetContext } from './ContentInsetContext';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { FAB_CLEARANCE } from './Fab';
@@ -54,6 +55,7 @@ export function CardList<Item>({
     [items, getKey, getSection],
   );
 
+  const paddingBottom = useContext(ContentInsetContext) + (hasFab ? FAB_CLEARANCE : spacing.lg);
   const list = useRef<FlashListRef<CardListEntry<Item>>>(null);
   const scrollToKey = useEffectEvent((key: string) => {
     const index = entries.findIndex(entry => entry.key === key);
@@ -95,7 +97,7 @@ export function CardList<Item>({
       // New rows arrive at the top and must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={hasFab ? styles.contentAboveFab : styles.content}
+      contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={
         <View style={[styles.footer, entries.length > 0 && styles.footerAfterRows]}>
@@ -108,8 +110,6 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
-  contentAboveFab: { padding: spacing.lg, paddingBottom: FAB_CLEARANCE },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md },
   footerAfterRows: { paddingTop: spacing.md },

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radii, shadows, sizes, spacing } from '../theme';
+import { ContentInsetContext } from './ContentInsetContext';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -15,8 +17,9 @@ export interface FabProps {
 
 export function Fab({ label, onPress, icon = 'add' }: FabProps) {
   const styles = useStyles();
+  const bottom = useContext(ContentInsetContext) + spacing.lg;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.fab}>
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.fab, { bottom }]}>
       <Icon name={icon} size={28} color="onAccent" />
     </Touchable>
   );
@@ -26,7 +29,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fab: {
     position: 'absolute',
     right: spacing.lg,
-    bottom: spacing.lg,
+
     width: sizes.fab,
     height: sizes.fab,
     alignItems: 'center',

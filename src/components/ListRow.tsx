@@ -125,9 +125,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1, gap: spacing.sm },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  // Figures that would squeeze the text below its basis move to a line of their own.
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
-  figures: { alignItems: 'flex-end', maxWidth: '62%' },
+  figures: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../context/ThemeContext';
 import { sizes, spacing } from '../theme';
+import { ContentInsetContext } from './ContentInsetContext';
 import { Fab, FAB_CLEARANCE, type FabProps } from './Fab';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
@@ -33,6 +34,9 @@ export function Screen({
   const { left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const paddingBottom = isTab ? 0 : bottomInset;
+  // Content scrolls under the home bar, except in a `fullWidth` layout, which places its own bars.
+  const bodyInset = footer ? 0 : paddingBottom;
+  const contentInset = layout === 'fullWidth' ? 0 : bodyInset;
   const widthLimit = layout !== 'fullWidth' && styles.centered;
   const sideInsets = { paddingLeft: left, paddingRight: right };
 
@@ -40,19 +44,24 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenHeader {...headerProps} />
-      <View style={[styles.body, sideInsets, !footer && { paddingBottom }]}>
+      <View style={[styles.body, sideInsets, { paddingBottom: bodyInset - contentInset }]}>
         <View style={[styles.body, widthLimit]}>
-          {layout === 'scroll' ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrollContent, fab && styles.fabClearance]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {fab && <Fab {...fab} />}
+          <ContentInsetContext value={contentInset}>
+            {layout === 'scroll' ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  styles.scrollContent,
+                  { paddingBottom: contentInset + (fab ? FAB_CLEARANCE : spacing.lg) },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {fab && <Fab {...fab} />}
+          </ContentInsetContext>
         </View>
       </View>
       {Boolean(footer) && (
@@ -75,7 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1 },
   centered: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  fabClearance: { paddingBottom: FAB_CLEARANCE },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { ContentInsetContext } from './ContentInsetContext';
 import { IconButton } from './IconButton';
 import { useCanPresentModal } from './modalDismissal';
 import { Column, Row } from './Stack';
@@ -83,7 +84,9 @@ function SheetPanel({ title, subtitle, onClose, layout = 'scroll', footer, child
           {children}
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <ContentInsetContext value={0}>
+          <View style={styles.fill}>{children}</View>
+        </ContentInsetContext>
       )}
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </Animated.View>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../theme';
+import type { ColorName, TextVariant } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
@@ -11,6 +11,13 @@ interface StatCardProps {
   /** `count` centres a large figure above its label. */
   variant?: 'amount' | 'count';
   onPress?: () => void;
+}
+
+/** Long figures step down in size, so that no digit is cut off on a narrow phone. */
+function getValueVariant(value: string, isCount: boolean): TextVariant {
+  if (value.length > 12) return 'badge';
+  if (value.length > 10) return 'amount';
+  return isCount && value.length <= 4 ? 'figure' : 'title';
 }
 
 /** Shares a `<Row align="stretch">` equally with its neighbours. */
@@ -29,9 +36,9 @@ export function StatCard({
         {label}
       </AppText>
       <AppText
-        variant={isCount ? 'figure' : 'title'}
+        variant={getValueVariant(value, isCount)}
         color={valueColor}
-        numberOfLines={1}
+        numberOfLines={value.length > 12 ? 2 : 1}
         adjustsFontSizeToFit
       >
         {value}

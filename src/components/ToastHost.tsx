@@ -9,8 +9,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-/** Clears the tab bar and a two-line action bar. */
-const BOTTOM_OFFSET = 112;
+/** Clears a two-line action bar, and the tab bar with a Fab above it. */
+const BOTTOM_OFFSET = 132;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'successOnDark' },
