@@ -99,6 +99,7 @@ export const contacts = {
     archived: 'Archived, so not offered on new documents.',
     overLimit: 'Over the credit limit of',
     partPaid: '{{total}}, {{paid}} paid',
+    fullyPaid: '{{total}}, paid in full',
     partRefunded: '{{total}}, {{paid}} refunded',
     runningTotal: 'Total {{amount}}',
     broughtForward: 'Brought forward',

@@ -42,7 +42,10 @@ async function getSalesDayCount({ database, actor }: Ledger, today: BusinessDate
   return Math.min(MAX_SALES_DAY_COUNT, Math.max(MIN_SALES_DAY_COUNT, dayCount));
 }
 
-/** Reads only the products that could fall below their minimum; `suggestReorder` decides. */
+/**
+ * Reads the products that sold or are low, and could fall below their minimum; `suggestReorder`
+ * decides. CROSS JOIN fixes the join order, so that the other products are not read.
+ */
 async function listCandidates(
   { database, actor }: Ledger,
   firstDate: BusinessDate,
@@ -55,15 +58,19 @@ async function listCandidates(
       WHERE businessDate >= ${firstDate} AND storeId = ${actor.storeId}
         AND type IN ('sale', 'saleReturn')
       GROUP BY productId
+    ), candidates AS (
+      SELECT productId, max(0, soldQuantity) AS soldQuantity FROM sales
+      UNION ALL
+      SELECT productId, 0 FROM stockLevels
+      WHERE alertKind = 'low' AND storeId = ${actor.storeId}
+        AND productId NOT IN (SELECT productId FROM sales)
     )
-    SELECT products.id, name, unit, imageFileName, safeMin, safeMax, quantity,
-      max(0, coalesce(soldQuantity, 0)) AS soldQuantity
-    FROM stockLevels
-    JOIN products ON products.id = stockLevels.productId
-    LEFT JOIN sales ON sales.productId = products.id
+    SELECT products.id, name, unit, imageFileName, safeMin, safeMax, quantity, soldQuantity
+    FROM candidates
+    CROSS JOIN stockLevels USING (productId)
+    CROSS JOIN products ON products.id = candidates.productId
     WHERE storeId = ${actor.storeId} AND NOT isDeleted AND NOT isArchived
-      AND (soldQuantity > 0 OR safeMin > 0)
-      AND quantity - max(0, coalesce(soldQuantity, 0)) * ${horizonRatio} <= coalesce(safeMin, 0)
+      AND quantity - soldQuantity * ${horizonRatio} <= coalesce(safeMin, 0)
     ORDER BY normalizedName
   `.execute(database);
   return rows;

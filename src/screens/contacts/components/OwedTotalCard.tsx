@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow, RowGroup } from '../../../components';
+import { Row, StatCard } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { PartyKind } from '../../../domain/masterRecords';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
@@ -14,20 +14,12 @@ export function OwedTotalCard({ kind, onPress }: { kind: PartyKind; onPress?: ()
   });
   if (!data || data.partyCount === 0) return null;
   return (
-    <RowGroup>
-      <ListRow
-        leading={
-          <IconTile
-            icon={kind === 'customer' ? 'arrow-down-outline' : 'arrow-up-outline'}
-            tone="warning"
-          />
-        }
-        title={t(`${kind}.owedTotal`)}
-        subtitle={t(`${kind}.count`, { count: data.partyCount })}
+    <Row>
+      <StatCard
+        label={`${t(`${kind}.owedTotal`)} · ${t(`${kind}.count`, { count: data.partyCount })}`}
         value={formatMoney(data.total)}
-        hasChevron={onPress !== undefined}
         onPress={onPress}
       />
-    </RowGroup>
+    </Row>
   );
 }

@@ -3,14 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardList, ListRow, Notice, SummaryRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { WithRunningTotal } from '../../../domain/runningTotal';
+import type { Money } from '../../../domain/units';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Statement } from '../../../services/parties/getStatement';
 import {
   listStatementEntries,
   type StatementEntry,
 } from '../../../services/parties/statementEntries';
+import type { ColorName } from '../../../theme';
 import { useLedgerPages } from '../useLedgerPages';
 import { describeEntry } from './describeEntry';
+
+function getAmountColor(amount: Money): ColorName {
+  if (amount === 0) return 'textMuted';
+  return amount < 0 ? 'success' : 'text';
+}
 
 function ActivityRow({ entry }: { entry: WithRunningTotal<StatementEntry> }) {
   const { t } = useTranslation(['contacts', 'common']);
@@ -22,7 +29,7 @@ function ActivityRow({ entry }: { entry: WithRunningTotal<StatementEntry> }) {
       title={entry.number}
       subtitle={`${formatters.formatRelativeDate(entry.businessDate)} · ${describeEntry(entry, t, formatters)}`}
       value={formatters.formatSignedMoney(amount)}
-      valueColor={amount < 0 ? 'success' : 'text'}
+      valueColor={getAmountColor(amount)}
       valueCaption={t('statement.runningTotal', {
         amount: formatters.formatMoney(entry.runningTotal),
       })}

@@ -14,5 +14,6 @@ export function describeEntry(
   const typeName = t(`common:documentTypes.${type}`);
   if (DOCUMENT_TYPE_RULES[type].chargeSign === 0 || paid === 0) return typeName;
   const amounts = { total: formatMoney(total), paid: formatMoney(paid) };
-  return `${typeName} ${t(isReturnType(type) ? 'statement.partRefunded' : 'statement.partPaid', amounts)}`;
+  if (isReturnType(type)) return `${typeName} ${t('statement.partRefunded', amounts)}`;
+  return `${typeName} ${t(paid === total ? 'statement.fullyPaid' : 'statement.partPaid', amounts)}`;
 }

@@ -14,8 +14,8 @@ export function listAgeingSegments(ageing: AgeingBuckets): AgeingSegment[] {
   const segments: AgeingSegment[] = [
     { name: 'upTo30', amount: ageing[0], color: 'chartPrimary' },
     { name: 'upTo60', amount: ageing[1], color: 'chartWarning' },
-    { name: 'upTo90', amount: ageing[2], color: 'warning' },
-    { name: 'over90', amount: ageing[3], color: 'chartDanger' },
+    { name: 'upTo90', amount: ageing[2], color: 'chartDanger' },
+    { name: 'over90', amount: ageing[3], color: 'text' },
   ];
   return segments.filter(segment => segment.amount > 0);
 }

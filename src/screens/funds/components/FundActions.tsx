@@ -21,13 +21,13 @@ export function FundActions({ fundAccountId }: { fundAccountId?: string }) {
       <Button
         isFlexible
         variant="secondary"
-        icon="add"
+
         label={t('documentTypes.income')}
         onPress={() => openForm('income')}
       />
       <Button
         isFlexible
-        icon="remove"
+
         label={t('documentTypes.expense')}
         onPress={() => openForm('expense')}
       />

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton, ListRow, Row } from '../../../components';
+import { spacing } from '../../../theme';
 import type { SupplierOrder } from '../reorderEdits';
 
 interface SupplierOrderHeaderProps {
@@ -16,7 +18,7 @@ export function SupplierOrderHeader({ order, onShare, onStockIn }: SupplierOrder
     <ListRow
       title={t('reorder.productCount', { count: order.lines.length })}
       trailing={
-        <Row gap="sm">
+        <Row gap="sm" style={styles.actions}>
           <IconButton
             variant="tinted"
             icon="share-social-outline"
@@ -36,3 +38,5 @@ export function SupplierOrderHeader({ order, onShare, onStockIn }: SupplierOrder
     />
   );
 }
+
+const styles = StyleSheet.create({ actions: { paddingVertical: spacing.md } });

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
+import { getFundBalance } from '../../services/balances';
+import { fillField, pressButton } from '../../testing/editorSteps';
+import { createFundAccount, postMoney } from '../../testing/factories';
+import { createSignedInApp, renderApp } from '../../testing/renderApp';
+
+test('an expense shows in its account under its category', async () => {
+  const { user, navigate } = await renderApp();
+  await navigate('FundAccount', { fundAccountId: CASH_ACCOUNT_ID });
+
+  await pressButton(user, 'Expense');
+  await fillField(user, 'Amount', '450');
+  await pressButton(user, 'Rent');
+  await pressButton(user, 'Save expense');
+
+  expect(await screen.findByRole('button', { name: /Rent.*−\$450\.00/ })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Balance: −$450.00')).toBeOnTheScreen();
+});
+
+test('a category typed earlier is offered again', async () => {
+  const { navigate } = await renderApp({
+    seed: ledger => postMoney(ledger, { type: 'income', amount: 100, category: 'Key cutting' }),
+  });
+  await navigate('FundEntry', { type: 'income' });
+
+  expect(await screen.findByRole('button', { name: 'Key cutting' })).toBeOnTheScreen();
+});
+
+describe('a transfer', () => {
+  async function submitTransfer(destinationName: RegExp) {
+    const { user, navigate } = await renderApp({ seed: ledger => createFundAccount(ledger) });
+    await navigate('Funds');
+    await pressButton(user, 'Transfer');
+    await fillField(user, 'Amount', '25');
+    await pressButton(user, 'To: Choose an account');
+    await user.press(await screen.findByRole('radio', { name: destinationName }));
+    await pressButton(user, 'Save transfer');
+  }
+
+  test('moves money and leaves the total unchanged', async () => {
+    await submitTransfer(/Bank/);
+
+    expect(await screen.findByRole('button', { name: /^Bank \$25\.00/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText('In all accounts: $0.00')).toBeOnTheScreen();
+  });
+
+  test('to the same account is refused', async () => {
+    await submitTransfer(/Cash/);
+
+    expect(
+      await screen.findByText('Choose a different account to move the money to.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('correcting an expense starts from a copy and replaces it', async () => {
+  const { user, ledger, start, navigate } = await createSignedInApp();
+  const expense = await postMoney(ledger, {
+    type: 'expense',
+    amount: 45_000,
+    category: 'Van hire',
+  });
+  await start();
+  await navigate('FundEntry', { type: 'expense', replacedDocumentId: expense.id });
+
+  await screen.findByDisplayValue('Van hire');
+  await fillField(user, 'Amount', '45');
+  await pressButton(user, 'Save expense');
+
+  await screen.findByRole('heading', { name: /^EX-\d{8}-002$/ });
+  expect(await getFundBalance(ledger, CASH_ACCOUNT_ID)).toBe(-4500);
+});
+
+describe('a new account', () => {
+  async function submitAccount(name: string) {
+    const { user, navigate } = await renderApp();
+    await navigate('Funds');
+    await pressButton(user, 'Add account');
+    await fillField(user, 'Name', name);
+    await fillField(user, 'Opening balance', '1200');
+    await pressButton(user, 'Save account');
+  }
+
+  test('adds its opening balance to the total', async () => {
+    await submitAccount('Savings');
+
+    expect(await screen.findByLabelText('In all accounts: $1,200.00')).toBeOnTheScreen();
+  });
+
+  test("cannot take another account's name", async () => {
+    await submitAccount('cash');
+
+    expect(await screen.findByText('Another account has this name.')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['Funds', undefined],
+  ['FundAccount', { fundAccountId: CASH_ACCOUNT_ID }],
+  ['FundAccountForm', undefined],
+  ['FundEntry', { type: 'expense' }],
+] as const)('%s is locked without the funds permission', async (routeName, params) => {
+  const { navigate } = await renderApp({ role: 'staff', plan: 'pro' });
+  await navigate(routeName, params);
+
+  expect(await screen.findByText('Ask the owner')).toBeOnTheScreen();
+});
