@@ -8,7 +8,8 @@ from pydantic import SecretStr
 from dev.api_client import ApiClient
 from dev.databases import create_temporary_database
 from tests.support.fakes import InlineTaskQueue, RecordingSender, ScriptedVerifier
-from tests.support.server import MEDIUM_PLAN_ID, Server
+from tests.support.http_stub import HttpStub, run_http_stub
+from tests.support.server import MEDIUM_PLAN_ID, SECRET_KEY, Server
 from tillbook.database import (
     Model,
     SessionFactory,
@@ -42,7 +43,7 @@ def settings(database_url: str, tmp_path: Path) -> Settings:
     """Production's defaults, but for the resend interval. A test may assign to any field."""
     return Settings(
         _env_file=None,
-        secret_key=SecretStr("a-secret-key-that-only-the-tests-use"),
+        secret_key=SecretStr(SECRET_KEY),
         database_url=database_url,
         broker_url="memory://",
         public_url="http://testserver",
@@ -84,3 +85,9 @@ def paid_owner(server: Server) -> ApiClient:
 def other_owner(server: Server) -> ApiClient:
     """The owner of a second shop, on a paid plan so that only tenancy can refuse them."""
     return server.create_owner(MEDIUM_PLAN_ID)
+
+
+@pytest.fixture
+def http_stub() -> Iterator[HttpStub]:
+    with run_http_stub() as stub:
+        yield stub

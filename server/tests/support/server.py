@@ -15,6 +15,7 @@ from tillbook.scheduler import SWEEPS, run_sweep
 from tillbook.settings import Settings
 from tillbook.sync.record_schemas import DEFAULT_STORE_ID
 
+SECRET_KEY = "a-secret-key-that-only-the-tests-use"
 SMALL_PLAN_ID = "tillbook.pro.small"
 MEDIUM_PLAN_ID = "tillbook.pro.medium"
 
