@@ -28,7 +28,7 @@ export class PhoneDriver {
   }
 
   async waitUntilShopIsOpen(): Promise<void> {
-    await this.page.waitForFunction(() => window.phone.navigation.isReady());
+    await this.page.waitForFunction(() => window.phone?.navigation.isReady());
   }
 
   async navigate<Route extends keyof RootStackParamList>(

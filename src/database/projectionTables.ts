@@ -44,6 +44,15 @@ export interface OpenItem {
   outstanding: Money;
 }
 
+export interface ProductSums {
+  soldQuantity: Quantity;
+  netSales: Money;
+  costOfGoods: Money;
+  uncostedSales: Money;
+  quantityIn: Quantity;
+  quantityOut: Quantity;
+}
+
 /** Sums for reports. Amounts are net of tax and returns. A row may remain with only zeros. */
 export interface RollupTables {
   dailyTotals: {
@@ -61,17 +70,9 @@ export interface RollupTables {
     uncostedSales: Money;
     stockLoss: Money;
   };
-  monthlyProductTotals: {
-    month: string;
-    productId: string;
-    storeId: string;
-    soldQuantity: Quantity;
-    netSales: Money;
-    costOfGoods: Money;
-    uncostedSales: Money;
-    quantityIn: Quantity;
-    quantityOut: Quantity;
-  };
+  monthlyProductTotals: ProductSums & { month: string; productId: string; storeId: string };
+  /** In a large catalogue most products sell about once a month, so months alone save little. */
+  yearlyProductTotals: ProductSums & { year: string; productId: string; storeId: string };
   monthlyPartyTotals: {
     month: string;
     /** Empty for walk-in customers. */
@@ -133,6 +134,7 @@ export const PROJECTION_TABLE_NAMES = [
   'memberBalances',
   'dailyTotals',
   'monthlyProductTotals',
+  'yearlyProductTotals',
   'monthlyPartyTotals',
   'dailyTaxTotals',
 ] as const satisfies readonly (keyof ProjectionTables)[];

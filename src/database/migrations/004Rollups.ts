@@ -26,6 +26,18 @@ export const rollupStatements = [
     quantityOut INTEGER NOT NULL,
     PRIMARY KEY (month, productId, storeId)
   ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE yearlyProductTotals (
+    year TEXT NOT NULL,
+    productId TEXT NOT NULL,
+    storeId TEXT NOT NULL,
+    soldQuantity INTEGER NOT NULL,
+    netSales INTEGER NOT NULL,
+    costOfGoods INTEGER NOT NULL,
+    uncostedSales INTEGER NOT NULL,
+    quantityIn INTEGER NOT NULL,
+    quantityOut INTEGER NOT NULL,
+    PRIMARY KEY (year, productId, storeId)
+  ) STRICT, WITHOUT ROWID`,
   `CREATE TABLE monthlyPartyTotals (
     month TEXT NOT NULL,
     partyId TEXT NOT NULL,

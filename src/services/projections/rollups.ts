@@ -114,7 +114,9 @@ export async function updateStockRollups(
 ): Promise<void> {
   const dailyRows = mapWithSign(changes, (entry, sign) => [getDailyCostIncrement(entry, sign)]);
   const productRows = mapWithSign(changes, (entry, sign) => [getProductIncrement(entry, sign)]);
-  const productKey = ['month', 'productId', 'storeId'] as const;
+  const yearlyRows = productRows.map(({ month, ...row }) => ({ ...row, year: month.slice(0, 4) }));
+  const productKey = ['productId', 'storeId'] as const;
   await incrementRows(database, 'dailyTotals', DAILY_KEY, dailyRows);
-  await incrementRows(database, 'monthlyProductTotals', productKey, productRows);
+  await incrementRows(database, 'monthlyProductTotals', ['month', ...productKey], productRows);
+  await incrementRows(database, 'yearlyProductTotals', ['year', ...productKey], yearlyRows);
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { isNotVoid } from '../../database/expressions';
+import { isNotVoid, toSqlList } from '../../database/expressions';
 import type { Money } from '../../domain/units';
 import { requirePermission, type Ledger } from '../ledger';
-import { planMonthlySum } from './planMonthlySum';
+import { getLastDocumentDate, planRangeSum } from './planRangeSum';
 import { ALL_ROWS, isInScope, isInStore, limitToPage, SALES_SIGN } from './reportScope';
 import type { ReportScope } from './reportScope';
 
@@ -22,11 +22,11 @@ export async function listSalesByCustomer(
   page = ALL_ROWS,
 ): Promise<CustomerSales[]> {
   requirePermission(ledger, 'reports');
-  const { firstMonth, endMonth, corrections } = await planMonthlySum(ledger, range);
-  const months = sql`
+  const { months, dayCorrections } = planRangeSum(range, await getLastDocumentDate(ledger));
+  const rollupPart = sql`
     SELECT nullif(partyId, '') AS partyId, saleCount, netSales FROM monthlyPartyTotals
-    WHERE month >= ${firstMonth} AND month < ${endMonth} AND ${isInStore(storeId)}`;
-  const days = corrections.map(
+    WHERE month IN ${toSqlList(months)} AND ${isInStore(storeId)}`;
+  const documentParts = dayCorrections.map(
     ({ range: dayRange, sign }) => sql`
       SELECT partyId, ${sign} * (type = 'sale'), ${sign} * ${SALES_SIGN} * (total - tax)
       FROM documents
@@ -37,7 +37,7 @@ export async function listSalesByCustomer(
   const { rows } = await sql<CustomerSales>`
     SELECT partyId, (SELECT name FROM parties WHERE id = partyId) AS name,
       sum(saleCount) AS saleCount, sum(netSales) AS netSales
-    FROM (${sql.join([months, ...days], sql` UNION ALL `)})
+    FROM (${sql.join([rollupPart, ...documentParts], sql` UNION ALL `)})
     GROUP BY partyId HAVING sum(saleCount) <> 0 OR sum(netSales) <> 0
     ORDER BY sum(netSales) DESC, partyId ${limitToPage(page)}
   `.execute(ledger.database);

@@ -1,8 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { ProductSums } from '../../database/projectionTables';
 import type { Product } from '../../domain/masterRecords';
-import type { Money, Quantity } from '../../domain/units';
+import type { Money } from '../../domain/units';
 import { requirePermission, type Ledger } from '../ledger';
-import { planMonthlySum } from './planMonthlySum';
+import { getLastDocumentDate, planRangeSum, planYearlySum } from './planRangeSum';
 import { ALL_ROWS, isInScope, isInStore, limitToPage, SALES_SIGN } from './reportScope';
 import type { ReportScope, RowPage } from './reportScope';
 
@@ -14,15 +15,6 @@ export interface ReportedProduct extends Pick<Product, 'name' | 'unit' | 'imageF
 export const PRODUCT_COLUMNS = sql`
   productId, coalesce(name, '') AS name, coalesce(unit, '') AS unit, imageFileName`;
 
-interface ProductSums {
-  soldQuantity: Quantity;
-  netSales: Money;
-  costOfGoods: Money;
-  uncostedSales: Money;
-  quantityIn: Quantity;
-  quantityOut: Quantity;
-}
-
 type ProductRow<Column extends keyof ProductSums> = ReportedProduct & Pick<ProductSums, Column>;
 
 export type ProductSales = ProductRow<'soldQuantity' | 'netSales'>;
@@ -31,7 +23,7 @@ export type ProductProfit = ProductRow<'netSales' | 'costOfGoods' | 'uncostedSal
 };
 export type ProductMovement = ProductRow<'quantityIn' | 'quantityOut'>;
 
-/** What one row of `stockEntries` adds to each column of `monthlyProductTotals`. */
+/** What one row of `stockEntries` adds to each column of the product rollups. */
 const ENTRY_EXPRESSIONS: Record<keyof ProductSums, RawBuilder<unknown>> = {
   soldQuantity: sql`${SALES_SIGN} * abs(quantityChange)`,
   netSales: sql`${SALES_SIGN} * netAmount`,
@@ -41,35 +33,58 @@ const ENTRY_EXPRESSIONS: Record<keyof ProductSums, RawBuilder<unknown>> = {
   quantityOut: sql`max(-quantityChange, 0)`,
 };
 
+/** Returns queries whose rows (productId, ...columns) add up to the sums over `scope`. */
+async function selectParts(
+  ledger: Ledger,
+  { range, storeId }: ReportScope,
+  columns: (keyof ProductSums)[],
+): Promise<RawBuilder<unknown>[]> {
+  const lastDate = await getLastDocumentDate(ledger);
+  const { months, dayCorrections } = planRangeSum(range, lastDate);
+  const { years, addedMonths, subtractedMonths } = planYearlySum(months, lastDate);
+
+  const selectSigned = (
+    sign: number,
+    getValue: (column: keyof ProductSums) => RawBuilder<unknown>,
+  ) =>
+    sql`SELECT productId, ${sql.join(columns.map(column => sql`${sign} * ${getValue(column)} AS ${sql.ref(column)}`))}`;
+  const rollupParts = [
+    { periods: years, sign: 1, source: sql`yearlyProductTotals WHERE year` },
+    { periods: addedMonths, sign: 1, source: sql`monthlyProductTotals WHERE month` },
+    { periods: subtractedMonths, sign: -1, source: sql`monthlyProductTotals WHERE month` },
+  ]
+    .filter(({ periods }) => periods.length > 0)
+    .map(
+      ({ periods, sign, source }) =>
+        sql`${selectSigned(sign, sql.ref)} FROM ${source} IN (${sql.join(periods)}) AND ${isInStore(storeId)}`,
+    );
+  const entryParts = dayCorrections.map(
+    ({ range: dayRange, sign }) => sql`${selectSigned(sign, column => ENTRY_EXPRESSIONS[column])}
+      FROM stockEntries WHERE ${isInScope({ range: dayRange, storeId })}`,
+  );
+  return [...rollupParts, ...entryParts];
+}
+
 /** Lists the products for which any of `columns` is not zero, by descending `rank`. */
 async function listProductSums<Column extends keyof ProductSums>(
   ledger: Ledger,
-  { range, storeId }: ReportScope,
+  scope: ReportScope,
   page: RowPage,
   { columns, rank }: { columns: Column[]; rank: RawBuilder<unknown> },
 ): Promise<ProductRow<Column>[]> {
   requirePermission(ledger, 'reports');
-  const { firstMonth, endMonth, corrections } = await planMonthlySum(ledger, range);
-  const columnList = sql.join(columns.map(column => sql.ref(column)));
-  const sums = sql.join(columns.map(column => sql`sum(${sql.ref(column)}) AS ${sql.ref(column)}`));
+  const parts = await selectParts(ledger, scope, columns);
+  const references = columns.map(column => sql.ref(column));
+  const sums = references.map(column => sql`sum(${column}) AS ${column}`);
   const isNotZero = sql.join(
-    columns.map(column => sql`${sql.ref(column)} <> 0`),
+    references.map(column => sql`${column} <> 0`),
     sql` OR `,
   );
 
-  const months = sql`
-    SELECT productId, ${sums} FROM monthlyProductTotals
-    WHERE month >= ${firstMonth} AND month < ${endMonth} AND ${isInStore(storeId)}
-    GROUP BY productId`;
-  const days = corrections.map(
-    ({ range: dayRange, sign }) => sql`
-      SELECT productId, ${sql.join(columns.map(column => sql`${sign} * ${ENTRY_EXPRESSIONS[column]}`))}
-      FROM stockEntries WHERE ${isInScope({ range: dayRange, storeId })}`,
-  );
   const { rows } = await sql<ProductRow<Column>>`
-    SELECT ${PRODUCT_COLUMNS}, ${columnList} FROM (
+    SELECT ${PRODUCT_COLUMNS}, ${sql.join(references)} FROM (
       SELECT * FROM (
-        SELECT productId, ${sums} FROM (${sql.join([months, ...days], sql` UNION ALL `)})
+        SELECT productId, ${sql.join(sums)} FROM (${sql.join(parts, sql` UNION ALL `)})
         GROUP BY productId
       )
       WHERE ${isNotZero} ORDER BY ${rank} DESC, productId ${limitToPage(page)}
