@@ -100,7 +100,7 @@ export function encodeEscPosText(layout: PrintLayout, format: ReceiptFormat): Ui
   const rows = getReceiptRows(layout.table);
   if (rows.length > 0) encoder.rule();
   for (const { description, detail, amount } of rows) {
-    if (detail) encoder.line(simplifyText(description));
+    if (detail) encoder.bold(true).line(simplifyText(description)).bold(false);
     addField(encoder, { label: detail || description, value: amount });
   }
 

@@ -1,4 +1,5 @@
 import { sumBy, sumValues } from '../domain/arithmetic';
+import { estimateEmCount } from './estimateEmCount';
 import type { FormPaper } from './papers';
 import type { PrintLayout } from './printLayout';
 
@@ -7,27 +8,22 @@ export const FORM_METRICS = {
   fontSize: 10,
   lineHeight: 13,
   cellPadding: 2,
-  columnGap: 12,
+  columnGap: 18,
   headingFontSize: 15,
   headingLineHeight: 19,
   sectionGap: 6,
-  qrCodeSize: 72,
+  qrCodeSize: 60,
   totalsWidth: 210,
   signatureHeight: 26,
 } as const;
 
 /** Room for wider fonts, and for WebKit, which prints CSS points about 7% too large. */
 const USABLE_FRACTION = 0.9;
-const FIRST_WIDE_CODE_POINT = 0x1100;
 
 const { fontSize, lineHeight, cellPadding, columnGap, sectionGap } = FORM_METRICS;
 
 function estimateWidth(text: string): number {
-  const emCount = sumBy([...text], character => {
-    if ((character.codePointAt(0) ?? 0) >= FIRST_WIDE_CODE_POINT) return 1;
-    return character === character.toLowerCase() ? 0.56 : 0.75;
-  });
-  return emCount * fontSize;
+  return estimateEmCount(text) * fontSize;
 }
 
 function estimateHeight(text: string, width: number): number {
@@ -99,5 +95,7 @@ export function paginateForm(layout: PrintLayout, paper: FormPaper): string[][][
     usedHeight += rowHeight;
   }
   const hasRoomForFooter = usedHeight + estimateFooterHeight(layout, width, paper) <= capacity;
-  return hasRoomForFooter || page.length === 0 ? pages : [...pages, []];
+  if (hasRoomForFooter || page.length === 0) return pages;
+  // The last row goes with the totals, so that a signed page is never empty of goods.
+  return [...pages, page.length > 1 ? page.splice(-1) : []];
 }
