@@ -33,7 +33,7 @@ export { runAfterDismissal } from './modalDismissal';
 export { Notice } from './Notice';
 export { NumberField } from './NumberField';
 export { OptionSheet, type SheetOption } from './OptionSheet';
-export { PermissionDeniedState } from './PermissionDeniedState';
+
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';

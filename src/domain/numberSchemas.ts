@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isNumericBarcode } from './isNumericBarcode';
 import { MAX_AMOUNT, MAX_QUANTITY } from './limits';
 import { parseDecimal, type DecimalSeparator } from './numberInput';
 import { RATE_SCALE } from './units';
@@ -47,7 +48,7 @@ function hasEan8CheckDigit(digits: string): boolean {
  * when they are a valid EAN-8 and not a round number.
  */
 function isLikelyBarcode(text: string): boolean {
-  if (!/^\d{8,}$/.test(text)) return false;
+  if (!isNumericBarcode(text)) return false;
   if (text.length === 8) return hasEan8CheckDigit(text) && !text.endsWith('00');
   return text.length >= 12;
 }

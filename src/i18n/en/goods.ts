@@ -20,9 +20,6 @@ export const goods = {
     highestPrice: 'Highest price first',
     newest: 'Newest first',
   },
-  menu: {
-    import: 'Import from a spreadsheet',
-  },
   matches: {
     title: 'Which product?',
     subtitle: 'These share the same barcode.',

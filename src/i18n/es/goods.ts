@@ -20,9 +20,6 @@ export const goods = {
     highestPrice: 'Mayor precio primero',
     newest: 'Más recientes primero',
   },
-  menu: {
-    import: 'Importar de una hoja de cálculo',
-  },
   matches: {
     title: '¿Qué producto?',
     subtitle: 'Comparten el mismo código.',

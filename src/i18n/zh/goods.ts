@@ -20,9 +20,6 @@ export const goods = {
     highestPrice: '价格从高到低',
     newest: '最新添加',
   },
-  menu: {
-    import: '从表格导入',
-  },
   matches: {
     title: '是哪件商品？',
     subtitle: '这些商品的条码相同。',

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { CardList, ChipGroup, OptionSheet, ScannerSheet, Screen } from '../../components';
 import { useToast } from '../../context/ToastContext';
+import { isNumericBarcode } from '../../domain/isNumericBarcode';
 import { useProductList } from '../../hooks/useProductList';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PRODUCT_SORTS, type ProductSort } from '../../services/products/listProducts';
@@ -35,6 +37,12 @@ export function GoodsScreen() {
     },
   });
 
+  function submitSearch(text: string) {
+    if (!isNumericBarcode(text)) return Keyboard.dismiss();
+    setSearchText('');
+    lookUpBarcode(text.trim());
+  }
+
   return (
     <Screen
       isTab
@@ -51,6 +59,7 @@ export function GoodsScreen() {
       search={{
         value: searchText,
         onChangeText: setSearchText,
+        onSubmit: submitSearch,
         placeholder: t('list.searchPlaceholder'),
         onScanPress: () => setOpenSheet('scanner'),
       }}

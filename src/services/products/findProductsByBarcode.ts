@@ -11,16 +11,11 @@ export interface BarcodeMatch {
   pack: Pack | null;
 }
 
-interface BarcodeSearchOptions {
-  storeId?: string;
-  isArchivedIncluded?: boolean;
-}
-
 /** Several matches mean that two offline devices used the same barcode; the user must choose. */
 export async function findProductsByBarcode(
   ledger: Ledger,
   barcode: string,
-  { storeId, isArchivedIncluded = false }: BarcodeSearchOptions = {},
+  { storeId }: { storeId?: string } = {},
 ): Promise<BarcodeMatch[]> {
   const { database } = ledger;
   const barcodeKey = getBarcodeKey(barcode);
@@ -42,7 +37,7 @@ export async function findProductsByBarcode(
 
   return owners.flatMap((owner): BarcodeMatch[] => {
     const product = productsById.get(owner.productId);
-    if (!product || product.isDeleted || (product.isArchived && !isArchivedIncluded)) return [];
+    if (!product || product.isDeleted || product.isArchived) return [];
     if (owner.id === product.id) return [{ product, pack: null }];
     return product.packs.filter(pack => pack.id === owner.id).map(pack => ({ product, pack }));
   });

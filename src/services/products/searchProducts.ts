@@ -1,4 +1,5 @@
 import { indexBy } from '../../domain/collections';
+import { isNumericBarcode } from '../../domain/isNumericBarcode';
 import type { Ledger } from '../ledger';
 import { findProductsByBarcode } from './findProductsByBarcode';
 import { listProducts } from './listProducts';
@@ -15,8 +16,7 @@ export async function searchProducts(
   query: string,
   { limit = DEFAULT_RESULT_COUNT, storeId }: { limit?: number; storeId?: string } = {},
 ): Promise<SellableProduct[]> {
-  // A short number is more likely the start of a name or code than a whole barcode.
-  if (/^\d{8,}$/.test(query.trim())) {
+  if (isNumericBarcode(query)) {
     const matches = await findProductsByBarcode(ledger, query, { storeId });
     const products = indexBy(
       matches.map(match => match.product),

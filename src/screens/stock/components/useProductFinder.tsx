@@ -1,13 +1,13 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ScannerView, type ScanFeedback, type SearchField } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
+import { isNumericBarcode } from '../../../domain/isNumericBarcode';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import type { BarcodeMatch } from '../../../services/products/findProductsByBarcode';
 import { HardwareScannerInput } from '../../checkout/scanning/HardwareScannerInput';
 import { useBarcodeLookup } from '../../goods/components/useBarcodeLookup';
-
-const BARCODE_PATTERN = /^\d{6,}$/;
 
 interface ProductFinderOptions {
   storeId: string;
@@ -51,7 +51,7 @@ export function useProductFinder({
   const isListening = isVisible && !isPaused && matchSheet === null;
 
   function submitSearch(text: string) {
-    if (!BARCODE_PATTERN.test(text.trim())) return;
+    if (!isNumericBarcode(text)) return Keyboard.dismiss();
     setSearchText('');
     lookUpBarcode(text.trim());
   }
