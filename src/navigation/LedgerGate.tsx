@@ -3,6 +3,7 @@ import { FormatProvider } from '../context/FormatContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useDeviceDispatch } from '../features/deviceStore';
 import { shopOpened } from '../features/sessionSlice';
+import { useActiveStoreFallback } from '../hooks/useActiveStoreFallback';
 import { useLedgerQuery } from '../hooks/useLedgerQuery';
 import { useSession } from '../hooks/useSession';
 import { ShopSettingsContext } from '../hooks/useShopSettings';
@@ -21,6 +22,7 @@ export function LedgerGate({ children }: { children: ReactNode }) {
   });
   const hasSettings = Boolean(settings);
 
+  useActiveStoreFallback();
   useEffect(() => {
     if (hasSettings) dispatch(shopOpened(shopId));
   }, [hasSettings, dispatch, shopId]);

@@ -5,8 +5,8 @@ import type { MasterTableName } from '../domain/masterRecords';
 import type { Timestamp } from '../domain/units';
 import { deleteDocuments } from '../services/documents/storeDocuments';
 import { type Ledger, runInTransaction } from '../services/ledger';
-import { updateRecordProjections } from '../services/projections/updateRecordProjections';
 import { getRecords } from '../services/records/getRecords';
+import { deleteRecords } from '../services/records/storeRecords';
 import { updatePullPosition } from './pullPosition';
 
 type OutboxEntry = Selectable<OutboxTable>;
@@ -102,9 +102,10 @@ export async function retryRejectedChanges(
 /** A rejected edit was undone when the server answered with its record. A creation has no such answer. */
 async function undoRecordChange(
   transaction: Ledger,
-  { tableName, recordId, fields, rejectionCode }: OutboxEntry,
+  { tableName, recordId, fields, editedAt, rejectionCode }: OutboxEntry,
 ): Promise<void> {
-  if (!tableName || !recordId || !fields) return;
+  // Default records, which are queued with time 0, exist on every device.
+  if (!tableName || !recordId || !fields || editedAt === 0) return;
   const [record] = await getRecords(transaction, tableName, [recordId]);
   const changedFields: object = JSON.parse(fields);
   const isCreation =
@@ -112,11 +113,8 @@ async function undoRecordChange(
     Object.keys(record).every(
       name => name === 'id' || name === 'updatedAt' || name in changedFields,
     );
-  if (isCreation) {
-    // A tombstone would turn the next save of this id into an edit of a record that the server lacks.
-    await transaction.database.deleteFrom(tableName).where('id', '=', recordId).execute();
-    await updateRecordProjections(transaction, tableName, [recordId]);
-  }
+  // A tombstone would turn the next save of this id into an edit of a record that the server lacks.
+  if (isCreation) await deleteRecords(transaction, tableName, [recordId]);
 
   // Another device can create a price with the same derived id, and the answer to an invalid
   // change may hold no record. In both cases only a full pull shows what the server has.

@@ -28,6 +28,18 @@ export const sync = {
     syncing: 'Getting the latest changes. You can keep working.',
     synced: 'This phone and the cloud have the same books.',
   },
+  facts: {
+    title: 'How sync works',
+    shared: {
+      title: 'Every phone, the same books',
+      message: 'A sale on one phone appears on the others in seconds.',
+    },
+    offline: { title: 'Works offline', message: 'Changes wait on this phone and are sent later.' },
+    numbers: {
+      title: 'Numbers never repeat',
+      message: 'Each phone numbers its own documents. This one writes {{number}}.',
+    },
+  },
   progress: { push: 'Sending', pull: 'Receiving', count: '{{completed}} of {{total}}' },
   clock: {
     ahead: "This phone's clock is ahead",

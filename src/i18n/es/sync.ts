@@ -29,6 +29,21 @@ export const sync = {
     syncing: 'Recibiendo los últimos cambios. Puedes seguir trabajando.',
     synced: 'Este teléfono y la nube tienen los mismos datos.',
   },
+  facts: {
+    title: 'Cómo funciona',
+    shared: {
+      title: 'Los mismos datos en cada teléfono',
+      message: 'Una venta en un teléfono aparece en los demás en segundos.',
+    },
+    offline: {
+      title: 'Funciona sin conexión',
+      message: 'Los cambios esperan en este teléfono y se envían después.',
+    },
+    numbers: {
+      title: 'Los números no se repiten',
+      message: 'Cada teléfono numera sus documentos. Este escribe {{number}}.',
+    },
+  },
   progress: { push: 'Enviando', pull: 'Recibiendo', count: '{{completed}} de {{total}}' },
   clock: {
     ahead: 'El reloj de este teléfono va adelantado',

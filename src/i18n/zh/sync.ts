@@ -27,6 +27,12 @@ export const sync = {
     syncing: '正在获取最新更改，可以继续操作。',
     synced: '本机和云端的账本一致。',
   },
+  facts: {
+    title: '同步方式',
+    shared: { title: '每部手机，同一本账', message: '一部手机开的单，几秒内出现在其他手机上。' },
+    offline: { title: '离线也能用', message: '更改先保存在本机，稍后发送。' },
+    numbers: { title: '单号不会重复', message: '每部手机各自编号，本机的单号形如 {{number}}。' },
+  },
   progress: { push: '正在发送', pull: '正在接收', count: '{{completed}} / {{total}}' },
   clock: {
     ahead: '这部手机的时间偏快',

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isServerUnreachable } from '../../api/ApiError';
-import { AppText, Button, EmptyState, Screen } from '../../components';
+import { AppText, Button, Card, Column, IconTile, Row, Screen } from '../../components';
 import { useToast } from '../../context/ToastContext';
 import { formatSignInAddress } from '../../domain/signInAddress';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -24,11 +24,18 @@ export function CodeEntryScreen({
   const verifyCode = useVerifyCode(address);
   const isCodeRefused = verifyCode.isError && !isServerUnreachable(verifyCode.error);
 
+  function submitCode(completeCode: string): void {
+    verifyCode.mutate(completeCode, {
+      // After a network failure the same code can be sent again.
+      onError: error => setCode(isServerUnreachable(error) ? completeCode : ''),
+    });
+  }
+
   function changeCode(newCode: string): void {
     if (verifyCode.isPending || newCode === code) return;
     setCode(newCode);
     requestCode.reset();
-    if (newCode.length === CODE_LENGTH) verifyCode.mutate(newCode);
+    if (newCode.length === CODE_LENGTH) submitCode(newCode);
     else verifyCode.reset();
   }
 
@@ -48,22 +55,27 @@ export function CodeEntryScreen({
           label={t('code.verify')}
           isDisabled={code.length < CODE_LENGTH}
           isLoading={verifyCode.isPending}
-          onPress={() => verifyCode.mutate(code)}
+          onPress={() => submitCode(code)}
         />
       }
     >
-      <EmptyState
-        icon={address.includes('@') ? 'mail-outline' : 'chatbubble-ellipses-outline'}
-        title={formatSignInAddress(address)}
-        message={t('code.message')}
-      >
+      <Card gap="lg">
+        <Row>
+          <IconTile icon={address.includes('@') ? 'mail-outline' : 'chatbubble-ellipses-outline'} />
+          <Column gap="xs" isFlexible>
+            <AppText variant="heading">{formatSignInAddress(address)}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {t('code.message')}
+            </AppText>
+          </Column>
+        </Row>
         <CodeInput
           label={t('code.label')}
           value={code}
           isInvalid={isCodeRefused}
           onChange={changeCode}
         />
-      </EmptyState>
+      </Card>
       <RequestErrorNotice error={requestCode.error ?? verifyCode.error} />
       {remainingSeconds > 0 ? (
         <AppText variant="caption" color="textMuted" align="center">

@@ -12,6 +12,7 @@ import {
 } from '../../sync/rejectedChanges';
 import { ClockNotice } from './components/ClockNotice';
 import { RejectedChangeRow } from './components/RejectedChangeRow';
+import { SyncFacts } from './components/SyncFacts';
 import { SyncStatusCard } from './components/SyncStatusCard';
 
 export function SyncScreen({ navigation }: RootScreenProps<'Sync'>) {
@@ -52,6 +53,7 @@ export function SyncScreen({ navigation }: RootScreenProps<'Sync'>) {
           <>
             <SyncStatusCard />
             <ClockNotice />
+            {changes.length === 0 && <SyncFacts />}
             {changes.length > 0 && (
               <SectionTitle
                 title={t('rejected.title')}
