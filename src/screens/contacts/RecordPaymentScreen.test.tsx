@@ -96,3 +96,20 @@ test('correcting a receipt replaces its amount', async () => {
   await screen.findByRole('heading', { name: /^RC-\d{8}-002$/ });
   expect(await getPartyBalance(ledger, party.id)).toBe(8400);
 });
+
+test('correcting a receipt can move it to another customer', async () => {
+  const { user, ledger, party, openForm } = await createPartyApp({ name: 'Ana' });
+  const otherCustomer = await createParty(ledger, { name: 'Ben', openingBalance: 10_000 });
+  const receipt = await postMoney(ledger, { type: 'receipt', partyId: party.id, amount: 6000 });
+  await openForm({ replacedDocumentId: receipt.id });
+
+  await screen.findByRole('button', { name: 'Save payment' });
+  await pressButton(user, /Ana/);
+  await user.press(await screen.findByRole('radio', { name: /Ben/ }));
+  await findSummaryRow('They will owe', '$40.00');
+  await pressButton(user, 'Save payment');
+
+  await screen.findByRole('heading', { name: /^RC-\d{8}-002$/ });
+  expect(await getPartyBalance(ledger, party.id)).toBe(0);
+  expect(await getPartyBalance(ledger, otherCustomer.id)).toBe(4000);
+});

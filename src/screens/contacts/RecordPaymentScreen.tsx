@@ -1,12 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormNumberField,
-  RowGroup,
-  Screen,
-  SegmentedControl,
-  SummaryRow,
-} from '../../components';
+import { Button, FormNumberField, Screen, SegmentedControl, SummaryRow } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -14,15 +7,20 @@ import type { RootScreenProps } from '../../navigation/types';
 import { getPaymentBasis, type PaymentBasis } from '../../services/parties/getPaymentBasis';
 import { FormFundAccountField } from '../funds/components/FundAccountPicker';
 import { CorrectionNotice, DateAndNoteFields } from '../funds/components/MoneyFormParts';
-import { PartyRow } from './components/PartyRow';
 import { PendingScreen } from './components/PendingScreen';
 import { getBalanceStatus } from './getBalanceStatus';
+import { PaymentParty } from './payment/PaymentParty';
 import { PaymentTargetField } from './payment/PaymentTargetField';
 import { usePaymentForm } from './payment/usePaymentForm';
 
 const DIRECTIONS = ['settlement', 'refund'] as const;
 
-function PaymentForm({ basis }: { basis: PaymentBasis }) {
+interface PaymentFormProps {
+  basis: PaymentBasis;
+  onPartyChange: (partyId: string) => void;
+}
+
+function PaymentForm({ basis, onPartyChange }: PaymentFormProps) {
   const { party, replaced } = basis;
   const { kind } = party;
   const { t } = useTranslation(['contacts', 'common', 'funds']);
@@ -30,6 +28,11 @@ function PaymentForm({ basis }: { basis: PaymentBasis }) {
   const navigation = useRootNavigation();
   const form = usePaymentForm(basis);
   const { control, direction, balanceAfter } = form;
+
+  function changeParty(partyId: string) {
+    form.setTarget(null);
+    onPartyChange(partyId);
+  }
 
   return (
     <Screen
@@ -51,9 +54,7 @@ function PaymentForm({ basis }: { basis: PaymentBasis }) {
       }
     >
       {replaced && <CorrectionNotice replaced={replaced} />}
-      <RowGroup>
-        <PartyRow party={party} />
-      </RowGroup>
+      <PaymentParty party={party} onChange={replaced ? changeParty : undefined} />
       {!replaced && (
         <SegmentedControl
           options={DIRECTIONS.map(value => ({ value, label: t(`${kind}.${value}`) }))}
@@ -89,6 +90,12 @@ export function RecordPaymentScreen({ route, navigation }: RootScreenProps<'Reco
       shouldKeepPreviousData: true,
     },
   );
-  if (query.data) return <PaymentForm basis={query.data} />;
+  if (query.data)
+    return (
+      <PaymentForm
+        basis={query.data}
+        onPartyChange={partyId => navigation.setParams({ partyId })}
+      />
+    );
   return <PendingScreen title={t('payment.title')} query={query} onClose={navigation.goBack} />;
 }

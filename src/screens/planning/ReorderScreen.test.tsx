@@ -42,7 +42,7 @@ test("one tap shares a supplier's order", async () => {
 test('a product set to zero is left out', async () => {
   const { user, controls } = await openReorderList();
 
-  await pressButton(user, /Beans.*Below minimum/);
+  await pressButton(user, /Beans/);
   await fillField(user, 'Quantity to order', '0');
   await pressButton(user, 'Done');
   await pressButton(user, 'Share the whole list');

@@ -7,10 +7,11 @@ import { getBalanceStatus } from '../getBalanceStatus';
 interface PartyRowProps {
   party: PartySummary;
   isSelected?: boolean;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
-export function PartyRow({ party, isSelected, onPress }: PartyRowProps) {
+export function PartyRow({ party, ...rowProps }: PartyRowProps) {
   const { t } = useTranslation(['contacts', 'common']);
   const { formatMoney } = useFormatters();
   const { name, balance } = party;
@@ -29,8 +30,7 @@ export function PartyRow({ party, isSelected, onPress }: PartyRowProps) {
         valueColor: balance > 0 ? 'warning' : 'success',
         valueCaption: t(`balanceStatuses.${getBalanceStatus(party)}`),
       })}
-      isSelected={isSelected}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }
