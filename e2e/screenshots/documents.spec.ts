@@ -99,3 +99,36 @@ test('other document types and orders', async ({ phone, page }) => {
   await expect(getButton(page, 'Accept order')).toBeVisible();
   await phone.capture('order');
 });
+
+test('a 1,114-line invoice saves, opens and scrolls', async ({ phone, page }) => {
+  await phone.openDemoShop();
+  const products = await phone.executeSql('SELECT id FROM products WHERE retailPrice IS NOT NULL');
+  const lines = Array.from({ length: 1114 }, (_, index) => ({
+    productId: String(products[index % products.length]?.id),
+    quantity: (index + 1) * 1000,
+  }));
+  await phone.navigate('DocumentEditor', { type: 'sale', lines });
+  await expect(page.getByText('1,114 items')).toBeVisible();
+  await phone.capture('long-draft');
+
+  await getButton(page, 'Save sale').click();
+  await expect(page.getByText('Sale saved')).toBeVisible();
+  await page.getByText(/^1 × /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText(/^1,114 × /)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await phone.capture('long-invoice');
+});
+
+test('an order fulfilled twice', async ({ phone, page }) => {
+  await phone.openDemoShop();
+  const orderId =
+    "(SELECT id FROM documents WHERE type = 'order' ORDER BY ledgerTime DESC LIMIT 1)";
+  await phone.executeSql(`UPDATE documents SET referenceDocumentId = ${orderId} WHERE id IN
+    (SELECT id FROM documents WHERE type = 'sale' AND partyId IS NOT NULL ORDER BY ledgerTime DESC LIMIT 2)`);
+  await phone.executeSql(`INSERT INTO documentConflicts VALUES (${orderId}, 'fulfilledTwice')`);
+  await phone.navigate('DocumentConflicts');
+  await expect(page.getByText(/was fulfilled twice/)).toBeVisible();
+  await phone.capture('conflicts');
+});

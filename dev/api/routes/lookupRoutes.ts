@@ -4,6 +4,7 @@ import { defineRoute, FakeHttpError } from '../fakeRoute';
 import { LEMONADE_JPEG_BASE64 } from './lookupImage';
 
 export const CATALOG_BARCODE = '5000112637922';
+export const EURO_CATALOG_BARCODE = '4006381333931';
 
 const RESULTS_BY_BARCODE_KEY = new Map<string, Schemas['LookupResult']>([
   [
@@ -15,7 +16,7 @@ const RESULTS_BY_BARCODE_KEY = new Map<string, Schemas['LookupResult']>([
     },
   ],
   [
-    getBarcodeKey('4006381333931'),
+    getBarcodeKey(EURO_CATALOG_BARCODE),
     { name: 'Yellow highlighter', price: { amount: 180, currency: 'EUR' }, imageJpegBase64: null },
   ],
 ]);

@@ -1,1 +1,145 @@
-export const editor = {};
+export const editor = {
+  types: {
+    sale: {
+      title: 'Nueva venta',
+      correctTitle: 'Corregir venta',
+      save: 'Guardar venta',
+    },
+    purchase: {
+      title: 'Entrada',
+      correctTitle: 'Corregir compra',
+      save: 'Guardar compra',
+    },
+    order: {
+      title: 'Nuevo pedido',
+      correctTitle: 'Corregir pedido',
+      save: 'Guardar pedido',
+    },
+    saleReturn: {
+      title: 'Devolución de venta',
+      correctTitle: 'Corregir devolución',
+      save: 'Guardar',
+    },
+    purchaseReturn: {
+      title: 'Devolución de compra',
+      correctTitle: 'Corregir devolución',
+      save: 'Guardar',
+    },
+  },
+  party: {
+    customer: {
+      none: 'Público general',
+      choose: 'Toca para elegir un cliente',
+      owing: 'debe {{amount}}',
+      inCredit: '{{amount}} a favor',
+    },
+    supplier: {
+      name: 'Proveedor',
+      none: 'Sin proveedor',
+      choose: 'Toca para elegir un proveedor',
+      owing: 'le debes {{amount}}',
+      inCredit: 'tienes {{amount}} a favor',
+    },
+    retailPrices: 'Precios minoristas',
+    levelPrices: 'Precios: {{level}}',
+    ownQuote: 'Precio especial',
+    settled: 'sin deuda',
+    whoOwes: '¿Quién debe el resto?',
+    whoseAccount: '¿A cuenta de quién?',
+    nameIsEnough: '{{amount}} queda en su cuenta. Basta con un nombre.',
+  },
+  search: {
+    placeholder: 'Busca o escribe uno nuevo',
+    shortPlaceholder: 'Buscar o agregar',
+    goods: 'Tus productos',
+    typeForMore: 'Escribe arriba para encontrar los demás productos.',
+    addNamed: 'Agregar "{{name}}"',
+    addHint: 'Se suma a tus productos al guardar',
+    emptyTitle: 'Escribe el primer artículo',
+    emptyMessage:
+      'No hace falta crear productos antes. Escribe un nombre arriba o escanea un código.',
+  },
+  scan: {
+    added: 'Se agregó {{name}} ({{quantity}})',
+  },
+  lookup: {
+    pending: 'Buscando el código…',
+    found: 'Datos tomados del código. Revísalos y guarda.',
+    notFound: 'Este código no está en el catálogo. Completa los datos tú.',
+    unavailable: 'Búsqueda no disponible sin conexión',
+  },
+  line: {
+    priceEach: '{{price}} c/u',
+    pricePerUnit: '{{price}} / {{unit}}',
+    new: 'Nuevo',
+    noPrice: 'Sin precio',
+    newItem: 'Artículo nuevo',
+    add: 'Agregar artículo',
+    inStock: 'Existencias: {{quantity}}',
+    unknownBarcode: 'El código {{barcode}} aún no está en tus productos',
+    pack: '{{name}} de {{quantity}}',
+    lastPaid: 'Último precio {{price}} · {{date}}',
+    listPrice: 'Precio habitual {{price}}',
+    total: 'Total de la línea',
+    taxRate: 'Tasa de impuesto',
+    removed: 'Se quitó {{name}}',
+  },
+  discount: {
+    percentage: 'Porcentaje',
+    amountOff: 'Importe a descontar',
+    percentOff: 'Porcentaje a descontar',
+    hint: 'Déjalo en blanco si no hay descuento.',
+  },
+  payment: {
+    title: 'Pago',
+    now: 'Pagado ahora',
+    full: 'Pago total',
+    part: 'Pago parcial',
+    none: 'A crédito',
+    remainder: '{{amount}} queda a crédito',
+  },
+  refund: {
+    title: 'Reembolso',
+    now: 'Reembolso ahora',
+    full: 'Todo',
+    part: 'Una parte',
+    none: 'Saldo a favor',
+    remainder: '{{amount}} se resta del saldo',
+  },
+  details: {
+    title: 'Fecha y nota',
+  },
+  draft: {
+    kept: 'Borrador guardado en Documentos',
+    unfinished: 'Borrador sin terminar',
+    discard: 'Descartar borrador',
+    discardTitle: '¿Descartar este borrador?',
+    discardMessage: 'Sus artículos se quitan para siempre. Tus existencias y tu dinero no cambian.',
+  },
+  notices: {
+    fulfils: 'Al guardar se entrega el pedido {{number}}.',
+    replaces: 'Al guardar se anula {{number}} y se registra este en su lugar.',
+    replacesWithReturns_one:
+      'Al guardar se anulan {{number}} y su devolución, y se registra este en su lugar.',
+    replacesWithReturns_other:
+      'Al guardar se anulan {{number}} y sus {{count}} devoluciones, y se registra este en su lugar.',
+  },
+  creditLimit: {
+    title: 'Supera el límite de crédito',
+    confirm: 'Vender de todos modos',
+  },
+  return: {
+    from: 'De {{number}}',
+    whatComesBack: '¿Qué se devuelve?',
+    everything: 'Todo',
+    upTo: 'Hasta {{quantity}}',
+    allReturned: 'Ya devuelto',
+    value: 'Valor devuelto',
+  },
+  saveFailed: 'No se guardó. Todo lo que escribiste sigue aquí; inténtalo de nuevo.',
+  errors: {
+    discountTooLarge: 'El descuento no puede superar el subtotal.',
+    paidTooLarge: 'No puede superar el total.',
+    returnTooLarge: 'Es más de lo que queda por devolver.',
+  },
+};

@@ -57,8 +57,8 @@ export function LineSheet(props: LineSheetProps) {
   const { control, handleSubmit, setValue, setFocus, watch } = useForm({
     resolver: zodResolver(
       z.object({
-        name: fields.name,
-        unit: fields.unit,
+        name: isFreeText ? fields.name : z.string(),
+        unit: isFreeText ? fields.unit : z.string(),
         quantity: fields.quantity,
         price: fields.money,
       }),
