@@ -18,7 +18,7 @@ import { SimulatedDevice } from './SimulatedDevice';
 
 const STEP_COUNT = 120;
 const CLOCK_OFFSETS_MS = [0, 600_000, -600_000, 2 * 86_400_000, -2 * 86_400_000];
-const BATCH_SIZES = [3, 10, 500];
+const BATCH_SIZES = [1, 3, 10, 500];
 /** A restart takes seconds, so only some seeds have one. */
 const SEEDS_PER_RESTART = 3;
 /** Restoring a deleted record that is in use takes one more round of pushes and pulls. */

@@ -67,13 +67,17 @@ export async function persistSlice<State extends object>(
   return reducer as unknown as Reducer<State>;
 }
 
-/** Resolves, once `store` holds its stored state, the function that writes it for the last time. */
-export async function startPersistence(store: Store): Promise<() => Promise<void>> {
+/** Writes the state for the last time, and with `shouldPurge` then removes it from storage. */
+type StopPersistence = (options?: { shouldPurge: boolean }) => Promise<void>;
+
+/** Resolves once `store` holds its stored state. */
+export async function startPersistence(store: Store): Promise<StopPersistence> {
   const persistor = await new Promise<Persistor>(resolve => {
     const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
   });
-  return async () => {
+  return async options => {
     persistor.pause();
     await persistor.flush();
+    if (options?.shouldPurge) await persistor.purge();
   };
 }

@@ -6,6 +6,7 @@ import { openShop } from '../features/openShop';
 import { StoredStateError } from '../features/persistence';
 import { useAppSelector } from '../features/store';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { EraseShopContext } from '../hooks/useEraseShop';
 import { LedgerContext } from '../hooks/useLedger';
 import { usePersistenceOptions } from '../hooks/usePersistenceOptions';
 import { usePushRegistration } from '../hooks/usePushRegistration';
@@ -31,13 +32,13 @@ function LedgerProvider({
 
 /** Opens the shop's database and working state. */
 export function ShopGate({ children }: { children: ReactNode }) {
-  const { databases } = usePlatform();
+  const platform = usePlatform();
   const shopId = useSession().shop.id;
   const persistenceOptions = usePersistenceOptions();
   const [state, reopen] = useResource(
     useCallback(
-      (options: OpenOptions) => openShop(shopId, databases, { ...persistenceOptions, ...options }),
-      [shopId, databases, persistenceOptions],
+      (options: OpenOptions) => openShop(shopId, platform, { ...persistenceOptions, ...options }),
+      [shopId, platform, persistenceOptions],
     ),
   );
   useAccountRefresh();
@@ -53,7 +54,9 @@ export function ShopGate({ children }: { children: ReactNode }) {
   }
   return (
     <Provider store={state.resource.store}>
-      <LedgerProvider database={state.resource.database}>{children}</LedgerProvider>
+      <EraseShopContext value={state.resource.erase}>
+        <LedgerProvider database={state.resource.database}>{children}</LedgerProvider>
+      </EraseShopContext>
     </Provider>
   );
 }

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { SEEDED_EMAIL } from '../../dev/api/seedSignedInShop';
+import { DEFAULT_STORE_ID } from '../domain/masterRecords';
 import { updateShopSettings } from '../services/shop/shopSettings';
-import { renderApp } from '../testing/renderApp';
+import { createSignedInApp, renderApp } from '../testing/renderApp';
 import { signInByEmail } from '../testing/signInSteps';
 
 /** The ledger's shop name differs from the account's, so it shows which ledger is open. */
@@ -49,4 +50,28 @@ test('a permission that the owner grants applies without a restart', async () =>
   await act(async () => controls.sendPushMessage({ type: 'account' }));
 
   expect(await screen.findByLabelText('Shop name')).toBeOnTheScreen();
+});
+
+test('signing out works offline and leaves no token', async () => {
+  const { user, services } = await renderApp({ device: { isOnline: false } });
+  await user.press(screen.getByRole('tab', { name: 'More' }));
+  await user.press(await screen.findByRole('button', { name: /Sign out/ }));
+  await screen.findByText('Sign out?');
+
+  await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  await screen.findByText('Sign in or open your shop');
+  expect(await services.tokenStorage.getTokens()).toBeNull();
+});
+
+test('a selected store that no longer exists gives way to the default store', async () => {
+  const { services, session, start } = await createSignedInApp();
+  const storageKey = `persist:shop:${session.shop.id}:activeStore`;
+  await services.keyValueStorage.setItem(storageKey, JSON.stringify({ storeId: '"deleted"' }));
+
+  await start();
+
+  await waitFor(async () =>
+    expect(await services.keyValueStorage.getItem(storageKey)).toContain(DEFAULT_STORE_ID),
+  );
 });

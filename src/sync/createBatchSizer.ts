@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '../api/createApiClient';
 
 /** The server's limit on the changes in one push. */
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 
 /** For a request that cannot be made smaller, such as one very long document or a picture. */
 export const LONG_TIMEOUT_MS = 60_000;

@@ -8,6 +8,9 @@ import { restoreReferencedRecords } from './restoreReferencedRecords';
 import { storeReceivedRecords } from './storeReceivedRecords';
 import type { SyncContext } from './syncContext';
 
+/** Downloads are faster than uploads, and a longer page shares more of its projection updates. */
+const PAGE_SIZE_FACTOR = 4;
+
 type Page = Schemas['PullResponse'];
 
 interface PageOutcome {
@@ -17,7 +20,7 @@ interface PageOutcome {
 }
 
 function fetchPage({ api, batchSizer, signal }: SyncContext, since: number): Promise<Page> {
-  const query = { since, limit: batchSizer.getSize() };
+  const query = { since, limit: batchSizer.getSize() * PAGE_SIZE_FACTOR };
   return batchSizer.sendRequest(timeout => api.get('/sync/pull', { query, signal, timeout }));
 }
 

@@ -6,6 +6,8 @@ import { defineRoute, FakeHttpError, type FakeRequestContext } from '../fakeRout
 type Change = Schemas['PushRequest']['changes'][number];
 type RecordsByTable = Schemas['RecordsByTable'];
 
+const MAX_PAGE_SIZE = 500;
+
 interface FakeLedger {
   /** A change's counter is its index plus one. */
   changes: Change[];
@@ -93,7 +95,8 @@ export const syncRoutes = [
 
   defineRoute('get', '/sync/pull', request => {
     const ledger = getLedger(request);
-    const { since, limit = 500 } = request.query;
+    const since = request.query.since;
+    const limit = Math.min(request.query.limit ?? MAX_PAGE_SIZE, MAX_PAGE_SIZE);
     const changes = ledger.changes.slice(since, since + limit);
     const cursor = since + changes.length;
     return {
