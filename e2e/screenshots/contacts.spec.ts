@@ -1,3 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../support/environment';
 import { expect, MAIN_VARIANTS, test } from './fixtures';
 
 test('list and form', async ({ phone, page }) => {
@@ -36,7 +39,15 @@ test('statement and payment', async ({ phone, page }) => {
   await page.getByRole('button', { name: 'Share' }).click();
   await expect(page.getByRole('button', { name: 'Share as image' })).toBeVisible();
   await phone.capture('statement-share');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Share as image' }).click();
+  await expect(page.getByRole('button', { name: 'Share as image' })).toBeHidden();
+  const [share] = (await phone.getDeviceState()).shares;
+  share?.files.forEach(({ bytes }, index) =>
+    writeFileSync(
+      path.join(PROJECT_DIRECTORY, `screenshots/contacts/statement-image-${index + 1}.png`),
+      bytes,
+    ),
+  );
 
   await page.getByRole('button', { name: 'Record Payment' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('60');
@@ -61,6 +72,7 @@ test('long names and large amounts', async ({ phone, page }) => {
   await page.getByRole('textbox', { name: 'Credit limit' }).fill('5000');
   await page.getByRole('button', { name: 'Save customer' }).click();
   await expect(page.getByText('To collect · 1 customer')).toBeVisible();
+  await expect(page.getByText(`${name} saved`)).toBeHidden();
   await phone.capture('customers-long', ['narrow']);
   await phone.navigate('Statement', { partyId: await phone.findRecordId('parties', name) });
   await expect(page.getByText('Over the credit limit of')).toBeVisible();

@@ -9,10 +9,10 @@ import type { RootScreenProps } from '../../navigation/types';
 import { getFundLedger, type FundLedger } from '../../services/funds/fundLedger';
 import { DateRangeChip } from '../contacts/components/DateRangeChip';
 import { PendingScreen } from '../contacts/components/PendingScreen';
+import { HeadlineCard } from '../reports/components/HeadlineCard';
 import { FundActions } from './components/FundActions';
 import { FundEntryList } from './components/FundEntryList';
 import { FundsGate } from './components/FundsGate';
-import { HeadlineCard } from './components/HeadlineCard';
 
 function RangeSummary({ range, flow, broughtForward, closingBalance }: FundLedger) {
   const { t } = useTranslation('funds');
@@ -38,6 +38,7 @@ function RangeSummary({ range, flow, broughtForward, closingBalance }: FundLedge
 
 function AccountLedger({ fundAccountId }: { fundAccountId: string }) {
   const { t } = useTranslation(['funds', 'common']);
+  const { formatMoney } = useFormatters();
   const navigation = useRootNavigation();
   const [range, setRange] = useState<DateRange | null>(null);
   const query = useLedgerQuery(
@@ -68,7 +69,11 @@ function AccountLedger({ fundAccountId }: { fundAccountId: string }) {
         fundLedger={query.data}
         header={
           <>
-            <HeadlineCard label={t('ledger.balance')} amount={balance}>
+            <HeadlineCard
+              label={t('ledger.balance')}
+              value={formatMoney(balance)}
+              isNegative={balance < 0}
+            >
               <RangeSummary {...query.data} />
             </HeadlineCard>
             <Row>

@@ -13,10 +13,10 @@ import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getFundsOverview, type FundsOverview } from '../../services/funds/getFundsOverview';
 import type { FundAccountSummary } from '../../services/funds/listFundAccounts';
+import { HeadlineCard } from '../reports/components/HeadlineCard';
 import { FundAccountTile } from './components/FundAccountTile';
 import { FundActions } from './components/FundActions';
 import { FundsGate } from './components/FundsGate';
-import { HeadlineCard } from './components/HeadlineCard';
 import { RecentFundDocuments } from './components/RecentFundDocuments';
 
 function AccountRow({ account }: { account: FundAccountSummary }) {
@@ -49,7 +49,11 @@ function Overview({ accounts, totalBalance, month, monthExpenses, monthIncome }:
 
   return (
     <>
-      <HeadlineCard label={t('overview.total')} amount={totalBalance} />
+      <HeadlineCard
+        label={t('overview.total')}
+        value={formatMoney(totalBalance)}
+        isNegative={totalBalance < 0}
+      />
       <Row align="stretch">
         {monthTotals.map(({ type, amount }) => (
           <StatCard

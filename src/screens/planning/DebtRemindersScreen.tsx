@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, Screen } from '../../components';
+import { useFormatters } from '../../context/FormatContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { usePermission } from '../../hooks/usePermission';
 import type { RootScreenProps } from '../../navigation/types';
 import { listDebtors } from '../../services/planning/debtReminders';
-import { HeadlineCard } from '../funds/components/HeadlineCard';
+import { HeadlineCard } from '../reports/components/HeadlineCard';
 import { DayCountControl } from './components/DayCountControl';
 import { DebtorRow } from './components/DebtorRow';
 import { useSendReminder } from './useSendReminder';
@@ -15,6 +16,7 @@ const DEFAULT_TERM_DAY_COUNT = 30;
 
 export function DebtRemindersScreen({ navigation }: RootScreenProps<'DebtReminders'>) {
   const { t } = useTranslation('planning');
+  const { formatMoney } = useFormatters();
   const canSeeTotals = usePermission('reports');
   const { sendReminder, pendingPartyId } = useSendReminder();
   const [termDayCount, setTermDayCount] = useState(DEFAULT_TERM_DAY_COUNT);
@@ -55,7 +57,7 @@ export function DebtRemindersScreen({ navigation }: RootScreenProps<'DebtReminde
               {canSeeTotals && (
                 <HeadlineCard
                   label={t('reminders.overdueTotal')}
-                  amount={list.overdueTotal}
+                  value={formatMoney(list.overdueTotal)}
                   caption={t('reminders.overdueCount', { count: list.overdueCount })}
                 />
               )}

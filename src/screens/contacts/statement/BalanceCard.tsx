@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Badge, Card, Column, Divider, Row, SummaryRow } from '../../../components';
+import { Divider, SummaryRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { Statement } from '../../../services/parties/getStatement';
 import type { Tone } from '../../../theme';
+import { HeadlineCard } from '../../reports/components/HeadlineCard';
 import { getBalanceStatus } from '../getBalanceStatus';
 import { AgeingBar } from './AgeingBar';
 
@@ -16,34 +17,17 @@ export function BalanceCard({ statement }: { statement: Statement }) {
   const { balance, creditLimit } = party;
   const { t } = useTranslation('contacts');
   const { formatMoney } = useFormatters();
-  const status = t(`balanceStatuses.${getBalanceStatus(party)}`);
-  const amount = formatMoney(Math.abs(balance));
   const isOverLimit = creditLimit !== null && balance > creditLimit;
+  const ageBadge = oldestAgeInDays
+    ? { label: t('oldestAge', { count: oldestAgeInDays }), tone: getAgeTone(oldestAgeInDays) }
+    : undefined;
 
   return (
-    <Card>
-      <Column gap="none">
-        <Row justify="space-between">
-          <AppText variant="label" color="textMuted">
-            {status}
-          </AppText>
-          {oldestAgeInDays !== null && oldestAgeInDays > 0 && (
-            <Badge
-              label={t('oldestAge', { count: oldestAgeInDays })}
-              tone={getAgeTone(oldestAgeInDays)}
-            />
-          )}
-        </Row>
-        <AppText
-          variant="display"
-          color={balance < 0 ? 'success' : 'text'}
-          aria-label={`${status}: ${amount}`}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {amount}
-        </AppText>
-      </Column>
+    <HeadlineCard
+      label={t(`balanceStatuses.${getBalanceStatus(party)}`)}
+      value={formatMoney(Math.abs(balance))}
+      badge={ageBadge}
+    >
       {balance > 0 && <AgeingBar ageing={ageing} />}
       {creditLimit !== null && (
         <>
@@ -55,6 +39,6 @@ export function BalanceCard({ statement }: { statement: Statement }) {
           />
         </>
       )}
-    </Card>
+    </HeadlineCard>
   );
 }

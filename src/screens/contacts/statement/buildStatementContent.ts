@@ -1,3 +1,4 @@
+import type { Money } from '../../../domain/units';
 import type { Formatters } from '../../../i18n/formatters';
 import type { PrintContent, PrintField } from '../../../printing/printLayout';
 import type { FullStatement } from '../../../services/parties/statementEntries';
@@ -33,17 +34,24 @@ function buildRows(
   ];
 }
 
+function buildBalanceField(
+  balance: Money,
+  t: ContactsTranslator,
+  { formatMoney }: Formatters,
+): PrintField {
+  return {
+    label: t(balance < 0 ? 'paper.credit' : 'paper.balanceDue'),
+    value: formatMoney(Math.abs(balance)),
+  };
+}
+
 function buildTotals(
   statement: FullStatement,
   t: ContactsTranslator,
-  { formatDate, formatMoney }: Formatters,
+  formatters: Formatters,
 ): PrintField[] {
+  const { formatDate, formatMoney } = formatters;
   const { party, range, closingBalance } = statement;
-  const currentBalance = {
-    label: t(party.balance < 0 ? 'paper.credit' : 'paper.balanceDue'),
-    value: formatMoney(Math.abs(party.balance)),
-    isStrong: true,
-  };
   const rangeBalance = {
     label: t('statement.balanceOn', { date: formatDate(range.to) }),
     value: formatMoney(closingBalance),
@@ -52,7 +60,11 @@ function buildTotals(
     label: t(`ageing.${name}`),
     value: formatMoney(amount),
   }));
-  return [...(closingBalance === party.balance ? [] : [rangeBalance]), currentBalance, ...ageing];
+  return [
+    ...(closingBalance === party.balance ? [] : [rangeBalance]),
+    { ...buildBalanceField(party.balance, t, formatters), isStrong: true },
+    ...ageing,
+  ];
 }
 
 /** Decides what a shared or printed statement shows. */
@@ -69,6 +81,8 @@ export function buildStatementContent(
     { label: t('common:dateRange.title'), value: period },
     { label: t('common:fields.phone'), value: party.phone ?? '' },
     { label: t('common:fields.address'), value: party.address ?? '' },
+    // A chat previews only the top of the first image.
+    buildBalanceField(party.balance, t, formatters),
   ];
   return {
     title: t('statement.title'),
