@@ -87,3 +87,13 @@ def test_error_log_holds_the_type_and_not_the_message(caplog: pytest.LogCaptureF
 
     assert '"error": "ValueError"' in line
     assert "maya" not in line
+
+
+def test_unexpected_error_has_a_code_and_no_detail(server: Server) -> None:
+    app = create_app(server.settings, server.task_queue)
+    app.add_api_route("/failure", lambda: 1 / 0)
+
+    response = TestClient(app, raise_server_exceptions=False).get("/failure")
+
+    assert get_error(response) == (500, "internal_error")
+    assert "division" not in response.text

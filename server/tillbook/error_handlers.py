@@ -54,3 +54,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("Database operation failed", exc_info=error)
         return create_error_response(ServiceUnavailableError("The database is unavailable."))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the error again after this response, and Uvicorn logs it.
+        body = {"code": "internal_error", "message": "The server failed unexpectedly."}
+        return JSONResponse(body, HTTPStatus.INTERNAL_SERVER_ERROR)

@@ -9,7 +9,7 @@ from datetime import UTC, datetime
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 # The only keys of `extra` that are written.
-EXTRA_FIELDS = ("method", "route", "status", "duration_ms", "task", "reason")
+EXTRA_FIELDS = ("method", "route", "status", "duration_ms", "task")
 
 logger = logging.getLogger("tillbook.requests")
 

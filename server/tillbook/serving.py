@@ -1,3 +1,4 @@
+import gc
 import os
 
 import uvicorn
@@ -10,6 +11,8 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 
 def serve_app(app: FastAPI) -> None:
     """Listen on HOST and PORT, which default to 127.0.0.1 and 8000."""
+    # Parsing a push triggers full collections, which would otherwise scan every imported module.
+    gc.freeze()
     uvicorn.run(
         app,
         host=os.environ.get("HOST", "127.0.0.1"),

@@ -3,7 +3,7 @@ from datetime import timedelta
 from typing import Any
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from dev.api_client import ApiClient
 from tests.support.server import MEDIUM_PLAN_ID, SMALL_PLAN_ID, Server
@@ -204,3 +204,19 @@ def test_purchase_that_grants_nothing_is_not_acknowledged(server: Server, owner:
     submit_receipt(owner)
 
     assert server.verifier.acknowledged_tokens == []
+
+
+def test_submission_during_a_recheck_still_gets_a_verdict(
+    server: Server, subscriber: ApiClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    def submit_while_fetching(token: str) -> object:
+        server.task_queue.is_broker_down = True
+        submit_receipt(subscriber)
+        return server.verifier.verdicts[token]
+
+    monkeypatch.setattr(server.verifier, "fetch_entitlement", submit_while_fetching)
+
+    run_recheck(server)
+
+    with server.session_factory() as session:
+        assert session.scalar(select(Receipt.status)) == "active"

@@ -5,7 +5,7 @@ from httpx2 import Client
 
 from dev.api_client import ApiClient
 from dev.ledger_factories import build_document, build_document_change
-from tests.signals.sockets import open_socket, receive_type
+from dev.sockets import open_socket, receive_type
 
 WRITER_COUNT = 8
 PUSH_COUNT = 15

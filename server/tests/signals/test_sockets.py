@@ -3,10 +3,12 @@ from uuid import UUID
 import pytest
 from httpx2 import Client
 from sqlalchemy import text
+from websockets.exceptions import ConnectionClosed
+from websockets.sync.client import ClientConnection
 
 from dev.api_client import ApiClient
 from dev.ledger_factories import build_document_change
-from tests.signals.sockets import connect_socket, open_socket, receive_close_reason, receive_type
+from dev.sockets import RECEIVE_TIMEOUT_SECONDS, connect_socket, open_socket, receive_type
 from tests.support.server import MEDIUM_PLAN_ID, Server
 from tillbook.signals.publishing import SignalKind, publish_signal
 
@@ -14,6 +16,12 @@ from tillbook.signals.publishing import SignalKind, publish_signal
 @pytest.fixture
 def http(api_processes: tuple[Client, Client]) -> Client:
     return api_processes[0]
+
+
+def receive_close_reason(socket: ClientConnection) -> str | None:
+    with pytest.raises(ConnectionClosed) as error:
+        socket.recv(RECEIVE_TIMEOUT_SECONDS)
+    return error.value.rcvd.reason if error.value.rcvd else None
 
 
 def send_signal(server: Server, owner: ApiClient, kind: SignalKind) -> None:

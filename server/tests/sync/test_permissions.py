@@ -27,6 +27,19 @@ ACCOUNT_FIELDS = {
     "isArchived": False,
     "isDeleted": False,
 }
+PARTY_ID = create_id()
+PARTY_FIELDS: Json = {
+    "kind": "customer",
+    "name": "Oak Builders",
+    "phone": None,
+    "address": None,
+    "priceLevelId": None,
+    "openingBalance": 0,
+    "openingDate": "2025-03-14",
+    "creditLimit": None,
+    "isArchived": False,
+    "isDeleted": False,
+}
 LEVEL_FIELDS = {"name": "VIP", "partyId": None, "isDeleted": False}
 
 RESTRICTED_CHANGES = {
@@ -38,6 +51,11 @@ RESTRICTED_CHANGES = {
     "void": ("void", build_event_change(build_event(create_id()))),
     "correction": ("void", build_correction_change(create_id())),
     "price level": ("settings", build_record_change("priceLevels", create_id(), LEVEL_FIELDS)),
+    "credit limit": ("settings", build_record_change("parties", PARTY_ID, {"creditLimit": 1})),
+    "new party with a balance": (
+        "settings",
+        build_record_change("parties", create_id(), PARTY_FIELDS | {"openingBalance": -1}),
+    ),
     "price edit": ("settings", build_record_change("products", PRODUCT_ID, {"retailPrice": 1})),
 }
 UNRESTRICTED_CHANGES = {
@@ -49,6 +67,7 @@ UNRESTRICTED_CHANGES = {
     "new product with a price": build_record_change(
         "products", create_id(), build_product_fields()
     ),
+    "new party": build_record_change("parties", create_id(), PARTY_FIELDS),
     "product name": build_record_change("products", PRODUCT_ID, {"name": "Bolt"}),
     "default record": build_record_change("fundAccounts", CASH_ACCOUNT_ID, ACCOUNT_FIELDS, 0),
 }
@@ -56,7 +75,10 @@ UNRESTRICTED_CHANGES = {
 
 @pytest.fixture
 def shop_owner(paid_owner: ApiClient) -> ApiClient:
-    paid_owner.push(build_record_change("products", PRODUCT_ID, build_product_fields(), 1))
+    paid_owner.push(
+        build_record_change("products", PRODUCT_ID, build_product_fields(), 1),
+        build_record_change("parties", PARTY_ID, PARTY_FIELDS, 1),
+    )
     return paid_owner
 
 

@@ -23,6 +23,8 @@ BILLING_RETRY_PERIOD = timedelta(days=60)
 def apply_verdict(session: Session, receipt: Receipt, entitlement: Entitlement | None) -> None:
     """`entitlement` is None for a receipt that the store does not vouch for."""
     shop = lock_shop(session, receipt.shop_id)
+    # The receipt may have been submitted again while the store was answering.
+    session.refresh(receipt, with_for_update=True)
     now = get_current_time()
     status = get_status(shop, entitlement, now)
     granted_plan_id = entitlement.product_id if entitlement and status == "active" else None

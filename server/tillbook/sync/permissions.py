@@ -20,6 +20,8 @@ FUNDS_DOCUMENT_TYPES = ("expense", "income", "transfer", "cashCount")
 # Sales are absent: a sale has already happened, and is never rejected over a permission.
 OWN_STORE_DOCUMENT_TYPES = ("purchase", "stocktake", "writeOff", "stockTransfer")
 PRICE_FIELDS = frozenset({"retailPrice", "wholesalePrice", "purchasePrice"})
+# Staff who could set these could lift the credit limit that stops them.
+CREDIT_FIELDS = frozenset({"creditLimit", "openingBalance", "openingDate"})
 # What replaces these fields of a fund account for a member without the funds permission.
 WITHHELD_ACCOUNT_FIELDS: dict[str, Any] = {"openingBalance": 0}
 
@@ -49,7 +51,10 @@ def check_record_permission(
         return
     if change.table in PERMISSIONS_BY_TABLE:
         require_permission(membership, PERMISSIONS_BY_TABLE[change.table])
-    elif not is_creation and changed_fields & PRICE_FIELDS:
+    elif is_creation:
+        if change.fields.get("creditLimit") is not None or change.fields.get("openingBalance"):
+            require_permission(membership, "settings")
+    elif changed_fields & (PRICE_FIELDS | CREDIT_FIELDS):
         require_permission(membership, "settings")
 
 

@@ -2,9 +2,7 @@ import json
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-import pytest
 from httpx2 import Client
-from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import ClientConnection, connect
 
 from dev.api_client import ApiClient
@@ -26,9 +24,3 @@ def open_socket(http: Client, client: ApiClient) -> Iterator[ClientConnection]:
 
 def receive_type(socket: ClientConnection) -> str:
     return str(json.loads(socket.recv(RECEIVE_TIMEOUT_SECONDS))["type"])
-
-
-def receive_close_reason(socket: ClientConnection) -> str | None:
-    with pytest.raises(ConnectionClosed) as error:
-        socket.recv(RECEIVE_TIMEOUT_SECONDS)
-    return error.value.rcvd.reason if error.value.rcvd else None
