@@ -1,7 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'],
   testMatch: ['**/*.test.ts?(x)'],
   // These packages ship untranspiled source or ES modules only.
   transformIgnorePatterns: [

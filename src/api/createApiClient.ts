@@ -82,6 +82,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         params: query,
         data: body,
       });
+      // The API never answers with text, but a proxy or a Wi-Fi sign-in page in front of it does.
+      if (typeof response.data === 'string' && response.data !== '')
+        throw new ApiError('serverUnreachable', response.status);
       return response.data;
     } catch (error) {
       throw convertRequestError(error);

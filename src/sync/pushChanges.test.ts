@@ -79,7 +79,7 @@ test('a successful response that is not an answer to the push removes nothing', 
     config,
   }));
 
-  await expect(first.push()).rejects.toThrow();
+  await expect(first.push()).rejects.toMatchObject({ code: 'serverUnreachable' });
 
   expect(await getOutboxSummary(first.ledger)).toMatchObject({ pendingCount: 1 });
 });
