@@ -16,9 +16,12 @@ function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-async function scanWithHardware(page: Page, barcodes: string[]) {
+async function scanWithHardware(page: Page, barcodes: string[], terminator = 'Enter') {
   await expect(page.getByLabel('Scanner gun input')).toBeFocused();
-  await page.keyboard.type(barcodes.map(barcode => `${barcode}\n`).join(''));
+  for (const barcode of barcodes) {
+    await page.keyboard.type(barcode);
+    await page.keyboard.press(terminator);
+  }
 }
 
 test('cart', async ({ phone, page }) => {
@@ -56,7 +59,7 @@ test('cart', async ({ phone, page }) => {
 test('payment', async ({ phone, page }) => {
   await phone.openDemoShop();
   await phone.navigate('Checkout');
-  await scanWithHardware(page, [MEMBER_CARD_NUMBER, ...BASKET, ...BASKET, ...BASKET]);
+  await scanWithHardware(page, [MEMBER_CARD_NUMBER, ...BASKET, ...BASKET, ...BASKET], 'Tab');
   await getButton(page, 'Charge $78.30').click();
   await getButton(page, '$100').click();
   await phone.capture('payment', MAIN_VARIANTS);

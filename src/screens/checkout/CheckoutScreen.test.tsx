@@ -37,7 +37,7 @@ test('a suspended cart is resumed after another customer', async () => {
   await findButton('Charge $30.00');
 
   await user.press(await findButton('Suspended carts, 1'));
-  await user.press(await findButton(/^Oil/));
+  await user.press(await findButton(/^1 item · Today/));
   expect(await findButton('Charge $7.00')).toBeOnTheScreen();
 });
 

@@ -148,9 +148,10 @@ test('a cart that was posted just before a crash is not charged again', async ()
 
 test('the next customer does not wait for the receipt to print', async () => {
   const { user, services, navigate } = await renderCheckout();
+  let finishPrinting = () => {};
   const print = jest
     .spyOn(services.bluetoothPrinter, 'print')
-    .mockReturnValue(new Promise(() => {}));
+    .mockReturnValue(new Promise(resolve => (finishPrinting = resolve)));
   await navigate('PrintSettings');
   await user.press(await findButton(/Receipt printer/));
   await user.press(await screen.findByText('MTP-II Receipt'));
@@ -162,4 +163,5 @@ test('the next customer does not wait for the receipt to print', async () => {
 
   await scanWithHardware([BREAD_BARCODE]);
   expect(await findButton('Charge $30.00')).toBeOnTheScreen();
+  finishPrinting();
 });

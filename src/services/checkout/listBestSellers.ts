@@ -9,9 +9,9 @@ import type { StockedProduct } from '../products/productQueries';
 const BEST_SELLER_COUNT = 24;
 const RECENT_DAY_COUNT = 30;
 
-/** Ranks by recent units sold in the actor's store. A new shop's grid is filled up by name. */
-export async function listBestSellers(ledger: Ledger): Promise<StockedProduct[]> {
-  const rankedRows = await ledger.database
+/** Returns product ids by recent units sold in the actor's store. */
+export async function rankBestSellers(ledger: Ledger): Promise<string[]> {
+  const rows = await ledger.database
     .selectFrom('monthlyProductTotals')
     .select('productId')
     .where('month', '>=', getMonth(shiftBusinessDate(getToday(ledger), -RECENT_DAY_COUNT)))
@@ -21,10 +21,15 @@ export async function listBestSellers(ledger: Ledger): Promise<StockedProduct[]>
     .orderBy(sql`sum(soldQuantity)`, 'desc')
     .limit(BEST_SELLER_COUNT)
     .execute();
-  const rankedProducts = await getProducts(
-    ledger,
-    rankedRows.map(row => row.productId),
-  );
+  return rows.map(row => row.productId);
+}
+
+/** Returns the active products among `rankedIds`. A short list is filled up by name. */
+export async function listBestSellers(
+  ledger: Ledger,
+  rankedIds: readonly string[],
+): Promise<StockedProduct[]> {
+  const rankedProducts = await getProducts(ledger, rankedIds);
   const products = [
     ...rankedProducts.filter(product => !product.isDeleted && !product.isArchived),
     ...(await listProducts(ledger, {}, 0, BEST_SELLER_COUNT)),

@@ -6,7 +6,7 @@ import { NO_DISCOUNT } from '../../domain/totals';
 import { createTestLedger } from '../../testing/createTestLedger';
 import { buildLine, createProduct, postTrade } from '../../testing/factories';
 import { getFundBalance } from '../balances';
-import { listBestSellers } from './listBestSellers';
+import { listBestSellers, rankBestSellers } from './listBestSellers';
 import { postCartSale, type CartSaleInput } from './postCartSale';
 
 test('postCartSale posts a cart once however often it is retried', async () => {
@@ -31,6 +31,6 @@ test('listBestSellers ranks by units sold, then lists the unsold by name', async
   const bread = await createProduct(ledger, { name: 'Bread' });
   const cheese = await createProduct(ledger, { name: 'Cheese' });
   await postTrade(ledger, [buildLine(bread, 1000, 100), buildLine(cheese, 5000, 100)]);
-  const products = await listBestSellers(ledger);
+  const products = await listBestSellers(ledger, await rankBestSellers(ledger));
   expect(products.map(product => product.name)).toEqual(['Cheese', 'Bread', 'Apples']);
 });

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, EmptyState, ListSkeleton, QueryState } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
-import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
-import { listBestSellers } from '../../../services/checkout/listBestSellers';
 import { spacing } from '../../../theme';
 import { ProductImage } from '../../goods/components/ProductImage';
+import { useBestSellers } from './useBestSellers';
 
 export function BestSellerGrid({ onSelect }: { onSelect: (productId: string) => void }) {
   const { t } = useTranslation('checkout');
   const { formatMoney } = useFormatters();
-  const query = useLedgerQuery(['bestSellers'], listBestSellers);
+  const query = useBestSellers();
   if (query.data?.length === 0) {
     return (
       <EmptyState

@@ -107,10 +107,15 @@ test('a product with no price asks for one', async () => {
 test('a barcode that two products share lets the cashier choose', async () => {
   const { user } = await renderCheckout({
     seed: ledger =>
-      createProduct(ledger, { name: 'Vinegar', barcode: OIL_BARCODE, retailPrice: 300 }),
+      createProduct(ledger, {
+        name: 'Vinegar',
+        openingQuantity: 5000,
+        barcode: OIL_BARCODE,
+        retailPrice: 300,
+      }),
   });
   await scanWithHardware([OIL_BARCODE]);
-  await user.press(await findButton(/Vinegar.*0 pieces/));
+  await user.press(await screen.findByText('5 pieces'));
   expect(await findButton('Charge $3.00')).toBeOnTheScreen();
 });
 
