@@ -1,4 +1,5 @@
 import './src/polyfills';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
@@ -7,7 +8,7 @@ import { createNativeServices } from './src/platform/native/createNativeServices
 const platformServices = createNativeServices();
 
 function Root() {
-  return <App platformServices={platformServices} />;
+  return createElement(App, { platformServices });
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -1,7 +1,8 @@
+const { env } = require('node:process');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines this setting, so a cached transform is valid for one value only.
-  cacheVersion: process.env.TILLBOOK_API_URL ?? 'default',
+  cacheVersion: env.TILLBOOK_API_URL ?? 'default',
   resolver: { blockList: [/[/\\]server[/\\]\.venv[/\\]/] },
 });

@@ -1,4 +1,5 @@
 import type { Product } from '../domain/masterRecords';
+import { isMeasuredUnit } from '../domain/measuredUnits';
 import type { Formatters } from '../i18n/formatters';
 import type { Label } from './encodeTspl';
 import { cleanPrintText } from './printLayout';
@@ -6,11 +7,9 @@ import { cleanPrintText } from './printLayout';
 /** Guards a roll of labels against a delivery of screws counted by the piece. */
 export const MAX_LABEL_COUNT = 2000;
 
-const MEASURED_UNITS = ['kg', 'g', 'litre', 'metre'];
-
 export function buildLabel(product: Product, copyCount: number, formatters: Formatters): Label {
   const { name, retailPrice, unit, barcode } = product;
-  const unitSuffix = MEASURED_UNITS.includes(unit) ? `/${formatters.formatUnit(unit)}` : '';
+  const unitSuffix = isMeasuredUnit(unit) ? `/${formatters.formatUnit(unit)}` : '';
   const price = retailPrice === null ? '' : formatters.formatMoney(retailPrice) + unitSuffix;
   return { name: cleanPrintText(name), price: price.replace(/\s/g, ' '), barcode, copyCount };
 }

@@ -21,9 +21,8 @@ export function createCrashReporter(): CrashReporter {
     return { recordError: error => console.error(redactError(error)) };
   }
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing throws when unlinked
-  const { getCrashlytics, recordError } =
-    require('@react-native-firebase/crashlytics') as typeof Crashlytics;
-  const crashlytics = getCrashlytics();
+  const firebase: typeof Crashlytics = require('@react-native-firebase/crashlytics');
+  const crashlytics = firebase.getCrashlytics();
 
   // Crashlytics has just installed a global handler, which would send uncaught errors whole.
   if (crashlytics.isCrashlyticsCollectionEnabled) {
@@ -32,5 +31,5 @@ export function createCrashReporter(): CrashReporter {
       reportUncaughtError(redactError(error), isFatal),
     );
   }
-  return { recordError: error => recordError(crashlytics, redactError(error)) };
+  return { recordError: error => firebase.recordError(crashlytics, redactError(error)) };
 }

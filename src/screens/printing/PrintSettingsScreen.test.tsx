@@ -46,7 +46,7 @@ test.each([
 });
 
 test('the preview follows the note switch', async () => {
-  const app = await openSettings();
+  await openSettings();
   const preview = within(await screen.findByLabelText('Preview'));
   expect(preview.getByText('Thank you. See you again!')).toBeOnTheScreen();
   fireEvent(screen.getByRole('switch', { name: /Note/ }), 'valueChange', false);

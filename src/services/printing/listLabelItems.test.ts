@@ -3,12 +3,13 @@ import { buildLine, createParty, createProduct, postTrade } from '../../testing/
 import { listLabelItems } from './listLabelItems';
 
 test.each([
-  ['whole units', [{ quantity: 3000 }, { quantity: 2000 }], 5],
-  ['packs', [{ quantity: 2000, packFactor: 12_000 }], 24],
-  ['loose goods', [{ quantity: 12_500 }], 1],
-])('a delivery of %s', async (_name, lines, copyCount) => {
+  ['two lines of one product', 5, 'piece', [{ quantity: 3000 }, { quantity: 2000 }]],
+  ['packs', 24, 'piece', [{ quantity: 2000, packFactor: 12_000 }]],
+  ['a fractional quantity', 1, 'piece', [{ quantity: 12_500 }]],
+  ['whole kilograms', 1, 'kg', [{ quantity: 18_000 }]],
+])('a delivery of %s gets %i labels', async (_name, copyCount, unit, lines) => {
   const ledger = await createTestLedger();
-  const product = await createProduct(ledger);
+  const product = await createProduct(ledger, { unit });
   const supplier = await createParty(ledger, { kind: 'supplier' });
   const deliveryLines = lines.map(line => ({ ...buildLine(product, 0, 100), ...line }));
   const delivery = await postTrade(ledger, deliveryLines, {
