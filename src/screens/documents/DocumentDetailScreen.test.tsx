@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTeaShop } from '../../testing/createTeaShop';
 import {
   chooseMenuAction,
@@ -91,4 +91,24 @@ test('a 1,114-line invoice opens without drawing every line', async () => {
 
   expect(await findSummaryRow('Total', '$1,114.00')).toBeOnTheScreen();
   expect(screen.getAllByText('1 × Tea').length).toBeLessThan(100);
+});
+
+test('Correct on an expense opens its own form with the amount', async () => {
+  const { user, ledger, openDocument } = await createTeaShop();
+  await openDocument((await postMoney(ledger, { type: 'expense', amount: 1250 })).id);
+
+  await chooseMenuAction(user, /^Correct/);
+
+  expect(await screen.findByDisplayValue('12.50')).toBeOnTheScreen();
+});
+
+test('a saved sale can be shared at once', async () => {
+  const { user, controls, openSaleOfTea } = await createTeaShop();
+  await openSaleOfTea();
+  await pressButton(user, 'Save sale');
+
+  await pressButton(user, 'Share');
+  await pressButton(user, /Share as PDF/);
+
+  await waitFor(() => expect(controls.getState().shares).toHaveLength(1));
 });

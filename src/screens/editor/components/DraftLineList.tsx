@@ -122,12 +122,12 @@ export function DraftLineList(props: DraftLineListProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The negative margin brings the list's own padding down to the gap between cards.
+  // The negative margin covers the list's top padding, so the gap is the same when it scrolls.
   entry: {
     zIndex: 1,
     padding: spacing.lg,
-    paddingBottom: spacing.xs,
-    marginBottom: -spacing.sm,
+    paddingBottom: spacing.md,
+    marginBottom: -spacing.lg,
     backgroundColor: colors.background,
   },
   fill: { flex: 1 },
