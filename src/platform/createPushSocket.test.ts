@@ -3,10 +3,10 @@ import { createPushSocket } from './createPushSocket';
 class MockWebSocket {
   static instances: MockWebSocket[] = [];
   onopen = () => {};
-  onclose = () => {};
+  onclose = (_event: { code: number }) => {};
   onmessage = (_event: { data: string }) => {};
   send = jest.fn();
-  close = () => this.onclose();
+  close = (code = 1000) => this.onclose({ code });
   constructor(readonly url: string) {
     MockWebSocket.instances.push(this);
   }
@@ -46,6 +46,12 @@ test('a closed socket is reopened', async () => {
   socket?.close();
   await jest.advanceTimersByTimeAsync(1_000);
   expect(MockWebSocket.instances).toHaveLength(2);
+});
+
+test('a refused socket signals that the account changed', async () => {
+  const { socket, listener } = await connect();
+  socket?.close(1008);
+  expect(listener.mock.calls).toEqual([[{ type: 'account' }]]);
 });
 
 test('a failed token refresh is retried', async () => {

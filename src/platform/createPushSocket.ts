@@ -4,6 +4,8 @@ import type { PushMessage, PushService } from './pushService';
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAXIMUM_RETRY_DELAY_MS = 60_000;
+/** The server closes with this when the user was removed or the device revoked. */
+const ACCESS_REFUSED_CLOSE_CODE = 1008;
 
 const messageSchema = z.object({
   type: z.enum(['ready', 'changes', 'account', 'orders', 'printJobs']),
@@ -59,7 +61,10 @@ export function createPushSocket(apiUrl: string): PushSocket {
           messages.emit(message);
         }
       };
-      socket.onclose = scheduleReconnect;
+      socket.onclose = event => {
+        if (event.code === ACCESS_REFUSED_CLOSE_CODE) messages.emit({ type: 'account' });
+        scheduleReconnect();
+      };
     }
 
     void connect();
