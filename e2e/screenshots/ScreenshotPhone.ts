@@ -5,7 +5,7 @@ import type { Language } from '../../src/i18n';
 import { PHONE_VIEWPORT } from '../support/baseConfig';
 import { PROJECT_DIRECTORY } from '../support/environment';
 import { PhoneDriver } from '../support/PhoneDriver';
-import { loadSnapshot, saveSnapshot } from './demoSnapshots';
+import { getSnapshotPath, loadSnapshot, saveSnapshot } from './demoSnapshots';
 import { waitUntilStable } from './waitUntilStable';
 
 interface Appearance {
@@ -46,9 +46,10 @@ export class ScreenshotPhone extends PhoneDriver {
 
   async openDemoShop({ deviceState, ...shop }: ShopOptions = {}): Promise<void> {
     const seededShop: SeededShop = { ...shop, kind: 'demo' };
-    if (!(await loadSnapshot(this.page, seededShop))) {
+    const snapshotPath = await getSnapshotPath(this.page, seededShop);
+    if (!(await loadSnapshot(this.page, snapshotPath))) {
       await this.launch({ shouldReset: true, seededShop });
-      await saveSnapshot(this.page, seededShop);
+      await saveSnapshot(this.page, snapshotPath);
     }
     await this.launch({ deviceState });
     await this.waitUntilShopIsOpen();

@@ -9,7 +9,7 @@ export const API_PORT = 18_000 + PORT_OFFSET;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 export const PREVIEW_PORT = 19_000 + PORT_OFFSET;
-/** Setting `PREVIEW_URL` uses a preview that is already running instead of building one. */
+/** Setting `PREVIEW_URL` uses a built preview that is already being served. */
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`;
 
 /** The tests drop their database, so they take only the server from `DATABASE_URL`. */

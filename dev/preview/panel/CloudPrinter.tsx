@@ -35,7 +35,11 @@ export function CloudPrinter({ apiUrl }: { apiUrl: string }) {
       <h2>Cloud printer</h2>
       <label>
         Device code
-        <input value={deviceCode} onChange={event => setDeviceCode(event.target.value.trim())} />
+        <input
+          type="text"
+          value={deviceCode}
+          onChange={event => setDeviceCode(event.target.value.trim())}
+        />
       </label>
       <SelectField
         label="Condition"

@@ -43,6 +43,7 @@ async function startPhone(container: HTMLElement): Promise<void> {
   });
 
   if (seededShop && server.apiServer) {
+    container.dataset.status = 'Filling the shop’s books…';
     await seedShop(seededShop, server.apiServer, {
       ...services,
       databases: createBrowserDatabases(storage.databases, { saveOn: 'close' }),

@@ -65,3 +65,21 @@ textarea {
   font: 15px Inter-SemiBold;
   pointer-events: none;
 }
+
+/* react-native-web tints the thumb of a switch that is on, whatever its thumbColor. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
+/* Shown until the app mounts, which takes a few seconds while the demo shop is posted. */
+#app:empty {
+  align-items: center;
+  justify-content: center;
+  background: #4f46e5;
+  color: #fff;
+  font: 15px Inter-SemiBold;
+}
+
+#app:empty::after {
+  content: attr(data-status);
+}
