@@ -51,6 +51,6 @@ test('first sync', async ({ phone, page }) => {
     });
     controls.sendPushMessage({ type: 'changes' });
   });
-  await expect(page.getByText('Interrupted')).toBeVisible();
+  await expect(page.getByText('Interrupted', { exact: true })).toBeVisible();
   await phone.capture('first-sync', ['narrow']);
 });
