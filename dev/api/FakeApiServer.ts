@@ -9,14 +9,18 @@ import { createEmitter } from '../../src/platform/createEmitter';
 import type { NetworkService } from '../../src/platform/deviceServices';
 import { FakeHttpError, type FakeRoute, matchPath } from './fakeRoute';
 import { authRoutes } from './routes/authRoutes';
+import { billingRoutes } from './routes/billingRoutes';
 import { lookupRoutes } from './routes/lookupRoutes';
 import { printRoutes } from './routes/printRoutes';
 import { shopRoutes } from './routes/shopRoutes';
+import { staffRoutes } from './routes/staffRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 
 const ROUTES: FakeRoute[] = [
   // One entry per area.
   ...authRoutes,
+  ...staffRoutes,
+  ...billingRoutes,
   ...printRoutes,
   ...lookupRoutes,
   ...syncRoutes,

@@ -1,5 +1,6 @@
 import { useAlertNotifications } from '../hooks/useAlertNotifications';
 import { useShopProfileUpload } from '../hooks/useShopProfileUpload';
+import { usePurchaseRecovery } from '../screens/account/subscription/usePurchaseRecovery';
 import { usePrintQueueRunner } from '../screens/printing/hooks/usePrintQueueRunner';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -9,5 +10,6 @@ export function BackgroundWork() {
   useAlertNotifications();
   useNotificationNavigation();
   usePrintQueueRunner();
+  usePurchaseRecovery();
   return null;
 }

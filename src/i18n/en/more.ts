@@ -62,9 +62,21 @@ export const more = {
       title: 'Scale labels',
       detail: 'Read the weight from a barcode',
     },
+    staff: {
+      title: 'Staff & Stores',
+      detail: 'Invite people and add stores',
+    },
+    subscription: {
+      title: 'Subscription',
+      detail: 'Your plan and its limits',
+    },
     preferences: {
       title: 'Preferences',
       detail: 'Theme and language',
+    },
+    deleteAccount: {
+      title: 'Delete account',
+      detail: 'Remove your account for good',
     },
   },
 };

@@ -62,9 +62,21 @@ export const more = {
       title: 'Etiquetas de báscula',
       detail: 'Lee el peso del código de barras',
     },
+    staff: {
+      title: 'Personal y tiendas',
+      detail: 'Invita a personas y añade tiendas',
+    },
+    subscription: {
+      title: 'Suscripción',
+      detail: 'Tu plan y sus límites',
+    },
     preferences: {
       title: 'Preferencias',
       detail: 'Tema e idioma',
+    },
+    deleteAccount: {
+      title: 'Eliminar cuenta',
+      detail: 'Borra tu cuenta para siempre',
     },
   },
 };

@@ -62,9 +62,21 @@ export const more = {
       title: '秤码',
       detail: '从条码读取重量',
     },
+    staff: {
+      title: '员工与门店',
+      detail: '邀请员工、添加门店',
+    },
+    subscription: {
+      title: '订阅',
+      detail: '当前套餐和额度',
+    },
     preferences: {
       title: '偏好设置',
       detail: '主题和语言',
+    },
+    deleteAccount: {
+      title: '删除账号',
+      detail: '永久删除你的账号',
     },
   },
 };
