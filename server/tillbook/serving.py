@@ -7,12 +7,14 @@ from fastapi import FastAPI
 # A client sends one frame, which holds its access token.
 MAX_SOCKET_FRAME_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# A push allocates some 20,000 short-lived objects. At the default of 700 they reach the oldest
+# generation, and the full collections that follow take a quarter of its time.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def serve_app(app: FastAPI) -> None:
     """Listen on HOST and PORT, which default to 127.0.0.1 and 8000."""
-    # Parsing a push triggers full collections, which would otherwise scan every imported module.
-    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
         host=os.environ.get("HOST", "127.0.0.1"),
