@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Badge, Column, Icon, Row, Touchable } from '../../../components';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import { radii, spacing } from '../../../theme';
+import { getPlanNameKey, type PlanOffer } from '../plans';
+
+interface PlanOptionProps {
+  offer: PlanOffer;
+  isSelected: boolean;
+  isCurrent: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function PlanOption({ offer, isSelected, isCurrent, isDisabled, onPress }: PlanOptionProps) {
+  const { t } = useTranslation('account');
+  const styles = useStyles();
+  const limits = [
+    t('storeCount', { count: offer.storeLimit }),
+    t('staffCount', { count: offer.staffLimit }),
+  ];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'primary' : 'textMuted'}
+      />
+      <Column gap="none" isFlexible>
+        <Row gap="sm">
+          <AppText variant="heading">{t(`plans.${getPlanNameKey(offer.id)}`)}</AppText>
+          {isCurrent && <Badge label={t('subscription.current')} tone="success" />}
+        </Row>
+        <AppText variant="caption" color="textMuted">
+          {limits.join(' · ')}
+        </AppText>
+      </Column>
+      <Column gap="none" align="flex-end">
+        <AppText variant="title">{offer.formattedPrice}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {t('subscription.perMonth')}
+        </AppText>
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+}));
