@@ -26,6 +26,7 @@ def create_development_settings(database_url: str) -> Settings:
         "files_directory": DATA_DIRECTORY / str(url.database),
         "hourly_codes_per_address": RELAXED_RATE_LIMIT,
         "hourly_codes_per_client": RELAXED_RATE_LIMIT,
+        "hourly_orders_per_client": RELAXED_RATE_LIMIT,
     }
     values = {name: os.environ.get(name.upper()) or value for name, value in defaults.items()}
     return Settings.model_validate({**values, "database_url": database_url})

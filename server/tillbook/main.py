@@ -24,6 +24,8 @@ from tillbook.signals.router import router as signals_router
 from tillbook.staff.router import router as staff_router
 from tillbook.sync.router import router as sync_router
 from tillbook.task_queue import TaskQueue
+from tillbook.web import static_files
+from tillbook.web.error_pages import ErrorPageMiddleware
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
@@ -37,6 +39,7 @@ ROUTERS = (
     signals_router,
     files_router,
     catalog_router,
+    static_files.router,
     printing_router,
     cloudprnt_router,
 )
@@ -66,6 +69,7 @@ def create_app(settings: Settings, task_queue: TaskQueue) -> FastAPI:
     app.state.settings = settings
     app.state.task_queue = task_queue
     register_error_handlers(app)
+    app.add_middleware(ErrorPageMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 

@@ -28,6 +28,8 @@ class Settings(BaseSettings):
     hourly_codes_per_address: int = 5
     hourly_codes_per_client: int = 30
     daily_invitations_per_shop: int = 100
+    hourly_orders_per_client: int = 10
+    hourly_orders_per_shop: int = 300
     max_images_per_shop: int = 50_000
 
     smtp_host: str | None = None
