@@ -77,7 +77,7 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: {
       input: ['preview/index.html', 'preview/phone.html'].map(resolvePath),
       // Libraries carry 'use client' directives, which mean nothing in this bundle.
-      checks: { moduleLevelDirective: false },
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
 }));

@@ -94,7 +94,7 @@ export const reports = {
     oldest_other: 'Oldest: {{formattedCount}} days',
     fromToday: 'From today',
     margin: '{{rate}} margin',
-    inAndOut: 'In {{amountIn}} · Out {{amountOut}}',
+    inAndOut: 'In\u00A0{{amountIn}} · Out\u00A0{{amountOut}}',
     taxed: '{{side}} at {{rate}}',
     taxBase: 'On {{amount}}',
   },

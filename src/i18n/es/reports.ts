@@ -94,7 +94,7 @@ export const reports = {
     oldest_other: 'Más antigua: {{formattedCount}} días',
     fromToday: 'De hoy',
     margin: '{{rate}} de margen',
-    inAndOut: 'Entró {{amountIn}} · Salió {{amountOut}}',
+    inAndOut: 'Entró\u00A0{{amountIn}} · Salió\u00A0{{amountOut}}',
     taxed: '{{side}} al {{rate}}',
     taxBase: 'Sobre {{amount}}',
   },

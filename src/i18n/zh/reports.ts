@@ -83,7 +83,7 @@ export const reports = {
     oldest_other: '最久 {{formattedCount}} 天',
     fromToday: '今天产生',
     margin: '毛利率 {{rate}}',
-    inAndOut: '入 {{amountIn}} · 出 {{amountOut}}',
+    inAndOut: '入\u00A0{{amountIn}} · 出\u00A0{{amountOut}}',
     taxed: '{{side}} · 税率 {{rate}}',
     taxBase: '不含税 {{amount}}',
   },
