@@ -15,14 +15,13 @@ import { createFaultyAdapter } from './createFaultyAdapter';
 import { editMasterData } from './editMasterData';
 import type { ShopClients } from './provisionShop';
 import { SimulatedDevice } from './SimulatedDevice';
+import { syncUntilSettled } from './syncUntilSettled';
 
 const STEP_COUNT = 120;
 const CLOCK_OFFSETS_MS = [0, 600_000, -600_000, 2 * 86_400_000, -2 * 86_400_000];
 const BATCH_SIZES = [1, 3, 10, 500];
 /** A restart takes seconds, so only some seeds have one. */
 const SEEDS_PER_RESTART = 3;
-/** Restoring a deleted record that is in use takes one more round of pushes and pulls. */
-const SETTLING_ROUND_COUNT = 3;
 
 export interface SimulationCounts {
   documents: number;
@@ -127,10 +126,7 @@ export async function simulateShop(
   }
 
   await staff.refreshActor();
-  for (let round = 0; round < SETTLING_ROUND_COUNT; round++) {
-    for (const device of devices) await device.sync();
-    await discardRejectedChanges(staff);
-  }
+  await syncUntilSettled(devices, () => discardRejectedChanges(staff));
 
   // A new device shows what the server holds for a user, and has an empty outbox.
   const newOwner = await SimulatedDevice.open(clients.firstOwner);
