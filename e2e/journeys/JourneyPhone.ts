@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import type { SentCode } from '../../dev/preview/phoneHandle';
 import { API_URL } from '../support/environment';
@@ -7,6 +7,10 @@ import { PhoneDriver } from '../support/PhoneDriver';
 /** Tests share one server, so each signs in with an address of its own. */
 export function createEmailAddress(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
+}
+
+export function createPhoneNumber(): string {
+  return `+1202${randomInt(5_550_000, 5_560_000)}`;
 }
 
 /** A phone that talks to the real server. */
@@ -19,22 +23,26 @@ export class JourneyPhone extends PhoneDriver {
     await this.page.getByRole('textbox', { name, exact: true }).fill(text);
   }
 
-  /** Starts the app and signs in with the code that the server's worker delivers. */
-  async signIn(emailAddress: string): Promise<void> {
+  /**
+   * Starts the app and signs in with the code that the server's worker delivers. `address` is an
+   * e-mail address or an E.164 phone number.
+   */
+  async signIn(address: string): Promise<void> {
     await this.launch({ apiUrl: API_URL });
-    const earlierCodeCount = (await this.#listCodes(emailAddress)).length;
-    await this.page.getByRole('tab', { name: 'E-mail' }).click();
-    await this.fillField('E-mail address', emailAddress);
+    const earlierCodeCount = (await this.#listCodes(address)).length;
+    const isEmail = address.includes('@');
+    await this.page.getByRole('tab', { name: isEmail ? 'E-mail' : 'Phone' }).click();
+    await this.fillField(isEmail ? 'E-mail address' : 'Phone number', address);
     await this.pressButton('Send code');
 
-    await expect.poll(() => this.#listCodes(emailAddress)).toHaveLength(earlierCodeCount + 1);
-    const [newestCode] = await this.#listCodes(emailAddress);
+    await expect.poll(() => this.#listCodes(address)).toHaveLength(earlierCodeCount + 1);
+    const [newestCode] = await this.#listCodes(address);
     await this.fillField('Six-digit code', newestCode?.code ?? '');
   }
 
   /** Signs in as a new owner and sets up a shop, which ends on Home. */
-  async openNewShop(emailAddress = createEmailAddress()): Promise<void> {
-    await this.signIn(emailAddress);
+  async openNewShop(address = createEmailAddress()): Promise<void> {
+    await this.signIn(address);
     await this.fillField('Shop name', 'Bolt & Beam');
     await this.fillField('Your name', 'Alex Morgan');
     await this.pressButton('Open my shop');
@@ -59,6 +67,8 @@ export class JourneyPhone extends PhoneDriver {
     const response = await this.page.request.get(`${API_URL}/dev/messages`, {
       params: { address },
     });
-    return response.json();
+    // An invitation is a message without a code.
+    const messages: SentCode[] = await response.json();
+    return messages.filter(message => message.code);
   }
 }

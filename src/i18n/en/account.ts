@@ -119,7 +119,7 @@ export const account = {
       title: 'Share the work',
       message:
         'Staff sell, receive and count on their own phones. You choose their store and what they can see.',
-      needsPlan: 'Staff come with a paid plan.',
+      needsPlan: 'Comes with a paid plan',
     },
   },
   form: {

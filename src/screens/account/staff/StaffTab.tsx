@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/operationTypes';
 import {
-  AppText,
   Avatar,
+  Badge,
   type BadgeProps,
   Card,
+  Column,
   EmptyState,
   ListRow,
   RowGroup,
@@ -68,9 +69,9 @@ export function StaffTab({ staffList }: { staffList: Schemas['StaffList'] }) {
           message={t('staff.empty.message')}
         >
           {!isPaid && (
-            <AppText variant="captionStrong" color="primary" align="center">
-              {t('staff.empty.needsPlan')}
-            </AppText>
+            <Column align="center">
+              <Badge label={t('staff.empty.needsPlan')} tone="primary" />
+            </Column>
           )}
         </EmptyState>
       </Card>

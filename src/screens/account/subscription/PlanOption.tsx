@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Badge, Column, Icon, Row, Touchable } from '../../../components';
+import { View } from 'react-native';
+import { AppText, Badge, Column, Icon, Touchable } from '../../../components';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { radii, spacing } from '../../../theme';
 import { getPlanNameKey, type PlanOffer } from '../plans';
@@ -33,10 +34,10 @@ export function PlanOption({ offer, isSelected, isCurrent, isDisabled, onPress }
         color={isSelected ? 'primary' : 'textMuted'}
       />
       <Column gap="none" isFlexible>
-        <Row gap="sm">
+        <View style={styles.titleLine}>
           <AppText variant="heading">{t(`plans.${getPlanNameKey(offer.id)}`)}</AppText>
           {isCurrent && <Badge label={t('subscription.current')} tone="success" />}
-        </Row>
+        </View>
         <AppText variant="caption" color="textMuted">
           {limits.join(' · ')}
         </AppText>
@@ -62,6 +63,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useSession } from '../../../hooks/useSession';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { Tone } from '../../../theme';
@@ -25,7 +26,8 @@ interface PurchaseFooterProps {
 }
 
 export function PurchaseFooter({ purchase, offer }: PurchaseFooterProps) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useRootNavigation();
   const formatters = useFormatters();
   const { planId, planTier } = useSession().shop;
   const request = purchase.variables;
@@ -41,7 +43,8 @@ export function PurchaseFooter({ purchase, offer }: PurchaseFooterProps) {
       {purchase.error && (
         <Notice tone="danger" message={getErrorMessage(purchase.error, formatters)} />
       )}
-      {offer && !isAwaitingGrant && (
+      {outcome === 'active' && <Button label={t('common:done')} onPress={navigation.goBack} />}
+      {offer && outcome !== 'active' && !isAwaitingGrant && (
         <>
           <Button
             label={
