@@ -13,7 +13,7 @@ async function createDevicesWithPicture() {
   await first.push();
   await second.pull();
   return {
-    server,
+    first,
     syncFirst: createImageSync({ ...first, shopId: 'shop' }),
     syncSecond: createImageSync({ ...second, shopId: 'shop' }),
     readSecondCopy: () => second.files.readBytes(path),
@@ -49,4 +49,12 @@ test('a picture that is not uploaded yet is fetched after a delay', async () => 
   await syncSecond();
 
   expect(await readSecondCopy()).toEqual(BYTES);
+});
+
+test('isPublishedOnly keeps the picture of an unlisted product on the device', async () => {
+  const { first, countRequests } = await createDevicesWithPicture();
+
+  await createImageSync({ ...first, shopId: 'shop', isPublishedOnly: true })();
+
+  expect(countRequests()).toBe(0);
 });

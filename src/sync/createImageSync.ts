@@ -21,16 +21,22 @@ interface ImageSyncOptions {
   api: ApiClient;
   files: FileService;
   shopId: string;
+  /** On the free plan, only the pictures of the storefront's listing may leave the device. */
+  isPublishedOnly?: boolean;
   signal?: AbortSignal;
   onProgress?: (remainingCount: number) => void;
 }
 
-async function listUnsyncedImages({ database }: Ledger): Promise<string[]> {
+async function listUnsyncedImages({
+  ledger,
+  isPublishedOnly,
+}: ImageSyncOptions): Promise<string[]> {
   const { rows } = await sql<{ imageFileName: string }>`
     SELECT DISTINCT imageFileName FROM products
     WHERE imageFileName IS NOT NULL AND NOT isDeleted
+      AND ${isPublishedOnly ? sql`isPublishedOnline AND NOT isArchived` : sql`1`}
       AND NOT EXISTS (SELECT 1 FROM localValues WHERE key = ${SYNCED_KEY_PREFIX} || imageFileName)
-  `.execute(database);
+  `.execute(ledger.database);
   return rows.map(row => row.imageFileName);
 }
 
@@ -81,7 +87,7 @@ export function createImageSync(options: ImageSyncOptions): () => Promise<void> 
   }
 
   return async function syncImages() {
-    const fileNames = await listUnsyncedImages(options.ledger);
+    const fileNames = await listUnsyncedImages(options);
     let remainingCount = fileNames.length;
     options.onProgress?.(remainingCount);
     for (const fileName of fileNames) {
