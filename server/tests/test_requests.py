@@ -1,3 +1,4 @@
+import json
 import logging
 from concurrent.futures import ThreadPoolExecutor
 
@@ -6,7 +7,12 @@ from fastapi.testclient import TestClient
 
 from dev.api_client import ApiClient
 from dev.databases import replace_database_name
-from dev.ledger_factories import build_document_change, create_id
+from dev.ledger_factories import (
+    build_document,
+    build_document_change,
+    build_record_change,
+    create_id,
+)
 from tests.support.server import Server, get_error
 from tillbook.logs import JsonFormatter
 from tillbook.main import create_app
@@ -97,3 +103,26 @@ def test_unexpected_error_has_a_code_and_no_detail(server: Server) -> None:
 
     assert get_error(response) == (500, "internal_error")
     assert "division" not in response.text
+
+
+UNENCODABLE_CHANGES = {
+    "surrogate in a value": build_record_change("categories", create_id(), {"name": "\ud800"}),
+    "surrogate in a key": build_record_change("categories", create_id(), {"\ud800": 1}),
+    "surrogate in a note": build_document_change(build_document(note="\ud800")),
+    "surrogate in the id and kind": {"id": "\ud800", "kind": "\ud800"},
+    "NaN": build_document_change(build_document(total=float("nan"))),
+    "integer above 64 bits": build_document_change(build_document(ledgerTime=2**70)),
+}
+
+
+@pytest.mark.parametrize("change", UNENCODABLE_CHANGES.values(), ids=UNENCODABLE_CHANGES)
+def test_value_that_postgresql_cannot_store_rejects_only_its_change(
+    paid_owner: ApiClient, change: object
+) -> None:
+    body = json.dumps({"changes": [change, build_document_change()]})
+
+    response = paid_owner.http.post(
+        "/sync/push", content=body, headers=paid_owner.headers | JSON_HEADERS
+    )
+
+    assert [result["code"] for result in response.json()["results"]] == ["invalid_change", None]
