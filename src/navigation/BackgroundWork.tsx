@@ -1,6 +1,7 @@
 import { useAlertNotifications } from '../hooks/useAlertNotifications';
 import { useShopProfileUpload } from '../hooks/useShopProfileUpload';
 import { usePurchaseRecovery } from '../screens/account/subscription/usePurchaseRecovery';
+import { usePostedDraftCleanup } from '../screens/editor/usePostedDraftCleanup';
 import { usePrintQueueRunner } from '../screens/printing/hooks/usePrintQueueRunner';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -11,5 +12,6 @@ export function BackgroundWork() {
   useNotificationNavigation();
   usePrintQueueRunner();
   usePurchaseRecovery();
+  usePostedDraftCleanup();
   return null;
 }
