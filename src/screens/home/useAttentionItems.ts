@@ -7,6 +7,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSync } from '../../hooks/useSync';
 import type { HomeStatus } from '../../services/home/getHomeStatus';
 import type { Tone } from '../../theme';
+import { useBackupReminder } from '../backup/useBackupReminder';
 
 interface AttentionItem {
   icon: IconName;
@@ -23,6 +24,7 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
   const { navigate } = useRootNavigation();
   const { rejectedCount } = useSync();
   const faultyJobCount = useAppSelector(selectFaultyJobCount);
+  const backupReminder = useBackupReminder();
   const { lowStockCount, highStockCount } = status;
   const alertDetails = [
     lowStockCount > 0 && t('attention.lowStock', { count: lowStockCount }),
@@ -87,6 +89,12 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
       title: t('attention.openOrders', { count: status.openOrderCount }),
       subtitle: t('attention.openOrdersDetail'),
       onPress: () => navigate('Orders'),
+    },
+    backupReminder !== null && {
+      icon: 'shield-checkmark-outline',
+      tone: 'warning',
+      ...backupReminder,
+      onPress: () => navigate('Backup'),
     },
   ];
   return items.filter(item => item !== false);
