@@ -50,6 +50,18 @@ export const more = {
       title: 'Write off stock',
       detail: 'Damaged, expired or lost goods',
     },
+    import: {
+      title: 'Import',
+      detail: 'Products and contacts from a spreadsheet',
+    },
+    export: {
+      title: 'Export',
+      detail: 'Products, contacts and documents as CSV',
+    },
+    backup: {
+      title: 'Backup and restore',
+      detail: 'Keep a copy of your books',
+    },
     sync: {
       title: 'Sync',
       detail: 'Keep every device up to date',

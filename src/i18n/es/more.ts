@@ -50,6 +50,18 @@ export const more = {
       title: 'Dar de baja',
       detail: 'Artículos dañados, caducados o perdidos',
     },
+    import: {
+      title: 'Importar',
+      detail: 'Productos y contactos de una hoja de cálculo',
+    },
+    export: {
+      title: 'Exportar',
+      detail: 'Productos, contactos y documentos en CSV',
+    },
+    backup: {
+      title: 'Copia de seguridad',
+      detail: 'Guarda una copia de tus cuentas',
+    },
     sync: {
       title: 'Sincronización',
       detail: 'Todos tus dispositivos al día',

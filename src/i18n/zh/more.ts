@@ -50,6 +50,18 @@ export const more = {
       title: '报损',
       detail: '损坏、过期或丢失的商品',
     },
+    import: {
+      title: '导入',
+      detail: '从表格导入商品和往来单位',
+    },
+    export: {
+      title: '导出',
+      detail: '将商品、往来单位和单据导出为 CSV',
+    },
+    backup: {
+      title: '备份与恢复',
+      detail: '保存一份账本副本',
+    },
     sync: {
       title: '同步',
       detail: '让每台设备保持一致',

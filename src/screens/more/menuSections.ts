@@ -93,6 +93,27 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
     key: 'data',
     items: [
       {
+        key: 'import',
+        icon: 'cloud-upload-outline',
+        tone: 'primary',
+        permission: 'settings',
+        open: navigation => navigation.navigate('Import', { kind: 'products' }),
+      },
+      {
+        key: 'export',
+        icon: 'document-text-outline',
+        tone: 'info',
+        permission: 'reports',
+        open: navigation => navigation.navigate('Export'),
+      },
+      {
+        key: 'backup',
+        icon: 'shield-checkmark-outline',
+        tone: 'success',
+        isOwnerOnly: true,
+        open: navigation => navigation.navigate('Backup'),
+      },
+      {
         key: 'sync',
         icon: 'sync-outline',
         tone: 'primary',
