@@ -7,13 +7,14 @@ from fastapi import FastAPI
 # A client sends one frame, which holds its access token.
 MAX_SOCKET_FRAME_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
-# A push allocates some 20,000 short-lived objects. At the default of 700 they reach the oldest
-# generation, and the full collections that follow take a quarter of its time.
-GC_ALLOCATION_THRESHOLD = 50_000
+# With the default of 700, garbage collection takes a quarter of the time of a push.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def serve_app(app: FastAPI) -> None:
     """Listen on HOST and PORT, which default to 127.0.0.1 and 8000."""
+    # Imported modules live as long as the process, so collections need not scan them.
+    gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
