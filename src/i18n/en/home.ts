@@ -6,6 +6,7 @@ export const home = {
     message: 'Add your first product or just start a sale.',
     startSale: 'Start a sale',
     addProduct: 'Add a product',
+    import: 'Import from a spreadsheet',
   },
   sales: {
     title: "Today's sales",

@@ -6,6 +6,7 @@ export const home = {
     message: 'Añade tu primer producto o empieza a vender.',
     startSale: 'Empezar una venta',
     addProduct: 'Añadir un producto',
+    import: 'Importar de una hoja de cálculo',
   },
   sales: {
     title: 'Ventas de hoy',

@@ -6,6 +6,7 @@ export const home = {
     message: '添加第一件商品，或直接开单。',
     startSale: '开始销售',
     addProduct: '添加商品',
+    import: '从表格导入',
   },
   sales: {
     title: '今日销售',

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState } from '../../../components';
+import { usePermission } from '../../../hooks/usePermission';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 
 export function WelcomeCard() {
   const { t } = useTranslation('home');
   const navigation = useRootNavigation();
+  const canImport = usePermission('settings');
   return (
     <Card>
       <EmptyState
@@ -21,6 +23,13 @@ export function WelcomeCard() {
           label={t('welcome.addProduct')}
           onPress={() => navigation.navigate('ProductForm', {})}
         />
+        {canImport && (
+          <Button
+            variant="text"
+            label={t('welcome.import')}
+            onPress={() => navigation.navigate('Import', { kind: 'products' })}
+          />
+        )}
       </EmptyState>
     </Card>
   );
