@@ -22,6 +22,8 @@ from tillbook.shops.router import router as shops_router
 from tillbook.signals.hub import SignalHub
 from tillbook.signals.router import router as signals_router
 from tillbook.staff.router import router as staff_router
+from tillbook.storefront.pages import router as storefront_pages_router
+from tillbook.storefront.router import router as storefront_router
 from tillbook.sync.router import router as sync_router
 from tillbook.task_queue import TaskQueue
 from tillbook.web import static_files
@@ -42,6 +44,8 @@ ROUTERS = (
     static_files.router,
     printing_router,
     cloudprnt_router,
+    storefront_router,
+    storefront_pages_router,
 )
 
 

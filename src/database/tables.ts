@@ -4,6 +4,7 @@ import type {
   DocumentHeader,
   DocumentLine,
   DocumentPayment,
+  OrderStatus,
 } from '../domain/documents';
 import type { MasterRecordsByTable, MasterTableName } from '../domain/masterRecords';
 import type { BusinessDate, Timestamp } from '../domain/units';
@@ -64,6 +65,10 @@ interface LocalTables {
   localValues: { key: string; value: string };
   /** The last day on which the owner was notified of each product's stock alert. */
   alertNotifications: { productId: string; businessDate: BusinessDate };
+  /** What this device has put in the storefront's listing. Null while an upload is unconfirmed. */
+  uploadedListingEntries: { productId: string; fingerprint: string | null };
+  /** The status that this device last reported for each open or recent online order. */
+  reportedOrders: { documentId: string; status: OrderStatus; reportedAt: Timestamp };
 }
 
 export type Tables = MasterTables & DocumentTables & ProjectionTables & LocalTables;

@@ -26,4 +26,17 @@ export const localStateStatements = [
     businessDate TEXT NOT NULL,
     PRIMARY KEY (productId)
   ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE uploadedListingEntries (
+    productId TEXT NOT NULL,
+    fingerprint TEXT,
+    PRIMARY KEY (productId)
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE INDEX publishedProducts ON products (isDeleted, isArchived, id)
+    WHERE isPublishedOnline`,
+  `CREATE TABLE reportedOrders (
+    documentId TEXT NOT NULL,
+    status TEXT NOT NULL,
+    reportedAt INTEGER NOT NULL,
+    PRIMARY KEY (documentId)
+  ) STRICT, WITHOUT ROWID`,
 ];
