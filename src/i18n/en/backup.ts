@@ -1,1 +1,74 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup',
+  save: 'Save a backup',
+  saving: 'Writing your backup',
+  saved: 'Backup saved',
+  shareTitle: 'Tillbook backup',
+  status: {
+    label: 'Last backup',
+    never: 'None yet',
+    badges: {
+      current: 'Up to date',
+      changed: 'New changes',
+      due: 'Overdue',
+      cloud: 'In the cloud',
+    },
+    current: 'Nothing has changed since.',
+    empty: 'There is nothing to lose yet.',
+    changed: 'Your changes since {{date}} are only on this phone.',
+    cloud: 'Your books sync to the cloud. A backup is an extra copy that you keep yourself.',
+  },
+  facts: {
+    title: 'How it works',
+    content: {
+      title: 'Everything in one file',
+      message: 'Documents, products, pictures, contacts, members and shop details.',
+    },
+    location: {
+      title: 'Keep it off this phone',
+      message: 'Send it to your cloud drive or your own e-mail.',
+    },
+    privacy: {
+      title: 'Keep it to yourself',
+      message: 'It has no password. Whoever has the file can read your books.',
+    },
+  },
+  reminder: {
+    title: 'Time for a backup',
+    subtitle: 'Changes since {{date}} are only on this phone',
+  },
+  restore: {
+    title: 'Restore',
+    open: 'Restore a backup',
+    openDetail: 'Adds what is missing and removes nothing',
+    checking: 'Checking the file',
+    restoring: 'Restoring your books',
+    keepOpen: 'Keep Tillbook open until this finishes.',
+    madeAt: 'Backup made: {{time}}',
+    contents: 'In this backup',
+    missingCount: '{{formattedCount}} to add',
+    noneMissing: 'Already here',
+    intoEmptyShop: "This shop is empty, so it also takes the backup's name, currency and settings.",
+    intoUsedShop:
+      'What is missing here is added, and nothing is removed. Where a detail differs, the later change is kept.',
+    action: 'Restore this backup',
+    done: 'Backup restored',
+    refusedTitle: "This file can't be restored",
+    nothingChanged: 'Nothing was changed.',
+    chooseAnother: 'Choose another file',
+  },
+  contentKinds: {
+    documents: 'Documents',
+    products: 'Products',
+    parties: 'Contacts',
+    members: 'Members',
+    images: 'Pictures',
+  },
+  errors: {
+    notBackup: 'It is not a Tillbook backup. Look for a file whose name ends in .tillbook.',
+    truncated: 'The end of the file is missing. Download it again, or use an earlier backup.',
+    damaged: 'The file is damaged. Download it again, or use an earlier backup.',
+    newerVersion: 'A newer version of Tillbook made it. Update the app and try again.',
+    otherShop: 'It belongs to another shop, {{shopName}}, so it restores only into an empty shop.',
+  },
+};

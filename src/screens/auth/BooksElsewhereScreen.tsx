@@ -13,6 +13,9 @@ import { initializeShopLedger } from '../../features/initializeShopLedger';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useSession } from '../../hooks/useSession';
 import { useSignOutAction } from '../../hooks/useSignOutAction';
+import type { PickedFile } from '../../platform/mediaServices';
+import { RestoreView } from '../backup/components/RestoreView';
+import { usePickBackup } from '../backup/usePickBackup';
 
 interface BooksElsewhereScreenProps {
   situation: 'otherDevice' | 'notUploaded' | 'missing' | 'lapsed';
@@ -20,21 +23,41 @@ interface BooksElsewhereScreenProps {
 
 /** The shop exists, but neither this device nor the server can supply its books. */
 export function BooksElsewhereScreen({ situation }: BooksElsewhereScreenProps) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'backup']);
   const { shop } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const startEmptyLedger = useLedgerMutation(initializeShopLedger);
+  const signOutAction = useSignOutAction();
+  const [backupFile, setBackupFile] = useState<PickedFile | null>(null);
+  const picking = usePickBackup(setBackupFile);
 
+  if (backupFile) {
+    return (
+      <RestoreView
+        file={backupFile}
+        onFileChange={setBackupFile}
+        onClose={() => setBackupFile(null)}
+      />
+    );
+  }
   return (
     <Screen
       title={shop.name}
-      actions={[useSignOutAction()]}
+      actions={[signOutAction]}
       footer={
-        <Button
-          label={t('elsewhere.startEmpty')}
-          variant="secondary"
-          onPress={() => setIsConfirming(true)}
-        />
+        <>
+          <Button
+            label={t('backup:restore.open')}
+            icon="download-outline"
+            isLoading={picking.isPending}
+            onPress={picking.mutate}
+          />
+          <Button
+            label={t('elsewhere.startEmpty')}
+            variant="text"
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
       }
     >
       <EmptyState
