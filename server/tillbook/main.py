@@ -6,6 +6,8 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from tillbook import health
+from tillbook.admin.error_handlers import register_admin_error_handlers
+from tillbook.admin.router import router as admin_router
 from tillbook.auth.router import router as auth_router
 from tillbook.billing.router import router as billing_router
 from tillbook.catalog.router import router as catalog_router
@@ -44,6 +46,7 @@ ROUTERS = (
     static_files.router,
     printing_router,
     cloudprnt_router,
+    admin_router,
     storefront_router,
     storefront_pages_router,
 )
@@ -73,6 +76,7 @@ def create_app(settings: Settings, task_queue: TaskQueue) -> FastAPI:
     app.state.settings = settings
     app.state.task_queue = task_queue
     register_error_handlers(app)
+    register_admin_error_handlers(app)
     app.add_middleware(ErrorPageMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

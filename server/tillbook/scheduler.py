@@ -8,6 +8,7 @@ from uuid import UUID
 from apscheduler.schedulers.blocking import BlockingScheduler
 from sqlalchemy.orm import Session
 
+from tillbook.admin.sessions import delete_expired_browser_sessions
 from tillbook.auth.codes import DELIVER_CODE_TASK, delete_expired_codes
 from tillbook.auth.service import delete_expired_sessions
 from tillbook.auth.tasks import list_undelivered_codes
@@ -40,6 +41,7 @@ SWEEPS = (
 )
 
 CLEANUPS: tuple[Callable[[Session], None], ...] = (
+    delete_expired_browser_sessions,
     delete_expired_codes,
     delete_expired_jobs,
     delete_expired_sessions,

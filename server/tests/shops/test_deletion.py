@@ -18,6 +18,7 @@ UNOWNED_TABLE_NAMES = {
     "shops",
     "users",
     "sign_in_codes",
+    "browser_sessions",
     "rate_limit_windows",
     "catalog_products",
     "orphaned_directories",

@@ -10,6 +10,7 @@ from tillbook.sync.document_schemas import DocumentEvent, LedgerDocument
 from tillbook.sync.models import Document, Event
 from tillbook.sync.permissions import check_document_permission, check_event_permission
 from tillbook.sync.schemas import CorrectionChange, DocumentChange, EventChange
+from tillbook.sync.search_text import build_document_search_text
 
 InsertChange = DocumentChange | EventChange | CorrectionChange
 
@@ -72,7 +73,10 @@ def build_document_row(shop_id: UUID, counter: int, document: LedgerDocument) ->
         document.ledger_time,
         document.store_id,
         document.party_id,
+        document.member_id,
         document.reference_document_id,
+        document.replaced_document_id,
+        build_document_search_text(document),
         payload,
         len(payload),
     )

@@ -7,7 +7,7 @@ links these tables, since a document can arrive before its product and a void be
 from datetime import date
 from typing import Annotated, Any
 
-from sqlalchemy import JSON, BigInteger, Index, Text, Uuid
+from sqlalchemy import JSON, BigInteger, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,9 +19,17 @@ ClientId = Annotated[str, mapped_column(Uuid(as_uuid=False))]
 LargeInteger = Annotated[int, mapped_column(BigInteger)]
 
 
+def create_partial_index(column_name: str) -> Index:
+    """For a column that is NULL in most rows."""
+    return Index(None, "shop_id", column_name, postgresql_where=text(f"{column_name} IS NOT NULL"))
+
+
 class MasterRecord(Model):
     __tablename__ = "master_records"
-    __table_args__ = (Index(None, "shop_id", "counter", unique=True),)
+    __table_args__ = (
+        Index(None, "shop_id", "counter", unique=True),
+        Index(None, "shop_id", "table_name", "search_text"),
+    )
 
     shop_id: Mapped[ShopIdPrimaryKey]
     table_name: Mapped[TableName] = mapped_column(Text, primary_key=True)
@@ -29,6 +37,7 @@ class MasterRecord(Model):
     counter: Mapped[LargeInteger]
     payload: Mapped[dict[str, Any]] = mapped_column(JSONB)
     field_timestamps: Mapped[dict[str, int]] = mapped_column(JSONB)
+    search_text: Mapped[str]
 
 
 class AppliedRecordChange(Model):
@@ -45,6 +54,9 @@ class Document(Model):
     __table_args__ = (
         Index(None, "shop_id", "counter", unique=True),
         Index(None, "shop_id", "business_date", "ledger_time"),
+        Index(None, "shop_id", "type", "business_date", "ledger_time"),
+        create_partial_index("reference_document_id"),
+        create_partial_index("replaced_document_id"),
     )
 
     shop_id: Mapped[ShopIdPrimaryKey]
@@ -56,7 +68,10 @@ class Document(Model):
     ledger_time: Mapped[LargeInteger]
     store_id: Mapped[ClientId]
     party_id: Mapped[ClientId | None]
+    member_id: Mapped[ClientId | None]
     reference_document_id: Mapped[ClientId | None]
+    replaced_document_id: Mapped[ClientId | None]
+    search_text: Mapped[str]
     # JSON keeps the text as it was written, so a pull returns it without parsing it.
     payload: Mapped[dict[str, Any]] = mapped_column(JSON)
     # Lets a pull bound the size of its page without reading the payloads.

@@ -22,6 +22,7 @@ from tillbook.sync.record_schemas import (
 )
 from tillbook.sync.rejection import ChangeRejectedError
 from tillbook.sync.schemas import RecordChange
+from tillbook.sync.search_text import build_record_search_text
 
 RecordKey = tuple[TableName, str]
 
@@ -128,7 +129,7 @@ def upsert_states(
     session: Session, shop_id: UUID, states: dict[RecordKey, RecordState], counters: Iterator[int]
 ) -> None:
     statement = insert(MasterRecord)
-    updated_columns = ("counter", "payload", "field_timestamps")
+    updated_columns = ("counter", "payload", "field_timestamps", "search_text")
     session.execute(
         statement.on_conflict_do_update(
             index_elements=[MasterRecord.shop_id, MasterRecord.table_name, MasterRecord.id],
@@ -142,6 +143,7 @@ def upsert_states(
                 "counter": next(counters),
                 "payload": state.payload,
                 "field_timestamps": state.field_timestamps,
+                "search_text": build_record_search_text(state.payload),
             }
             for (table, record_id), state in states.items()
         ],
