@@ -56,6 +56,14 @@ RESTRICTED_CHANGES = {
         "settings",
         build_record_change("parties", create_id(), PARTY_FIELDS | {"openingBalance": -1}),
     ),
+    "publishing": (
+        "settings",
+        build_record_change("products", PRODUCT_ID, {"isPublishedOnline": True}),
+    ),
+    "new published product": (
+        "settings",
+        build_record_change("products", create_id(), build_product_fields(isPublishedOnline=True)),
+    ),
     "price edit": ("settings", build_record_change("products", PRODUCT_ID, {"retailPrice": 1})),
 }
 UNRESTRICTED_CHANGES = {

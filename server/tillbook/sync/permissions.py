@@ -19,9 +19,13 @@ from tillbook.sync.schemas import RecordChange
 FUNDS_DOCUMENT_TYPES = ("expense", "income", "transfer", "cashCount")
 # Sales are absent: a sale has already happened, and is never rejected over a permission.
 OWN_STORE_DOCUMENT_TYPES = ("purchase", "stocktake", "writeOff", "stockTransfer")
-PRICE_FIELDS = frozenset({"retailPrice", "wholesalePrice", "purchasePrice"})
-# Staff who could set these could lift the credit limit that stops them.
-CREDIT_FIELDS = frozenset({"creditLimit", "openingBalance", "openingDate"})
+# Editing these fields of a product, pack or party needs the settings permission.
+SETTINGS_FIELDS = frozenset(
+    {"retailPrice", "wholesalePrice", "purchasePrice", "isPublishedOnline"}
+    | {"creditLimit", "openingBalance", "openingDate"}
+)
+# So does creating a record with other values than these.
+INITIAL_VALUES = {"isPublishedOnline": False, "creditLimit": None, "openingBalance": 0}
 # What replaces these fields of a fund account for a member without the funds permission.
 WITHHELD_ACCOUNT_FIELDS: dict[str, Any] = {"openingBalance": 0}
 
@@ -52,9 +56,9 @@ def check_record_permission(
     if change.table in PERMISSIONS_BY_TABLE:
         require_permission(membership, PERMISSIONS_BY_TABLE[change.table])
     elif is_creation:
-        if change.fields.get("creditLimit") is not None or change.fields.get("openingBalance"):
+        if any(change.fields.get(name, value) != value for name, value in INITIAL_VALUES.items()):
             require_permission(membership, "settings")
-    elif changed_fields & (PRICE_FIELDS | CREDIT_FIELDS):
+    elif changed_fields & SETTINGS_FIELDS:
         require_permission(membership, "settings")
 
 
