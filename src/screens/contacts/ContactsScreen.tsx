@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, ChipGroup, Screen, SegmentedControl } from '../../components';
+import { Button, CardList, ChipGroup, Screen, SegmentedControl } from '../../components';
 import { usePermission } from '../../hooks/usePermission';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { TabParamList } from '../../navigation/types';
@@ -18,9 +18,10 @@ export function ContactsScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Contacts'>) {
   const { kind = 'customer', status = 'active' } = route.params ?? {};
-  const { t } = useTranslation(['contacts', 'planning']);
+  const { t } = useTranslation(['contacts', 'planning', 'dataTransfer']);
   const rootNavigation = useRootNavigation();
   const canSeeTotals = usePermission('reports');
+  const canImport = usePermission('settings');
   const [searchText, setSearchText] = useState('');
   const { query, items: parties } = usePartyList({ kind, status, query: searchText });
 
@@ -28,12 +29,20 @@ export function ContactsScreen({
     label: t(`${kind}.add`),
     onPress: () => rootNavigation.navigate('PartyForm', { kind }),
   };
+  const openImport = () => rootNavigation.navigate('Import', { kind: `${kind}s` });
   const emptyStates = {
     active: {
       icon: 'people-outline',
       title: t(`${kind}.emptyTitle`),
       message: t(`${kind}.emptyMessage`),
       action: addAction,
+      children: canImport && (
+        <Button
+          variant="secondary"
+          label={t('dataTransfer:import.fromFile')}
+          onPress={openImport}
+        />
+      ),
     },
     owing: { icon: 'checkmark-circle-outline', tone: 'success', title: t(`${kind}.noneOwing`) },
     archived: { icon: 'archive-outline', tone: 'neutral', title: t('list.noneArchived') },
@@ -48,6 +57,11 @@ export function ContactsScreen({
       title={t('list.title')}
       search={{ value: searchText, onChangeText: setSearchText, placeholder: t('list.search') }}
       actions={[
+        canImport && {
+          icon: 'download-outline',
+          label: t(`dataTransfer:import.titles.${kind}s`),
+          onPress: openImport,
+        },
         {
           icon: 'alarm-outline',
           label: t('planning:reminders.title'),

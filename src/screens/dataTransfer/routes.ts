@@ -1,3 +1,13 @@
-export type DataTransferParamList = {};
+import type { ImportKind } from '../../domain/importing/importFields';
+import { ExportScreen } from './ExportScreen';
+import { ImportScreen } from './ImportScreen';
 
-export const dataTransferRoutes = {};
+export type DataTransferParamList = {
+  Import: { kind: ImportKind };
+  Export: undefined;
+};
+
+export const dataTransferRoutes = {
+  Import: ImportScreen,
+  Export: ExportScreen,
+};

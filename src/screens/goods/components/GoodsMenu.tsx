@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useStoreOptions } from '../../stock/components/useStoreOptions';
 
 export function GoodsMenu({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
-  const { t } = useTranslation(['goods', 'stock', 'planning', 'common']);
+  const { t } = useTranslation(['goods', 'stock', 'planning', 'dataTransfer', 'common']);
   const navigation = useRootNavigation();
   const hasSettingsAccess = usePermission('settings');
   const hasSeveralStores = useStoreOptions().length > 1;
@@ -44,6 +44,11 @@ export function GoodsMenu({ isVisible, onClose }: { isVisible: boolean; onClose:
           label: t('stock:levels.title'),
           icon: 'pricetags-outline',
           onPress: () => navigation.navigate('PriceLevels'),
+        },
+        hasSettingsAccess && {
+          label: t('dataTransfer:import.titles.products'),
+          icon: 'download-outline',
+          onPress: () => navigation.navigate('Import', { kind: 'products' }),
         },
       ]}
     />

@@ -1,0 +1,152 @@
+import { parseDecimal, type DecimalSeparator } from '../numberInput';
+import { createOptionalNumberSchema, NUMBER_KINDS } from '../numberSchemas';
+import type { ColumnMapping, ImportField } from './importFields';
+import type { CellProblemCode } from './importProblem';
+import { getCellText, type Cell, type SheetRow } from './sheet';
+import { unescapeCode } from './textCells';
+
+function createFormat(kind: keyof typeof NUMBER_KINDS, sign: 'nonNegative' | 'any') {
+  const numberKind = NUMBER_KINDS[kind];
+  return {
+    ...numberKind,
+    schemas: {
+      '.': createOptionalNumberSchema(numberKind, sign, '.'),
+      ',': createOptionalNumberSchema(numberKind, sign, ','),
+    },
+  };
+}
+
+const PRICE = createFormat('money', 'nonNegative');
+const BALANCE = createFormat('money', 'any');
+const THRESHOLD = createFormat('quantity', 'nonNegative');
+
+const FORMATS_BY_FIELD = {
+  retailPrice: PRICE,
+  wholesalePrice: PRICE,
+  purchasePrice: PRICE,
+  openingUnitCost: PRICE,
+  levelPrice: PRICE,
+  creditLimit: PRICE,
+  balance: BALANCE,
+  receivable: BALANCE,
+  payable: BALANCE,
+  stock: createFormat('quantity', 'any'),
+  safeMin: THRESHOLD,
+  safeMax: THRESHOLD,
+  taxRate: createFormat('rate', 'nonNegative'),
+} satisfies Partial<Record<ImportField, unknown>>;
+
+export type NumberField = keyof typeof FORMATS_BY_FIELD;
+
+const MAX_NUMBER_LENGTH = 40;
+const CURRENCY =
+  '(?:[A-Z]{0,3}[$¢£¥฿₠-₿﷼＄￥]|[A-Z]{3}|Rs\\.?|Rp\\.?|RM|[KTU][Ss]hs?\\.?|S/\\.?|Bs\\.?|kr\\.?|zł|Kč|lei|[元円圆đ৳])';
+const CURRENCY_PATTERN = new RegExp(`^([-−]?)\\s*${CURRENCY}\\s*|\\s*(?:${CURRENCY}|/-)$`, 'g');
+/** `1,500` and `1.500` are either one and a half or fifteen hundred. */
+const AMBIGUOUS_PATTERN = /^[-+−]?[1-9]\d{0,2}[.,]\d{3}$/;
+const PLAIN_NUMBER_PATTERN = /^-?[\d.,]*$/;
+
+/** Removes currency signs, and rewrites the accountant's `(5)` and `5-` as `-5`. */
+function cleanNumberText(text: string, field: NumberField): string {
+  if (PLAIN_NUMBER_PATTERN.test(text) || text.length > MAX_NUMBER_LENGTH) return text;
+  // Vyapar writes a rate as `GST@18%`.
+  if (field === 'taxRate') return text.replace(/^\w*\s*@\s*|\s*%$/g, '');
+  const signedText = unescapeCode(text).replace(/^\((.*)\)$/, '-$1');
+  // A quantity keeps its suffix and is refused: `2 DOZ` is not 2.
+  const isAmount = FORMATS_BY_FIELD[field].fractionDigits === NUMBER_KINDS.money.fractionDigits;
+  const digits = isAmount ? signedText.replace(CURRENCY_PATTERN, '$1') : signedText;
+  // Excel's accounting format writes zero as a dash.
+  return /^[-–—]$/.test(digits) ? '' : digits.replace(/^(.*\d)-$/, '-$1');
+}
+
+/** Returns the decimal separator that `text` proves, if any. */
+function inferSeparator(text: string): DecimalSeparator | undefined {
+  const mark = /([.,])\d*$/.exec(text)?.[1];
+  if (mark === undefined || AMBIGUOUS_PATTERN.test(text)) return undefined;
+  const parsed = parseDecimal(text, 0, '.');
+  if (parsed.kind === 'invalid' && parsed.code === 'invalidNumber') return undefined;
+  const isGroupMark = text.indexOf(mark) !== text.lastIndexOf(mark);
+  return (mark === '.') === isGroupMark ? ',' : '.';
+}
+
+function getOnlyValue<Value>(values: ReadonlySet<Value>): Value | undefined {
+  return values.size === 1 ? [...values][0] : undefined;
+}
+
+function inspectColumn(rows: readonly SheetRow[], columnIndex: number, field: NumberField) {
+  const separators = new Set<DecimalSeparator>();
+  const seenCells = new Set<string>();
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex];
+    if (typeof cell !== 'string' || seenCells.has(cell)) continue;
+    seenCells.add(cell);
+    const separator = inferSeparator(cleanNumberText(cell.trim(), field));
+    if (separator) separators.add(separator);
+  }
+  return { columnIndex, separators, hasComma: [...seenCells].some(cell => cell.includes(',')) };
+}
+
+/**
+ * Decides each number column's decimal separator from its own cells, or else from the other number
+ * columns. A column is left out where they prove nothing or contradict each other.
+ */
+export function detectSeparators(
+  rows: readonly SheetRow[],
+  mapping: ColumnMapping,
+): Map<number, DecimalSeparator | undefined> {
+  const columns = (Object.keys(FORMATS_BY_FIELD) as NumberField[]).flatMap(field =>
+    (mapping[field] ?? []).map(columnIndex => inspectColumn(rows, columnIndex, field)),
+  );
+  const fileSeparators = new Set(columns.flatMap(column => [...column.separators]));
+  // Tillbook's own export has a decimal point and no group marks.
+  if (mapping.id && !columns.some(column => column.hasComma)) fileSeparators.add('.');
+  return new Map(
+    columns.map(({ columnIndex, separators }) => [
+      columnIndex,
+      getOnlyValue(separators.size > 0 ? separators : fileSeparators),
+    ]),
+  );
+}
+
+export interface NumberReading {
+  /** Scaled. Absent for a blank or unusable cell. */
+  value?: number;
+  problemCode?: CellProblemCode;
+}
+
+/** Rounds half away from zero. `text` is a valid number with too many decimals for `field`. */
+function roundNumber(text: string, field: NumberField): NumberReading {
+  const { fractionDigits, schemas, maximum } = FORMATS_BY_FIELD[field];
+  const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  const end = separatorIndex + 1 + fractionDigits;
+  const truncated = schemas[text[separatorIndex] === ',' ? ',' : '.'].safeParse(text.slice(0, end));
+  if (typeof truncated.data !== 'number' || /^[-−]0*[.,]/.test(text)) {
+    return { problemCode: 'invalidNumber' };
+  }
+  const increment = Number(text[end]) >= 5 ? 1 : 0;
+  const value = truncated.data + (truncated.data < 0 ? -increment : increment);
+  return Math.abs(value) > maximum
+    ? { problemCode: 'numberTooLarge' }
+    : { value, problemCode: 'rounded' };
+}
+
+export function readNumberCell(
+  cell: Cell | undefined,
+  field: NumberField,
+  columnSeparator: DecimalSeparator | undefined,
+): NumberReading {
+  const text = cleanNumberText(getCellText(cell), field);
+  if (text === '') return {};
+  if (/^variable$/i.test(text)) return { problemCode: 'variablePrice' };
+  const separator = typeof cell === 'number' ? '.' : columnSeparator;
+  if (!separator && AMBIGUOUS_PATTERN.test(text)) return { problemCode: 'ambiguousNumber' };
+
+  const { schemas, tooPreciseCode, tooLargeCode } = FORMATS_BY_FIELD[field];
+  const result = schemas[separator ?? '.'].safeParse(text);
+  if (result.success) return { value: result.data ?? undefined };
+  const issueCode = result.error.issues[0]?.message;
+  if (issueCode === tooPreciseCode) return roundNumber(text, field);
+  if (issueCode === 'negativeNumber') return { problemCode: issueCode };
+  const isTooLarge = issueCode === tooLargeCode || issueCode === 'barcodeInNumberField';
+  return { problemCode: isTooLarge ? 'numberTooLarge' : 'invalidNumber' };
+}

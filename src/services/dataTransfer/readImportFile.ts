@@ -1,0 +1,31 @@
+import { DomainError } from '../../domain/errors';
+import { findTable } from '../../domain/importing/findTable';
+import type { ColumnMapping, ImportKind } from '../../domain/importing/importFields';
+import { matchColumns } from '../../domain/importing/matchColumns';
+import { parseCsv } from '../../domain/importing/parseCsv';
+import { isZipFile, parseXlsx } from '../../domain/importing/parseXlsx';
+import { MAX_FILE_SIZE, type Table } from '../../domain/importing/sheet';
+import type { DecimalSeparator } from '../../domain/numberInput';
+
+/** A parsed file and the choices about how to read it. */
+export interface ImportSource {
+  kind: ImportKind;
+  table: Table;
+  /** Set when the workbook has other sheets, which are not read. */
+  sheetName: string | null;
+  mapping: ColumnMapping;
+  /** The user's choice for the columns whose separator the file leaves open. */
+  decimalSeparator?: DecimalSeparator;
+}
+
+/** Reads a CSV or XLSX file, whatever its name, and matches its columns. */
+export async function readImportFile(bytes: Uint8Array, kind: ImportKind): Promise<ImportSource> {
+  if (bytes.length > MAX_FILE_SIZE) {
+    throw new DomainError('fileTooLarge', { megabytes: MAX_FILE_SIZE / 2 ** 20 });
+  }
+  const { rows, sheetName } = isZipFile(bytes)
+    ? await parseXlsx(bytes, kind)
+    : { rows: parseCsv(bytes, kind), sheetName: null };
+  const table = findTable(rows, kind);
+  return { kind, table, sheetName, mapping: matchColumns(table.headers, kind) };
+}
