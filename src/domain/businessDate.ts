@@ -11,6 +11,14 @@ export function toBusinessDate(time: Date | Timestamp): BusinessDate {
   return lightFormat(time, 'yyyy-MM-dd');
 }
 
+/** True when the document was entered on another day, so its clock time says nothing about its date. */
+export function isBackdated(document: {
+  businessDate: BusinessDate;
+  createdAt: Timestamp;
+}): boolean {
+  return document.businessDate !== toBusinessDate(document.createdAt);
+}
+
 /** Returns local midnight at the start of `businessDate`. */
 export function toLocalDate(businessDate: BusinessDate): Date {
   return parseISO(businessDate);

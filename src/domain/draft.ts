@@ -4,6 +4,7 @@ import { getPurchasesSign } from './documentTypes';
 import type { DraftLine, PricingContext } from './draftLines';
 import { createId } from './ids';
 import { CASH_ACCOUNT_ID, type PartyKind } from './masterRecords';
+import { resizePayments } from './payments';
 import { calculateTotals, NO_DISCOUNT, type Discount } from './totals';
 import type { BusinessDate, Money, Timestamp } from './units';
 
@@ -95,11 +96,6 @@ export function calculateDraftTotals(draft: Draft): DraftTotals {
 
 /** Spreads `paid` over the split payments in order, then the draft's own account. */
 export function getDraftPayments(draft: Draft, paid: Money): DocumentPayment[] {
-  let remainingAmount = paid;
-  const payments = draft.splitPayments.map(payment => {
-    const amount = Math.min(payment.amount, remainingAmount);
-    remainingAmount -= amount;
-    return { ...payment, amount };
-  });
-  return [...payments, { fundAccountId: draft.fundAccountId, amount: remainingAmount }];
+  const ownPayment = { fundAccountId: draft.fundAccountId, amount: 0 };
+  return resizePayments([...draft.splitPayments, ownPayment], paid);
 }

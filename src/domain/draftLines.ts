@@ -94,6 +94,10 @@ export function createFreeTextLine(
   };
 }
 
+export function isSameUnit(typedUnit: string, productUnit: string): boolean {
+  return normalizeText(typedUnit) === normalizeText(productUnit);
+}
+
 /** A price that differs from both the line's former price and `listPrice` is an override. */
 export function setLinePrice(
   line: DraftLine,

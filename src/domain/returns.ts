@@ -13,7 +13,7 @@ export interface ReturnedLine {
 
 export interface ReturnBasis {
   original: LedgerDocument;
-  /** The original's returns that are not void. */
+  /** The original's returns that are not void, oldest first. */
   earlierReturns: LedgerDocument[];
   /** What is still owed on the original. */
   outstanding: Money;

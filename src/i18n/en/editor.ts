@@ -9,6 +9,9 @@ export const editor = {
       correctTitle: 'Correct Return',
       save: 'Save return',
     },
+    stocktake: { correctTitle: 'Correct Stocktake' },
+    stockTransfer: { correctTitle: 'Correct Transfer' },
+    writeOff: { correctTitle: 'Correct Write-off' },
   },
   party: {
     customer: {
@@ -98,9 +101,10 @@ export const editor = {
   notices: {
     fulfils: 'Saving fulfils order {{number}}.',
     replaces: 'Saving voids {{number}} and posts this in its place.',
-    replacesWithReturns_one: 'Saving voids {{number}} and its return, and posts this in its place.',
+    replacesWithReturns_one:
+      'Saving voids {{number}} and posts this in its place. Its return moves to the new one.',
     replacesWithReturns_other:
-      'Saving voids {{number}} and its {{count}} returns, and posts this in its place.',
+      'Saving voids {{number}} and posts this in its place. Its {{count}} returns move to the new one.',
   },
   creditLimit: { title: 'Over the credit limit', confirm: 'Sell anyway' },
   return: {
@@ -111,10 +115,18 @@ export const editor = {
     allReturned: 'Already returned',
     value: 'Value returned',
   },
+  stockCorrection: {
+    save: 'Save correction',
+    was: 'Was {{quantity}}',
+    removed: 'Removed',
+    nothingLeft: 'Nothing is left. To take the whole document back, void it instead.',
+  },
+  saved: '{{number}} saved',
   saveFailed: "That wasn't saved. Everything you entered is still here, so try again.",
   errors: {
     discountTooLarge: "The discount can't be more than the subtotal.",
     paidTooLarge: "This can't be more than the total.",
+    unitChanged: 'Your goods already count this item in this unit. Check the quantity and price.',
     returnTooLarge: 'That is more than is left to return.',
   },
 };

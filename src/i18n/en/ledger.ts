@@ -22,6 +22,12 @@ export const ledger = {
     recordNotFound: "That record isn't on this phone.",
     documentNotFound: "That document isn't on this phone.",
     documentVoid: 'That document has been voided.',
+    alreadyPosted:
+      'This was already saved as {{number}}, without your latest changes. Open it in Documents and choose Correct.',
+    returnBeforeOriginal: "A return can't be dated before {{number}}.",
+    returnedItemMissing:
+      'More {{name}} was returned on {{number}} than this would leave. Correct or void that return first.',
+    unitMismatch: '{{name}} is already counted in another unit. Use that unit, or change the name.',
     orderFulfilled: 'This order has already been fulfilled.',
     orderCancelled: 'This order has been cancelled.',
     futureDate: 'Choose today or an earlier date.',

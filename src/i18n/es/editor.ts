@@ -25,6 +25,9 @@ export const editor = {
       correctTitle: 'Corregir devolución',
       save: 'Guardar',
     },
+    stocktake: { correctTitle: 'Corregir recuento' },
+    stockTransfer: { correctTitle: 'Corregir traspaso' },
+    writeOff: { correctTitle: 'Corregir merma' },
   },
   party: {
     customer: {
@@ -120,9 +123,9 @@ export const editor = {
     fulfils: 'Al guardar se entrega el pedido {{number}}.',
     replaces: 'Al guardar se anula {{number}} y se registra este en su lugar.',
     replacesWithReturns_one:
-      'Al guardar se anulan {{number}} y su devolución, y se registra este en su lugar.',
+      'Al guardar se anula {{number}} y se registra este en su lugar. Su devolución pasa al nuevo.',
     replacesWithReturns_other:
-      'Al guardar se anulan {{number}} y sus {{count}} devoluciones, y se registra este en su lugar.',
+      'Al guardar se anula {{number}} y se registra este en su lugar. Sus {{count}} devoluciones pasan al nuevo.',
   },
   creditLimit: {
     title: 'Supera el límite de crédito',
@@ -136,10 +139,18 @@ export const editor = {
     allReturned: 'Ya devuelto',
     value: 'Valor devuelto',
   },
+  stockCorrection: {
+    save: 'Guardar corrección',
+    was: 'Antes: {{quantity}}',
+    removed: 'Quitado',
+    nothingLeft: 'No queda nada. Para deshacer todo el documento, anúlalo.',
+  },
+  saved: '{{number}} guardado',
   saveFailed: 'No se guardó. Todo lo que escribiste sigue aquí; inténtalo de nuevo.',
   errors: {
     discountTooLarge: 'El descuento no puede superar el subtotal.',
     paidTooLarge: 'No puede superar el total.',
+    unitChanged: 'Este artículo ya se cuenta en esta unidad. Revisa la cantidad y el precio.',
     returnTooLarge: 'Es más de lo que queda por devolver.',
   },
 };

@@ -23,6 +23,12 @@ export const ledger = {
     recordNotFound: 'Ese registro no está en este teléfono.',
     documentNotFound: 'Ese documento no está en este teléfono.',
     documentVoid: 'Ese documento está anulado.',
+    alreadyPosted:
+      'Esto ya se guardó como {{number}}, sin tus últimos cambios. Ábrelo en Documentos y elige Corregir.',
+    returnBeforeOriginal: 'Una devolución no puede ser anterior a {{number}}.',
+    returnedItemMissing:
+      'En {{number}} se devolvió más {{name}} de lo que quedaría aquí. Corrige o anula antes esa devolución.',
+    unitMismatch: '{{name}} ya se cuenta en otra unidad. Usa esa unidad o cambia el nombre.',
     orderFulfilled: 'Este pedido ya se entregó.',
     orderCancelled: 'Este pedido está cancelado.',
     futureDate: 'Elige hoy o una fecha anterior.',

@@ -25,6 +25,9 @@ export const editor = {
       correctTitle: '更正退货单',
       save: '保存退货单',
     },
+    stocktake: { correctTitle: '更正盘点' },
+    stockTransfer: { correctTitle: '更正调拨' },
+    writeOff: { correctTitle: '更正报损' },
   },
   party: {
     customer: {
@@ -118,7 +121,8 @@ export const editor = {
   notices: {
     fulfils: '保存后即完成订单 {{number}}。',
     replaces: '保存后将作废 {{number}}，并以本单替代。',
-    replacesWithReturns_other: '保存后将作废 {{number}} 及其 {{count}} 张退货单，并以本单替代。',
+    replacesWithReturns_other:
+      '保存后将作废 {{number}}，并以本单替代。其 {{count}} 张退货单将转到新单。',
   },
   creditLimit: {
     title: '超出信用额度',
@@ -132,10 +136,18 @@ export const editor = {
     allReturned: '已退完',
     value: '退货金额',
   },
+  stockCorrection: {
+    save: '保存更正',
+    was: '原为 {{quantity}}',
+    removed: '已移除',
+    nothingLeft: '已没有任何商品。如要撤销整张单据，请将其作废。',
+  },
+  saved: '{{number}} 已保存',
   saveFailed: '未能保存。已填内容都还在，请重试。',
   errors: {
     discountTooLarge: '优惠不能超过小计。',
     paidTooLarge: '不能超过合计金额。',
+    unitChanged: '该商品已按此单位计量，请核对数量和价格。',
     returnTooLarge: '超过了可退数量。',
   },
 };

@@ -9,7 +9,7 @@ import {
   pickProduct,
   pressButton,
 } from '../../testing/editorSteps';
-import { buildLine, payCash, postReturn, postTrade } from '../../testing/factories';
+import { buildLine, createStore, payCash, postReturn, postTrade } from '../../testing/factories';
 
 test('a return refunds what was paid after the discount', async () => {
   const { user, ledger, tea, openDocument } = await createTeaShop();
@@ -83,6 +83,22 @@ test('a purchase return lowers the stock', async () => {
 
   await screen.findByText('Return saved');
   expect(await getStockQuantity(ledger, tea.id)).toBe(4000);
+});
+
+test.each([
+  ['owner', "the original's store", 0],
+  ['staff', 'their own store', -1000],
+] as const)('a return by the %s goes to %s', async (role, _store, expectedQuantity) => {
+  const { user, ledger, tea, openDocument } = await createTeaShop({ role, plan: 'pro' });
+  const { id: storeId } = await createStore(ledger);
+  await openDocument((await postTrade(ledger, [buildLine(tea, 1000, 1000)], { storeId })).id);
+
+  await pressButton(user, 'Return items');
+  await pressButton(user, 'Everything');
+  await pressButton(user, 'Save return');
+
+  await screen.findByText('Return saved');
+  expect(await getStockQuantity(ledger, tea.id, storeId)).toBe(expectedQuantity);
 });
 
 test('a return without an original refunds the list price', async () => {

@@ -24,6 +24,21 @@ test('changing the customer reprices only the lines that were not overridden', a
   expect(screen.getByText('$4.50 each · $4.50')).toBeOnTheScreen();
 });
 
+test("a typed item that turns out to be a product shows that product's unit first", async () => {
+  const { user, openSaleOfTea } = await createTeaShop();
+  await openSaleOfTea();
+  await user.paste(await findItemSearch(), 'Tae');
+  await pressButton(user, /Add "Tae"/);
+
+  await fillField(user, 'Name', 'tea');
+  await fillField(user, 'Unit', 'box');
+  await fillField(user, 'Price', '90');
+  await pressButton(user, 'Add item');
+
+  await screen.findByText(/^Your goods already count this item in this unit/);
+  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('piece');
+});
+
 test('Undo brings back a removed line', async () => {
   const { user, openSaleOfTea } = await createTeaShop();
   await openSaleOfTea();

@@ -5,6 +5,7 @@ import { useFormatters } from '../../context/FormatContext';
 import { getBarcodeKey } from '../../domain/barcode';
 import { createFreeTextLine, createProductLine } from '../../domain/draftLines';
 import type { DraftLine, PricingContext } from '../../domain/draftLines';
+import { isNumericBarcode } from '../../domain/isNumericBarcode';
 import { cleanName } from '../../domain/text';
 import { QUANTITY_SCALE } from '../../domain/units';
 import { useLedger } from '../../hooks/useLedger';
@@ -15,8 +16,6 @@ import type { BarcodeMatch } from '../../services/products/findProductsByBarcode
 import type { DraftControls } from './useDraft';
 import type { DraftLineControls } from './useDraftLines';
 import { useProductLookup, type ProductLookup } from './useProductLookup';
-
-const NUMERIC_BARCODE_PATTERN = /^\d{8,}$/;
 
 export interface ItemEntry {
   searchText: string;
@@ -102,7 +101,7 @@ export function useItemEntry(
   async function handleSearch(text: string): Promise<void> {
     // Cleared at once, so that the keys of a fast second scan are not appended to this one.
     setSearchText('');
-    if (NUMERIC_BARCODE_PATTERN.test(text)) return handleBarcode(text);
+    if (isNumericBarcode(text)) return handleBarcode(text);
     if (text === '' || (await addByBarcode(text))) return;
 
     const { products, exactMatchCount } = await findLineCandidates(ledger, text, draft.storeId);

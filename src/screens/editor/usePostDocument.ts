@@ -6,11 +6,11 @@ import { useLedger } from '../../hooks/useLedger';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useShowError } from '../../hooks/useShowError';
-import type { ReturnInput, TradeInput } from '../../services/documents/documentInput';
+import type { DocumentInput } from '../../services/documents/documentInput';
 import { postDocument } from '../../services/documents/postDocument';
 
 interface DocumentPosting {
-  submitDocument: (input: TradeInput | ReturnInput) => void;
+  submitDocument: (input: DocumentInput) => void;
   isPending: boolean;
   /** Set while the owner decides whether to sell past the customer's credit limit. */
   creditLimitError: DomainError | null;
@@ -29,9 +29,11 @@ export function usePostDocument(onPosted: () => void): DocumentPosting {
   const isSubmitted = useRef(false);
 
   const posting = useLedgerMutation(postDocument, {
-    onSuccess: ({ id }) => {
+    onSuccess: ({ id, number }) => {
       onPosted();
-      navigation.replace('DocumentDetail', { documentId: id, isJustSaved: true });
+      // If the editor was closed during a slow save, `replace` would remove the screen under it.
+      if (!navigation.isFocused()) showToast({ message: t('saved', { number }) });
+      else navigation.replace('DocumentDetail', { documentId: id, isJustSaved: true });
     },
     onError: error => {
       isSubmitted.current = false;
@@ -42,7 +44,7 @@ export function usePostDocument(onPosted: () => void): DocumentPosting {
     },
   });
 
-  function submitDocument(input: TradeInput | ReturnInput): void {
+  function submitDocument(input: DocumentInput): void {
     if (isSubmitted.current) return;
     isSubmitted.current = true;
     setCreditLimitError(null);

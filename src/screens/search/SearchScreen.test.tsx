@@ -36,6 +36,15 @@ test('a scan shows the price and stock', async () => {
   expect(screen.getByText('$4.50')).toBeOnTheScreen();
 });
 
+test("a hardware scanner's second code replaces its first", async () => {
+  const { user } = await openSearch();
+  await user.type(screen.getByRole('searchbox'), '12345678', { submitEditing: true });
+
+  await user.type(screen.getByRole('searchbox'), '036000291452', { submitEditing: true });
+
+  expect(await screen.findByText('7 pieces in stock')).toBeOnTheScreen();
+});
+
 test('a search without matches says so', async () => {
   const { user } = await openSearch();
 

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { EmptyState, ListSkeleton, QueryState, ScannerSheet, Screen } from '../../components';
+import { isNumericBarcode } from '../../domain/isNumericBarcode';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import { searchShop } from '../../services/search/searchShop';
@@ -10,7 +12,9 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
   const { t } = useTranslation(['search', 'common']);
   const [text, setText] = useState('');
   const [isScanning, setIsScanning] = useState(false);
-  const searchText = text.trim();
+  // Held apart from the field, so that a hardware scanner's next code is not appended to it.
+  const [scannedBarcode, setScannedBarcode] = useState('');
+  const searchText = text.trim() || scannedBarcode;
   const query = useLedgerQuery(['search', searchText], ledger => searchShop(ledger, searchText), {
     isEnabled: searchText !== '',
     shouldKeepPreviousData: true,
@@ -19,7 +23,18 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
 
   function searchBarcode(barcode: string) {
     setIsScanning(false);
-    setText(barcode);
+    setText('');
+    setScannedBarcode(barcode);
+  }
+
+  function changeText(typedText: string) {
+    setText(typedText);
+    setScannedBarcode('');
+  }
+
+  function submitText(submittedText: string) {
+    if (isNumericBarcode(submittedText)) searchBarcode(submittedText.trim());
+    else Keyboard.dismiss();
   }
 
   return (
@@ -28,7 +43,8 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
       onBack={navigation.goBack}
       search={{
         value: text,
-        onChangeText: setText,
+        onChangeText: changeText,
+        onSubmit: submitText,
         placeholder: t('placeholder'),
         onScanPress: openScanner,
         autoFocus: true,

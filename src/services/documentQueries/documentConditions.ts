@@ -3,6 +3,7 @@ import { isNotVoid } from '../../database/expressions';
 import type { DateRange } from '../../domain/businessDate';
 import type { DocumentType, OrderStatus } from '../../domain/documents';
 import { splitSearchTerms } from '../../domain/text';
+import { matchDocumentNumber } from './matchDocumentNumber';
 
 /** `posted` is every document that is not void; `open` is an order that is pending or accepted. */
 export type DocumentStatus = 'posted' | 'void' | 'paid' | 'unpaid' | 'open' | OrderStatus;
@@ -66,20 +67,13 @@ function matchStatus(status: DocumentStatus): DocumentCondition[] {
   }
 }
 
-function matchNumber(term: string): RawBuilder<SqlBool> {
-  const fragment = term.toUpperCase();
-  // `~` sorts after every character of a document number.
-  if (/^[A-Z]{2}-/.test(fragment)) return sql`number >= ${fragment} AND number < ${`${fragment}~`}`;
-  return /\d/.test(fragment) ? sql`instr(number, ${fragment}) > 0` : sql`0`;
-}
-
 function matchSearchTerm(term: string): DocumentCondition {
   const containsTerm = sql`instr(searchText, ${term}) > 0`;
   const alternatives = [
     sql`partyId IN (SELECT id FROM parties WHERE ${containsTerm})`,
     sql`memberId IN (SELECT id FROM members WHERE ${containsTerm})`,
     sql`id IN (SELECT documentId FROM documentTexts WHERE ${containsTerm})`,
-    matchNumber(term),
+    matchDocumentNumber(term),
   ];
   const selections = alternatives.map(
     alternative => sql`SELECT rowid FROM documents WHERE ${alternative}`,

@@ -41,7 +41,7 @@ export interface DocumentDetail {
   partyBalance: Money;
   /** Oldest first, one of each type. */
   events: DocumentEvent[];
-  /** The documents that this one refers to or replaces, and those that refer to or replace it. */
+  /** The documents that this one refers to or replaces, and those that refer to, settle or replace it. */
   relatedDocuments: DocumentSummary[];
   hasConflict: boolean;
   isReturnable: boolean;
@@ -75,18 +75,19 @@ async function listEvents({ database }: Ledger, documentId: string): Promise<Doc
   return events.filter(event => event === events.find(({ type }) => type === event.type));
 }
 
-export function listRelatedDocuments(
+function listRelatedDocuments(
   ledger: Ledger,
   { id, referenceDocumentId, replacedDocumentId }: DocumentSummary,
 ): Promise<DocumentSummary[]> {
   return selectDocumentSummaries(
     ledger,
     sql`(documents.id IN (${referenceDocumentId}, ${replacedDocumentId})
-      OR documents.referenceDocumentId = ${id} OR documents.replacedDocumentId = ${id})`,
+      OR documents.referenceDocumentId = ${id} OR documents.replacedDocumentId = ${id}
+      OR documents.id IN (SELECT documentId FROM partyEntries WHERE referenceDocumentId = ${id}))`,
   );
 }
 
-/** Counts the returns that voiding or correcting `summary` also voids. */
+/** Counts the returns that voiding `summary` also voids, and that correcting it reissues. */
 export function countActiveReturns({ summary, relatedDocuments }: DocumentDetail): number {
   return relatedDocuments.filter(
     ({ type, referenceDocumentId, isVoid }) =>

@@ -1,9 +1,14 @@
+import { sql } from 'kysely';
 import type { DocumentConflictKind } from '../../database/projectionTables';
 import { indexBy } from '../../domain/collections';
 import { isReturnType } from '../../domain/documentTypes';
 import type { Ledger } from '../ledger';
-import { getDocumentSummaries, type DocumentSummary } from './documentSummaries';
-import { listRelatedDocuments } from './getDocumentDetail';
+import { selectActiveCorrections } from '../projections/corrections';
+import {
+  getDocumentSummaries,
+  selectDocumentSummaries,
+  type DocumentSummary,
+} from './documentSummaries';
 
 export interface DocumentConflict {
   kind: DocumentConflictKind;
@@ -13,11 +18,20 @@ export interface DocumentConflict {
   duplicates: DocumentSummary[];
 }
 
-function isDuplicate(kind: DocumentConflictKind, originalId: string, other: DocumentSummary) {
-  if (other.isVoid) return false;
-  if (kind === 'correctedTwice') return other.replacedDocumentId === originalId;
-  if (other.referenceDocumentId !== originalId) return false;
-  return kind === 'fulfilledTwice' ? other.type === 'sale' : isReturnType(other.type);
+async function listDuplicates(
+  ledger: Ledger,
+  kind: DocumentConflictKind,
+  originalId: string,
+): Promise<DocumentSummary[]> {
+  if (kind === 'correctedTwice') {
+    const corrections = selectActiveCorrections([originalId]);
+    return selectDocumentSummaries(ledger, sql`documents.id IN (SELECT id FROM ${corrections})`);
+  }
+  const referrers = await selectDocumentSummaries(ledger, sql`referenceDocumentId = ${originalId}`);
+  return referrers.filter(
+    ({ type, isVoid }) =>
+      !isVoid && (kind === 'fulfilledTwice' ? type === 'sale' : isReturnType(type)),
+  );
 }
 
 export async function listDocumentConflicts(ledger: Ledger): Promise<DocumentConflict[]> {
@@ -29,8 +43,7 @@ export async function listDocumentConflicts(ledger: Ledger): Promise<DocumentCon
   for (const { documentId, kind } of rows) {
     const original = originals.get(documentId);
     if (!original) continue;
-    const related = await listRelatedDocuments(ledger, original);
-    const duplicates = related.filter(other => isDuplicate(kind, documentId, other));
+    const duplicates = await listDuplicates(ledger, kind, documentId);
     conflicts.push({ kind, original, duplicates });
   }
   return conflicts;

@@ -60,6 +60,8 @@ describe('search', () => {
   test.each([
     ['a whole number', 'so-20250314-002', ['SO-20250314-002']],
     ['the end of a number', '001', ['SO-20250314-001']],
+    ['the date and sequence of a number', '0314-002', ['SO-20250314-002']],
+    ['the date of a number', '20250314 door', ['SO-20250314-002']],
     ['a name without its accent', 'cafe', ['SO-20250314-001']],
     ['a note', 'DOOR back', ['SO-20250314-002']],
     ['a member', 'maria', ['SO-20250314-003']],

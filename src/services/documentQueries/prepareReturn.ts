@@ -8,6 +8,8 @@ export interface PreparedReturn {
   basis: ReturnBasis;
   /** The return that is being corrected. */
   replaced: LedgerDocument | null;
+  /** The store whose stock changes: the original's for the owner, and their own for staff. */
+  defaultStoreId: string;
 }
 
 /** When a return is corrected, the basis is as if that return had not been posted. */
@@ -17,14 +19,21 @@ export async function prepareReturn(
   replacedDocumentId?: string,
 ): Promise<PreparedReturn> {
   const basis = await getReturnBasis(ledger, originalId);
-  if (!replacedDocumentId) return { basis, replaced: null };
+  const { original } = basis;
+  if (!replacedDocumentId) {
+    const { role, storeId } = ledger.actor;
+    return { basis, replaced: null, defaultStoreId: role === 'owner' ? original.storeId : storeId };
+  }
 
   const replaced = await getDocument(ledger, replacedDocumentId);
-  const { original } = basis;
   const earlierReturns = basis.earlierReturns.filter(({ id }) => id !== replaced.id);
   const outstanding = Math.min(
     basis.outstanding + replaced.total - replaced.paid,
     original.total - original.paid,
   );
-  return { basis: { original, earlierReturns, outstanding }, replaced };
+  return {
+    basis: { original, earlierReturns, outstanding },
+    replaced,
+    defaultStoreId: replaced.storeId,
+  };
 }

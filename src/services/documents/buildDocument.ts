@@ -30,10 +30,15 @@ export const EMPTY_CONTENT = {
   contactPhone: null,
 };
 
-function buildContent(ledger: Ledger, input: DocumentInput): Promise<DocumentContent> {
-  if ('returnedLines' in input) return buildReturnContent(ledger, input);
+function buildContent(
+  ledger: Ledger,
+  input: DocumentInput,
+  businessDate: BusinessDate,
+  replaced: LedgerDocument | null,
+): Promise<DocumentContent> {
+  if ('returnedLines' in input) return buildReturnContent(ledger, input, businessDate);
   if ('fundAccountId' in input) return buildMoneyContent(ledger, input);
-  if ('payments' in input) return buildTradeContent(ledger, input);
+  if ('payments' in input) return buildTradeContent(ledger, input, replaced);
   return buildStockContent(ledger, input);
 }
 
@@ -74,7 +79,11 @@ export async function buildDocument(
 ): Promise<LedgerDocument> {
   const { id, type } = input;
   const businessDate = input.businessDate ?? replaced?.businessDate ?? getToday(ledger);
-  const { lines = [], payments = [], ...content } = await buildContent(ledger, input);
+  const {
+    lines = [],
+    payments = [],
+    ...content
+  } = await buildContent(ledger, input, businessDate, replaced);
   const party = content.partyId ? await getRecord(ledger, 'parties', content.partyId) : null;
   return {
     id,

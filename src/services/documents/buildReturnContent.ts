@@ -3,7 +3,8 @@ import { isReturnType } from '../../domain/documentTypes';
 import { validateLineCount, validateLineQuantity } from '../../domain/documentValidation';
 import { DomainError } from '../../domain/errors';
 import { calculateReturnTotals, planRefund, type ReturnBasis } from '../../domain/returns';
-import type { Ledger } from '../ledger';
+import type { BusinessDate } from '../../domain/units';
+import { getToday, type Ledger } from '../ledger';
 import type { DocumentContent, ReturnInput } from './documentInput';
 import { getDocument, getDocuments, isDocumentVoid } from './getDocuments';
 
@@ -22,12 +23,14 @@ export async function getReturnBasis(ledger: Ledger, originalId: string): Promis
     .where('id', '=', originalId)
     .executeTakeFirst();
   const earlierReturns = await getDocuments(ledger, returnIds);
+  earlierReturns.sort((first, second) => first.ledgerTime - second.ledgerTime);
   return { original, earlierReturns, outstanding: openItem?.outstanding ?? 0 };
 }
 
 export async function buildReturnContent(
   ledger: Ledger,
   input: ReturnInput,
+  businessDate: BusinessDate,
 ): Promise<DocumentContent> {
   validateLineCount(input.returnedLines.length);
   const basis = await getReturnBasis(ledger, input.referenceDocumentId);
@@ -36,6 +39,10 @@ export async function buildReturnContent(
     throw new Error(`A ${input.type} cannot refer to a document of type ${original.type}`);
   }
   if (await isDocumentVoid(ledger, original.id)) throw new DomainError('ledger.documentVoid');
+  // Today is always allowed: the original can come from a device whose date is ahead.
+  if (businessDate < original.businessDate && businessDate < getToday(ledger)) {
+    throw new DomainError('ledger.returnBeforeOriginal', { number: original.number });
+  }
 
   const totals = calculateReturnTotals(basis, input.returnedLines);
   for (const line of totals.lines) validateLineQuantity(line);

@@ -1,3 +1,4 @@
+import type { LedgerDocument } from '../../domain/documents';
 import {
   validateAmount,
   validateLineCount,
@@ -16,11 +17,14 @@ import { resolveLineProducts } from './resolveLineProducts';
 export async function buildTradeContent(
   ledger: Ledger,
   input: TradeInput,
+  replaced: LedgerDocument | null,
 ): Promise<DocumentContent> {
   const { type, discount = NO_DISCOUNT } = input;
   validateLineCount(input.lines.length);
   const orderId = (type === 'sale' && input.referenceDocumentId) || null;
-  if (orderId !== null) await requireOpenOrder(ledger, orderId);
+  // A correction keeps its order, even one that another device has since cancelled or fulfilled.
+  if (orderId !== null && orderId !== replaced?.referenceDocumentId)
+    await requireOpenOrder(ledger, orderId);
 
   const settings = await getShopSettings(ledger);
   const resolvedLines = await resolveLineProducts(ledger, type, input.lines);

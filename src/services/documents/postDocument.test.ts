@@ -35,6 +35,17 @@ test('posting one draft twice at once makes one sale', async () => {
   expect(await getStockQuantity(ledger, product.id)).toBe(-1000);
 });
 
+test('a draft that was edited after it was posted is refused, not dropped', async () => {
+  const { id } = await postTrade(ledger, lines);
+
+  const posting = postTrade(ledger, [buildLine(product, 2000, 700)], { id });
+
+  await expect(posting).rejects.toMatchObject({
+    code: 'ledger.alreadyPosted',
+    values: { number: 'SO-20250314-001' },
+  });
+});
+
 test('a sale is queued in the outbox', async () => {
   const sale = await postTrade(ledger, lines);
 
@@ -51,11 +62,14 @@ test('change given does not stay in Cash', async () => {
   expect(await getFundBalance(ledger, CASH_ACCOUNT_ID)).toBe(10_700);
 });
 
-test.each(['00:00', '23:59'])('a sale at %s belongs to the local date', async localTime => {
-  ledger.setCurrentTime(`2025-03-14T${localTime}`);
+test.each(['00:00', '19:30', '23:59'])(
+  'a sale at %s belongs to the local date',
+  async localTime => {
+    ledger.setCurrentTime(`2025-03-14T${localTime}`);
 
-  expect((await postTrade(ledger, lines)).businessDate).toBe('2025-03-14');
-});
+    expect((await postTrade(ledger, lines)).businessDate).toBe('2025-03-14');
+  },
+);
 
 test('a failure at any statement of a posting writes nothing', async () => {
   await expectAtomicWrite(async shop => {

@@ -29,7 +29,7 @@ test('a new name on a purchase sets the purchase price only', async () => {
 });
 
 test('a name that differs in case and spacing reuses the product', async () => {
-  const product = await createProduct(ledger, { name: 'Hex bolt M8' });
+  const product = await createProduct(ledger, { name: 'Hex bolt M8', unit: 'Box' });
 
   const sale = await postTrade(ledger, [buildFreeTextLine('hex bolt  m8')]);
 
@@ -42,6 +42,20 @@ test('two identical new lines make one product', async () => {
   expect(await listProducts()).toHaveLength(1);
 });
 
+test('boxes are not counted as pieces of the product with that name', async () => {
+  await createProduct(ledger, { name: 'Bolt', unit: 'piece' });
+
+  await expect(postTrade(ledger, [buildFreeTextLine('Bolt')])).rejects.toMatchObject({
+    code: 'ledger.unitMismatch',
+  });
+});
+
+test('two new lines with one name and different units are refused', async () => {
+  const lines = [buildFreeTextLine('Bolt'), { ...buildFreeTextLine('Bolt'), unit: 'piece' }];
+
+  await expect(postTrade(ledger, lines)).rejects.toMatchObject({ code: 'ledger.unitMismatch' });
+});
+
 test('a name that several products have is refused', async () => {
   await createProduct(ledger, { name: 'Bolt' });
   await createProduct(ledger, { name: 'BOLT' });
@@ -52,7 +66,7 @@ test('a name that several products have is refused', async () => {
 });
 
 test('a matching product without a barcode takes the scanned one', async () => {
-  await createProduct(ledger, { name: 'Bolt' });
+  await createProduct(ledger, { name: 'Bolt', unit: 'box' });
 
   await postTrade(ledger, [{ ...buildFreeTextLine('Bolt'), barcode: '00123' }]);
 

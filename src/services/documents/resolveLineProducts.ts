@@ -3,6 +3,7 @@ import { groupBy, indexBy, listDistinct } from '../../domain/collections';
 import type { TradeDocumentType } from '../../domain/documents';
 import { getPurchasesSign } from '../../domain/documentTypes';
 import { validateTextLength } from '../../domain/documentValidation';
+import { isSameUnit } from '../../domain/draftLines';
 import { DomainError } from '../../domain/errors';
 import { MAX_BARCODE_LENGTH, MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../domain/limits';
 import type { Product } from '../../domain/masterRecords';
@@ -44,8 +45,8 @@ function buildLineProduct(ledger: Ledger, type: TradeDocumentType, line: TradeLi
 }
 
 /**
- * Pairs each line with its product. A free-text line takes the product of its name, or creates
- * one. A product that was deleted while it sat in a draft is restored.
+ * Pairs each line with its product. A free-text line takes the product of its name, which must
+ * have its unit, or creates one. A product that was deleted while it sat in a draft is restored.
  */
 export async function resolveLineProducts(
   ledger: Ledger,
@@ -65,6 +66,9 @@ export async function resolveLineProducts(
 
     const [match] = matches;
     const newProduct = buildLineProduct(ledger, type, line);
+    if (match && !isSameUnit(line.unit, match.unit)) {
+      throw new DomainError('ledger.unitMismatch', { name: match.name });
+    }
     if (match && (match.barcode !== null || newProduct.barcode === null)) return match;
 
     // A match without a barcode takes the scanned one, so that the next scan finds it.

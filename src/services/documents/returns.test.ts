@@ -1,10 +1,12 @@
 import { sumValues } from '../../domain/arithmetic';
+import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { createTestLedger } from '../../testing/createTestLedger';
 import { buildLine, createMember, createParty, createProduct } from '../../testing/factories';
 import { payCash, postMoney, postReturn, postTrade } from '../../testing/factories';
 import { sumDailyTotals } from '../../testing/ledgerFigures';
 import { getMemberBalance } from '../balances';
+import { postDocument } from './postDocument';
 
 let ledger;
 let product;
@@ -85,6 +87,20 @@ test('a return cannot exceed what is left of the original', async () => {
   await expect(postReturn(ledger, sale, 1000)).rejects.toMatchObject({
     code: 'ledger.returnExceedsOriginal',
   });
+});
+
+test('a return cannot be dated before its original', async () => {
+  const sale = await postSale([[1000, 100]]);
+
+  const posting = postDocument(ledger, {
+    id: createId(),
+    type: 'saleReturn',
+    referenceDocumentId: sale.id,
+    returnedLines: [{ originalLineIndex: 0, quantity: 1000 }],
+    businessDate: '2025-03-13',
+  });
+
+  await expect(posting).rejects.toMatchObject({ code: 'ledger.returnBeforeOriginal' });
 });
 
 test('a return first clears what is still owed', async () => {

@@ -1,6 +1,7 @@
 import { createId } from '../../domain/ids';
 import { createTestLedger } from '../../testing/createTestLedger';
 import { buildLine, createProduct, postReturn, postTrade } from '../../testing/factories';
+import { listDocumentConflicts } from '../documentQueries/listDocumentConflicts';
 import { storeDocuments } from '../documents/storeDocuments';
 import { voidDocument } from '../documents/voidDocument';
 import { updateRecord } from '../records/saveRecords';
@@ -34,6 +35,18 @@ test('a document corrected on two devices is flagged', async () => {
 
   expect(await selectAll('documentConflicts')).toEqual([
     { documentId: sale.id, kind: 'correctedTwice' },
+  ]);
+});
+
+test('a double correction stays flagged when one of the two is corrected again', async () => {
+  const sale = await postTrade(ledger, lines);
+  const correction = await postTrade(ledger, lines, { replacedDocumentId: sale.id });
+  await pullCopy(correction);
+
+  await postTrade(ledger, lines, { replacedDocumentId: correction.id });
+
+  expect(await listDocumentConflicts(ledger)).toMatchObject([
+    { kind: 'correctedTwice', original: { id: sale.id }, duplicates: [{}, {}] },
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { isNotVoid, toSqlList } from '../../database/expressions';
 import type { Database } from '../../database/openDatabase';
+import { includeReplacedIds, selectActiveCorrections, updateSettledDocuments } from './corrections';
 
 async function updateOrderStates(database: Database, ids: readonly string[]): Promise<void> {
   const hasEvent = (type: string) =>
@@ -32,9 +33,8 @@ async function updateConflicts(database: Database, ids: readonly string[]): Prom
     WHERE referenceDocumentId IN ${idList} AND type = 'sale' AND ${isNotVoid('id')}
     GROUP BY referenceDocumentId HAVING count(*) > 1
     UNION
-    SELECT replacedDocumentId, 'correctedTwice' FROM documents INDEXED BY documentsByReplaced
-    WHERE replacedDocumentId IN ${idList} AND ${isNotVoid('id')}
-    GROUP BY replacedDocumentId HAVING count(*) > 1
+    SELECT originalId, 'correctedTwice' FROM ${selectActiveCorrections(ids)}
+    GROUP BY originalId HAVING count(DISTINCT firstCorrectionId) > 1
     UNION
     SELECT referenceDocumentId, 'returnedTwice' FROM documents INDEXED BY documentsByReference
     CROSS JOIN documentLines AS returned ON returned.documentId = id
@@ -46,11 +46,13 @@ async function updateConflicts(database: Database, ids: readonly string[]): Prom
   `.execute(database);
 }
 
-/** Recomputes what other documents and events say about `documentIds`. */
+/** Recomputes what other documents and events say about `documentIds` and their earlier versions. */
 export async function updateReferenceStates(
   database: Database,
   documentIds: readonly string[],
 ): Promise<void> {
-  await updateOrderStates(database, documentIds);
-  await updateConflicts(database, documentIds);
+  const ids = await includeReplacedIds(database, documentIds);
+  await updateOrderStates(database, ids);
+  await updateConflicts(database, ids);
+  await updateSettledDocuments(database, ids);
 }

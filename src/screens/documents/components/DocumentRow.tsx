@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
+import { isBackdated } from '../../../domain/businessDate';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { DocumentSummary } from '../../../services/documentQueries/documentSummaries';
 import { getDocumentAppearance } from '../documentAppearance';
@@ -25,9 +26,10 @@ export function DocumentRow({
   const { formatTime, formatRelativeDate } = useFormatters();
   const { getTitle, getBadge, getValue } = useDocumentLabels();
   const { icon, tone } = getDocumentAppearance(summary);
-  const time = isUnderDayHeader
-    ? formatTime(summary.createdAt)
-    : formatRelativeDate(summary.businessDate);
+  const time =
+    isUnderDayHeader && !isBackdated(summary)
+      ? formatTime(summary.createdAt)
+      : formatRelativeDate(summary.businessDate);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={summary.isVoid ? 'neutral' : tone} />}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, Notice, Screen } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
+import { isBackdated } from '../../../domain/businessDate';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { DocumentDetail } from '../../../services/documentQueries/getDocumentDetail';
 import { LabelSheet, PrintJobCard, ShareSheet } from '../../printing';
@@ -32,6 +33,8 @@ export function LoadedDocumentScreen({ detail, isJustSaved }: LoadedDocumentScre
   const { summary } = detail;
   const source = { documentId: summary.id };
   const typeName = t(`common:documentTypes.${summary.type}`);
+  const date = formatRelativeDate(summary.businessDate);
+  const dateAndTime = isBackdated(summary) ? date : `${date} ${formatTime(summary.createdAt)}`;
 
   const header = isJustSaved ? (
     <SavedHeadline detail={detail} />
@@ -63,7 +66,7 @@ export function LoadedDocumentScreen({ detail, isJustSaved }: LoadedDocumentScre
     <Screen
       layout="fill"
       title={summary.number}
-      subtitle={`${typeName} · ${formatRelativeDate(summary.businessDate)} ${formatTime(summary.createdAt)}`}
+      subtitle={`${typeName} · ${dateAndTime}`}
       onBack={isJustSaved ? undefined : navigation.goBack}
       onClose={isJustSaved ? navigation.goBack : undefined}
       actions={[

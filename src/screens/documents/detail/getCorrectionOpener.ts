@@ -38,7 +38,12 @@ export function getCorrectionOpener(
       return memberId === null
         ? null
         : () => navigation.navigate('TopUp', { memberId, replacedDocumentId });
-    default:
+    case 'stocktake':
+    case 'stockTransfer':
+    case 'writeOff':
+      return () => navigation.navigate('StockCorrection', { type, replacedDocumentId });
+    case 'cashCount':
+      // Its difference was measured against that moment's balance; counting again replaces it.
       return null;
   }
 }

@@ -17,10 +17,15 @@ export function DraftFooter({ draft, totals, isSaving, onSave }: DraftFooterProp
   const direction = isReturnType(draft.type) ? 'refund' : 'payment';
   const warning =
     totals.unpaid > 0 ? t(`${direction}.remainder`, { amount: formatMoney(totals.unpaid) }) : null;
+  // On a long document the payment card is out of view, and a regular customer may expect credit.
+  const isPaidByParty = draft.partyId !== null && totals.paid > 0;
+  const caption = isPaidByParty
+    ? t(`${direction}.full`)
+    : t('documents:itemCount', { count: draft.lines.length });
   return (
     <TotalBar
       total={totals.total}
-      caption={warning ?? t('documents:itemCount', { count: draft.lines.length })}
+      caption={warning ?? caption}
       captionColor={warning ? 'warning' : 'textMuted'}
       button={{
         label: t(`types.${draft.type}.save`),

@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Draft } from '../../../domain/draft';
-import { draftRemoved, selectDrafts } from '../../../features/draftsSlice';
+import { selectDrafts } from '../../../features/draftsSlice';
 import { useAppStore } from '../../../features/store';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { getDocumentSummaries } from '../../../services/documentQueries/documentSummaries';
 import { prepareDraft } from '../../../services/documentQueries/prepareDraft';
 import type { EditorParamList } from '../routes';
 import { DraftEditor } from './DraftEditor';
@@ -20,30 +19,19 @@ function isContinuedBy(draft: Draft, params: EditorParams): boolean {
 }
 
 export function DraftLoader({ editorKey, params }: { editorKey: string; params: EditorParams }) {
-  const navigation = useRootNavigation();
+  const { t } = useTranslation('editor');
   const store = useAppStore();
-  const [initialDraft, setInitialDraft] = useState<Draft | null>(null);
-
-  const query = useLedgerQuery(
-    ['initialDraft', editorKey],
-    async ledger => {
-      const stored = selectDrafts(store.getState()).find(draft => isContinuedBy(draft, params));
-      if (!stored) return { draft: await prepareDraft(ledger, params), isPosted: false };
-      const postedDocuments = await getDocumentSummaries(ledger, [stored.id]);
-      return { draft: stored, isPosted: postedDocuments.length > 0 };
-    },
-    { isEnabled: initialDraft === null },
+  const [initialDraft, setInitialDraft] = useState(() =>
+    selectDrafts(store.getState()).find(draft => isContinuedBy(draft, params)),
   );
+  // Each run makes a draft with a new id, so only the first result is used.
+  const query = useLedgerQuery(['newDraft', editorKey], ledger => prepareDraft(ledger, params), {
+    isEnabled: !initialDraft,
+  });
+  if (!initialDraft && query.data) setInitialDraft(query.data);
 
-  const { data } = query;
-  useEffect(() => {
-    if (!data) return;
-    if (!data.isPosted) return setInitialDraft(current => current ?? data.draft);
-    // The app stopped between posting this draft and removing it.
-    store.dispatch(draftRemoved(data.draft.id));
-    navigation.replace('DocumentDetail', { documentId: data.draft.id });
-  }, [data, navigation, store]);
-
-  if (!initialDraft) return <EditorLoadingScreen type={params.type} query={query} />;
+  if (!initialDraft) {
+    return <EditorLoadingScreen title={t(`types.${params.type}.title`)} query={query} />;
+  }
   return <DraftEditor initialDraft={initialDraft} />;
 }

@@ -1,18 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { DetailSkeleton, ErrorState, Screen } from '../../../components';
-import type { TradeDocumentType } from '../../../domain/documents';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 
 interface EditorLoadingScreenProps {
-  type: TradeDocumentType;
+  title: string;
   query: { error: unknown; refetch: () => unknown };
 }
 
-export function EditorLoadingScreen({ type, query }: EditorLoadingScreenProps) {
-  const { t } = useTranslation('editor');
+export function EditorLoadingScreen({ title, query }: EditorLoadingScreenProps) {
   const navigation = useRootNavigation();
   return (
-    <Screen title={t(`types.${type}.title`)} onClose={navigation.goBack}>
+    <Screen title={title} onClose={navigation.goBack}>
       {query.error ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (

@@ -13,11 +13,19 @@ import {
   useFieldSchemas,
 } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
-import { createProductLine, getListPrice, setLinePrice } from '../../../domain/draftLines';
+import {
+  createProductLine,
+  getListPrice,
+  isSameUnit,
+  setLinePrice,
+} from '../../../domain/draftLines';
 import type { DraftLine, PricingContext } from '../../../domain/draftLines';
 import type { Pack } from '../../../domain/masterRecords';
 import type { Money } from '../../../domain/units';
+import { useLedger } from '../../../hooks/useLedger';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
+import { useShowError } from '../../../hooks/useShowError';
+import { getProductsNamed } from '../../../services/documentQueries/lineQueries';
 import { getProducts } from '../../../services/products/getProducts';
 import { LineTotalRow } from './LineTotalRow';
 import { PackChips } from './PackChips';
@@ -42,19 +50,21 @@ export function LineSheet(props: LineSheetProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { formatMoneyInput, formatQuantityInput, formatQuantity, formatUnit } = useFormatters();
   const fields = useFieldSchemas();
+  const ledger = useLedger();
+  const showError = useShowError();
   const [line, setLine] = useState(props.line);
   const { productId } = line;
   const isFreeText = productId === null;
 
-  const { data: [product] = [] } = useLedgerQuery(['lineProduct', productId, storeId], ledger =>
-    getProducts(ledger, isFreeText ? [] : [productId], storeId),
+  const { data: [product] = [] } = useLedgerQuery(['lineProduct', productId, storeId], current =>
+    getProducts(current, isFreeText ? [] : [productId], storeId),
   );
   const pack = product?.packs.find(({ id }) => id === line.packId) ?? null;
   const listPrice = product ? getListPrice(product, pack, context) : null;
 
   const getPriceText = ({ priceSource, unitPrice }: DraftLine) =>
     formatMoneyInput(priceSource === 'missing' ? null : unitPrice);
-  const { control, handleSubmit, setValue, setFocus, watch } = useForm({
+  const { control, handleSubmit, setValue, setError, setFocus, watch } = useForm({
     resolver: zodResolver(
       z.object({
         name: isFreeText ? fields.name : z.string(),
@@ -70,9 +80,17 @@ export function LineSheet(props: LineSheetProps) {
       price: getPriceText(line),
     },
   });
-  const submitForm = handleSubmit(({ price, ...values }) =>
-    onSubmit({ ...setLinePrice(line, price, listPrice), ...values }),
-  );
+  const submitValues = handleSubmit(async ({ price, ...values }) => {
+    // A free-text line reuses the product of its name, so its quantity must be in that unit.
+    const [namedProduct] = isFreeText ? await getProductsNamed(ledger, values.name) : [];
+    if (namedProduct && !isSameUnit(values.unit, namedProduct.unit)) {
+      setValue('unit', namedProduct.unit);
+      setError('unit', { message: 'editor.unitChanged' });
+    } else {
+      onSubmit({ ...setLinePrice(line, price, listPrice), ...values });
+    }
+  });
+  const submitForm = () => void submitValues().catch(showError);
 
   function selectPack(selected: Pack | null) {
     if (!product) return;

@@ -1,26 +1,29 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, Notice, Screen, SectionTitle } from '../../../components';
+import { useFormatters } from '../../../context/FormatContext';
+import type { DocumentLine } from '../../../domain/documents';
 import { createId } from '../../../domain/ids';
 import { getRefundMethod, getReturnedQuantities, planReturn } from '../../../domain/returnDraft';
-import { indexBy } from '../../../domain/collections';
-import { listLineProductIds } from '../../../domain/draft';
 import type { Quantity } from '../../../domain/units';
-import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
+import { useLedger } from '../../../hooks/useLedger';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { PreparedReturn } from '../../../services/documentQueries/prepareReturn';
-import { getRecords } from '../../../services/records/getRecords';
+import { StoreField } from '../../stock/components/StoreField';
+import { useLineImages } from '../useLineImages';
 import { usePostDocument } from '../usePostDocument';
 import { DetailsSheet, type DocumentDetails } from './DetailsSheet';
+import { QuantityRow } from './QuantityRow';
 import { RefundCard } from './RefundCard';
-import { ReturnLineRow } from './ReturnLineRow';
 import { TotalBar } from './TotalBar';
 
 /** A return that starts from its original, whose prices and discount it takes. */
-export function ReturnEditor({ basis, replaced }: PreparedReturn) {
+export function ReturnEditor({ basis, replaced, defaultStoreId }: PreparedReturn) {
   const { t } = useTranslation(['editor', 'documents']);
   const navigation = useRootNavigation();
+  const { actor } = useLedger();
+  const { formatQuantity } = useFormatters();
   const { original } = basis;
   const type = original.type === 'sale' ? 'saleReturn' : 'purchaseReturn';
 
@@ -28,6 +31,7 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
   const [initialQuantities] = useState(() => getReturnedQuantities(replaced));
   const [quantities, setQuantities] = useState(initialQuantities);
   const [method, setMethod] = useState(() => getRefundMethod(replaced));
+  const [storeId, setStoreId] = useState(defaultStoreId);
   const [editedDetails, setEditedDetails] = useState<DocumentDetails | null>(null);
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
   const details = editedDetails ?? replaced ?? { businessDate: null, note: '' };
@@ -37,12 +41,10 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
     quantities !== initialQuantities || editedDetails !== null,
   );
   const posting = usePostDocument(allowLeave);
-  const { data: products } = useLedgerQuery(['returnProducts', original.id], async ledger =>
-    indexBy(
-      await getRecords(ledger, 'products', listLineProductIds(original.lines)),
-      item => item.id,
-    ),
-  );
+  const getImageFileName = useLineImages(original);
+  const hasStoreChoice =
+    actor.role === 'owner' &&
+    [original.storeId, defaultStoreId].some(other => other !== actor.storeId);
 
   function changeQuantity(lineIndex: number, quantity: Quantity) {
     setQuantities(
@@ -54,6 +56,7 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
     posting.submitDocument({
       id,
       type,
+      storeId,
       referenceDocumentId: original.id,
       replacedDocumentId: replaced?.id,
       returnedLines: plan.returnedLines,
@@ -61,6 +64,21 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
       businessDate: details.businessDate ?? undefined,
       note: details.note,
     });
+  }
+
+  function renderLine(line: DocumentLine, index: number) {
+    const returnable = plan.returnableQuantities[index] ?? 0;
+    const limit = t('return.upTo', { quantity: formatQuantity(returnable, line.unit) });
+    return (
+      <QuantityRow
+        line={line}
+        imageFileName={getImageFileName(line)}
+        subtitle={returnable > 0 ? limit : t('return.allReturned')}
+        quantity={returnable > 0 ? (quantities[index] ?? 0) : null}
+        returnableQuantity={returnable}
+        onChange={quantity => changeQuantity(index, quantity)}
+      />
+    );
   }
 
   const lineCount = plan.returnedLines.length;
@@ -98,6 +116,13 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
             {replaced && (
               <Notice tone="warning" message={t('notices.replaces', { number: replaced.number })} />
             )}
+            {hasStoreChoice && (
+              <StoreField
+                label={t('documents:facts.store')}
+                value={storeId}
+                onChange={setStoreId}
+              />
+            )}
             <SectionTitle
               title={t('return.whatComesBack')}
               action={{
@@ -107,15 +132,7 @@ export function ReturnEditor({ basis, replaced }: PreparedReturn) {
             />
           </>
         }
-        renderItem={(line, index) => (
-          <ReturnLineRow
-            line={line}
-            imageFileName={products?.get(line.productId)?.imageFileName ?? null}
-            returnableQuantity={plan.returnableQuantities[index] ?? 0}
-            quantity={quantities[index] ?? 0}
-            onChange={quantity => changeQuantity(index, quantity)}
-          />
-        )}
+        renderItem={renderLine}
         footer={
           lineCount > 0 && (
             <RefundCard
