@@ -1,1 +1,61 @@
-export const storefront = {};
+export const storefront = {
+  title: '微店设置',
+  state: {
+    title: '接受订单',
+    open: '顾客可以浏览并下单',
+    closed: '顾客会看到暂停接单',
+  },
+  link: {
+    qrCode: '微店二维码',
+    scan: '扫码在线下单',
+    open: '以顾客身份查看',
+    share: '分享链接',
+    shareQrCode: '分享二维码',
+    message: '在线向{{name}}下单：{{url}}',
+  },
+  listing: {
+    title: '商品',
+    updating: '更新中',
+    waiting: '待上传',
+    emptyMessage: '微店里还没有商品，请选择顾客可以订购的商品。',
+    emptyAction: '去选择',
+  },
+  orders: {
+    title: '订单',
+    subtitle: '接单、发货或取消',
+  },
+  offline: {
+    title: '无法连接微店',
+    message: '仍可选择商品，恢复连接后会自动更新。',
+  },
+  mismatch: {
+    title: '由另一部手机设置',
+    message_other: '微店显示 {{count, number}} 种商品，而本机上架了 {{localCount, number}} 种。',
+    action: '替换',
+    confirmTitle: '改用本机的商品？',
+    removalEffect_other: '下架目前在线的 {{count, number}} 种商品。',
+    uploadEffect_other: '上架本机的 {{count, number}} 种商品。',
+    ordersEffect: '链接和订单保持不变。',
+    confirm: '替换商品',
+  },
+  products: {
+    title: '微店商品',
+    search: '搜索商品',
+    summary: '已上架 {{listedCount, number}} / {{productCount, number}}',
+    needsPrice: '需要先填零售价',
+    soldOut: '已售罄',
+    publishAll: '全部上架',
+    unpublishAll: '全部下架',
+    publishedToast_other: '已上架 {{count, number}} 种商品',
+    unpublishedToast_other: '已下架 {{count, number}} 种商品',
+    empty: {
+      title: '还没有商品',
+      message: '先添加带零售价的商品，再到这里上架。',
+      action: '添加商品',
+    },
+  },
+  notification: {
+    title_other: '{{count, number}} 笔新的在线订单',
+    body: '{{names}} · {{amount}}',
+  },
+};

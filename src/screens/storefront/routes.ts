@@ -1,3 +1,12 @@
-export type StorefrontParamList = {};
+import { StorefrontProductsScreen } from './StorefrontProductsScreen';
+import { StorefrontSettingsScreen } from './StorefrontSettingsScreen';
 
-export const storefrontRoutes = {};
+export type StorefrontParamList = {
+  StorefrontSettings: undefined;
+  StorefrontProducts: undefined;
+};
+
+export const storefrontRoutes = {
+  StorefrontSettings: StorefrontSettingsScreen,
+  StorefrontProducts: StorefrontProductsScreen,
+};
