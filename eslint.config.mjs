@@ -99,6 +99,11 @@ const HERMES_RULES = {
     'error',
     { selector: 'Property[key.name="signDisplay"]', message: HERMES_MESSAGE },
     { selector: 'Property[key.name="notation"][value.value="compact"]', message: HERMES_MESSAGE },
+    {
+      selector:
+        ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > JSXExpressionContainer > Literal',
+      message: 'A phone accepts a string child only inside a Text.',
+    },
   ],
 };
 
