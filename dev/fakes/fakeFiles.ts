@@ -62,5 +62,6 @@ export function createFakeFileService(store: FileStore): FileService {
     copy: async (sourcePath, destinationPath) =>
       writeBytes(destinationPath, getContent(sourcePath)),
     remove: async path => [path, ...listPaths(path)].forEach(match => store.delete(match)),
+    clearCache: async () => listPaths('/cache').forEach(path => store.delete(path)),
   };
 }

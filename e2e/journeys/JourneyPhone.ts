@@ -49,6 +49,18 @@ export class JourneyPhone extends PhoneDriver {
     await this.waitUntilShopIsOpen();
   }
 
+  /** From Home, sells one of a product that the sale creates. */
+  async sellNewItem(name: string, price: string): Promise<void> {
+    await this.pressButton('New Sale');
+    await this.page.getByRole('searchbox').fill(name);
+    await this.pressButton(new RegExp(`Add "${name}"`));
+    await this.fillField('Price', price);
+    await this.pressButton('Add item');
+    await this.pressButton('Save sale');
+    await expect(this.page.getByText('Sale saved')).toBeVisible();
+    await this.pressButton('Close');
+  }
+
   /** The device keeps its network, but no request reaches the API. It outlasts a reload. */
   async disconnectApi(): Promise<void> {
     await this.page.route(`${API_URL}/**`, route => route.abort('connectionrefused'));

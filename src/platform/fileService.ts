@@ -28,4 +28,6 @@ export interface FileService {
   copy(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file, or a directory with its content. A missing path is not an error. */
   remove(path: string): Promise<void>;
+  /** Removes the shared and picked files from the cache directory. */
+  clearCache(): Promise<void>;
 }

@@ -39,6 +39,17 @@ export async function readdir(directory: string): Promise<string[]> {
   return paths.map(path => path.slice(directory.length + 1));
 }
 
+export async function readDir(directory: string) {
+  const childPaths = [...files.keys(), ...directories].filter(
+    path => path.slice(0, path.lastIndexOf('/')) === directory,
+  );
+  return childPaths.map(path => ({
+    path,
+    name: path.slice(directory.length + 1),
+    isFile: () => files.has(path),
+  }));
+}
+
 export async function writeFile(path: string, base64: string): Promise<void> {
   setContent(path, Buffer.from(base64, 'base64'));
 }
@@ -56,7 +67,7 @@ export async function copyFile(sourcePath: string, destinationPath: string): Pro
 }
 
 export async function unlink(path: string): Promise<void> {
-  if (!files.delete(path)) throw new Error('File does not exist');
+  if (!files.delete(path) && !directories.delete(path)) throw new Error('File does not exist');
 }
 
 export async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {

@@ -25,6 +25,7 @@ export const account = {
     switchPlan: 'Switch for {{price}} a month',
     confirming: 'Confirming your purchase',
     renewalSummary: 'Renews every month. Cancel any time.',
+    backOffice: 'Use Tillbook on your computer',
     restore: 'Restore purchase',
     manage: 'Manage or cancel',
     ownerOnly: "Only the shop's owner can change the plan.",
@@ -50,6 +51,7 @@ export const account = {
     },
     sync: 'Every device shows the same stock and sales, and still works offline.',
     staff: 'Staff sign in on their own phones and see only what you allow.',
+    computer: 'Work on your books from a computer, in the browser.',
     cloud: 'Your whole history is kept in the cloud, so a lost phone loses no synced sale.',
   },
   terms: {

@@ -13,8 +13,7 @@ export const backup = {
       due: 'Overdue',
       cloud: 'In the cloud',
     },
-    current: 'Nothing has changed since.',
-    empty: 'There is nothing to lose yet.',
+    unchanged: 'No changes are waiting for a backup.',
     changed: 'Your changes since {{date}} are only on this phone.',
     cloud: 'Your books sync to the cloud. A backup is an extra copy that you keep yourself.',
   },
@@ -26,7 +25,7 @@ export const backup = {
     },
     location: {
       title: 'Keep it off this phone',
-      message: 'Send it to your cloud drive or your own e-mail.',
+      message: 'Save it to your cloud drive or mail it to yourself.',
     },
     privacy: {
       title: 'Keep it to yourself',
@@ -40,7 +39,7 @@ export const backup = {
   restore: {
     title: 'Restore',
     open: 'Restore a backup',
-    openDetail: 'Adds what is missing and removes nothing',
+    openDetail: 'Adds what's missing, removes nothing',
     checking: 'Checking the file',
     restoring: 'Restoring your books',
     keepOpen: 'Keep Tillbook open until this finishes.',

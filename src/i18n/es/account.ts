@@ -32,6 +32,7 @@ export const account = {
     switchPlan: 'Cambiar por {{price}} al mes',
     confirming: 'Confirmando tu compra',
     renewalSummary: 'Se renueva cada mes. Cancela cuando quieras.',
+    backOffice: 'Usa Tillbook en tu computadora',
     restore: 'Restaurar compra',
     manage: 'Gestionar o cancelar',
     ownerOnly: 'Solo el dueño del negocio puede cambiar el plan.',
@@ -57,6 +58,7 @@ export const account = {
     },
     sync: 'Todos los dispositivos muestran las mismas existencias y ventas, y funcionan sin conexión.',
     staff: 'El personal entra con su propio teléfono y solo ve lo que tú permitas.',
+    computer: 'Trabaja con tus datos desde una computadora, en el navegador.',
     cloud: 'Tu historial se guarda en la nube: si pierdes el teléfono, no pierdes lo sincronizado.',
   },
   terms: {

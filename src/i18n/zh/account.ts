@@ -23,6 +23,7 @@ export const account = {
     switchPlan: '更换，每月 {{price}}',
     confirming: '正在确认购买',
     renewalSummary: '每月自动续订，可随时取消。',
+    backOffice: '在电脑上使用 Tillbook',
     restore: '恢复购买',
     manage: '管理或取消',
     ownerOnly: '只有店主可以更换套餐。',
@@ -42,6 +43,7 @@ export const account = {
     titles: { general: '多人一起管店', staff: '升级后可邀请员工', stores: '升级后可添加门店' },
     sync: '每台设备的库存和销售都一致，离线也能用。',
     staff: '员工用自己的手机登录，只能看到你允许的内容。',
+    computer: '还能在电脑浏览器里处理账本。',
     cloud: '全部记录保存在云端，手机丢了，已同步的单据也不会丢。',
   },
   terms: {

@@ -55,3 +55,13 @@ test('getUri encodes characters that would end the path', () => {
 test('convertUriToPath decodes a file URI', () => {
   expect(convertUriToPath('file:///cache/Shop%20%231.pdf')).toBe('/cache/Shop #1.pdf');
 });
+
+test("clearCache removes shared and picked files, and leaves the system's directories", async () => {
+  await nativeFiles.writeText(nativeFiles.getCachePath('statement.pdf'), 'statement');
+  directories.add('/app/cache/3F2504E0-4F89-41D3-9A0C-0305E82C3301');
+  directories.add('/app/cache/Snapshots');
+
+  await nativeFiles.clearCache();
+
+  expect([...files.keys(), ...directories]).toEqual(['/app/cache', '/app/cache/Snapshots']);
+});

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
+import { validate as isUuid } from 'uuid';
 import type { ByteRange, FileService } from '../fileService';
 import { joinPath } from '../joinPath';
 
@@ -69,4 +70,11 @@ export const nativeFiles: FileService = {
     await fs.copyFile(sourcePath, destinationPath);
   },
   remove,
+  async clearCache() {
+    // The document picker names its directories by UUID. The others are the system's, and iOS
+    // refuses to remove some of them.
+    for (const item of await fs.readDir(fs.CachesDirectoryPath)) {
+      if (item.isFile() || isUuid(item.name)) await remove(item.path);
+    }
+  },
 };

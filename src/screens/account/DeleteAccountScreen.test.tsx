@@ -41,6 +41,29 @@ describe("the owner's deletion", () => {
     });
   });
 
+  test('removes the files that were shared', async () => {
+    const { user, services } = await typeShopName('Harbour Street Stores');
+    const path = services.files.getCachePath('statement.pdf');
+    await services.files.writeText(path, 'statement');
+
+    await pressButton(user, 'Delete for good');
+
+    await screen.findByText('Your account was deleted');
+    expect(await services.files.exists(path)).toBe(false);
+  });
+
+  test('offers a backup first', async () => {
+    const { user, start, navigate, controls } = await createSignedInApp();
+    await start();
+    await navigate('DeleteAccount');
+
+    await pressButton(user, /Save a backup first/);
+    await pressButton(user, 'Save a backup');
+
+    await screen.findByText('Backup saved');
+    expect(controls.getState().shares).toHaveLength(1);
+  });
+
   test("is disabled until the shop's name matches", async () => {
     await typeShopName('Harbour');
 

@@ -53,6 +53,17 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         title={t(`deletion.${kind}.title`)}
         message={t(`deletion.${kind}.message`, { shopName: shop.name })}
       />
+      {kind === 'owner' && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="archive-outline" tone="success" />}
+            title={t('deletion.backup.title')}
+            subtitle={t('deletion.backup.message')}
+            hasChevron
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </RowGroup>
+      )}
       <SectionTitle title={t(`deletion.${kind}.effectsTitle`)} />
       <RowGroup>
         {EFFECTS[kind].map(({ name, icon, tone }) => (

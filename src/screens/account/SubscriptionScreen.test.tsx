@@ -159,6 +159,17 @@ test("Manage or cancel opens the app store's subscriptions", async () => {
   expect(openUrl).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
 });
 
+test("a paid owner can share the back office's address", async () => {
+  const { user, navigate, controls, services } = await renderApp({ plan: 'pro' });
+  await navigate('Subscription');
+
+  await pressButton(user, /Use Tillbook on your computer/);
+
+  await waitFor(() =>
+    expect(controls.getState().shares).toMatchObject([{ message: `${services.apiUrl}/admin` }]),
+  );
+});
+
 test('staff see the plan and cannot buy one', async () => {
   const { navigate } = await renderApp({ role: 'staff' });
   await navigate('Subscription');

@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
 import { LapsedNotice } from './components/LapsedNotice';
 import { getLapseTime, getPlanNameKey, type LimitedResource } from './plans';
+import { BackOfficeRow } from './subscription/BackOfficeRow';
 import { CurrentPlanCard } from './subscription/CurrentPlanCard';
 import { PlanOptions } from './subscription/PlanOptions';
 import { PurchaseFooter } from './subscription/PurchaseFooter';
@@ -51,6 +52,7 @@ function OwnerSubscription({ resource }: { resource: LimitedResource | undefined
         />
       )}
       {isPaid && <CurrentPlanCard {...selection.usage} />}
+      {isPaid && <BackOfficeRow />}
       {!isPaid && getLapseTime(shop) === null && <UpgradePitch resource={resource} />}
       <SectionTitle title={t(isPaid ? 'subscription.changePlan' : 'subscription.choosePlan')} />
       <PlanOptions selection={selection} isDisabled={purchase.isPending} onSelect={selectPlan} />

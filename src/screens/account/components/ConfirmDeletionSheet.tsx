@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, TextField } from '../../../components';
+import { usePlatform } from '../../../context/PlatformContext';
 import { useToast } from '../../../context/ToastContext';
 import { normalizeText } from '../../../domain/text';
 import { useApi } from '../../../hooks/useApi';
@@ -16,6 +17,7 @@ import { getOutboxSummary } from '../../../sync/outboxSummary';
 export function ConfirmDeletionSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
   const api = useApi();
+  const { files } = usePlatform();
   const ledger = useLedger();
   const eraseShop = useEraseShop();
   const { signOut } = useSessionActions();
@@ -33,6 +35,7 @@ export function ConfirmDeletionSheet({ onClose }: { onClose: () => void }) {
       await signOut();
       // Unsent changes belong to the shop, so a member who leaves must not destroy them.
       if (isPrimaryOwner || pendingCount + rejectedCount === 0) await eraseShop();
+      await files.clearCache();
       showToast({ message: t('deletion.done'), tone: 'success' });
     },
     onError: useShowError(),

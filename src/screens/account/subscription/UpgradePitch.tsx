@@ -5,6 +5,7 @@ import type { LimitedResource } from '../plans';
 const BENEFITS = [
   { name: 'sync', icon: 'sync-outline', tone: 'primary' },
   { name: 'staff', icon: 'people-outline', tone: 'success' },
+  { name: 'computer', icon: 'laptop-outline', tone: 'warning' },
   { name: 'cloud', icon: 'cloud-done-outline', tone: 'info' },
 ] as const;
 

@@ -11,7 +11,15 @@ const TONES_BY_STATE = {
   due: 'warning',
 } as const;
 
-function getState(status: BackupStatus, isSynced: boolean): keyof typeof TONES_BY_STATE | 'empty' {
+const MESSAGES_BY_STATE = {
+  cloud: 'cloud',
+  current: 'unchanged',
+  empty: 'unchanged',
+  changed: 'changed',
+  due: 'changed',
+} as const;
+
+function getState(status: BackupStatus, isSynced: boolean): keyof typeof MESSAGES_BY_STATE {
   if (status.isDue) return 'due';
   if (isSynced) return 'cloud';
   if (status.oldestChangeTime !== null) return 'changed';
@@ -39,7 +47,7 @@ export function BackupStatusCard({ status }: { status: BackupStatus }) {
         {lastBackupTime === null ? t('status.never') : formatDateTime(lastBackupTime)}
       </AppText>
       <AppText variant="caption" color="textMuted">
-        {t(`status.${state === 'due' ? 'changed' : state}`, { date })}
+        {t(`status.${MESSAGES_BY_STATE[state]}`, { date })}
       </AppText>
     </Card>
   );

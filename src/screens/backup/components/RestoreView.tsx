@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { AppText, Button, Card, EmptyState, Notice, Screen } from '../../../components';
@@ -36,13 +36,14 @@ export function RestoreView({ file, onFileChange, onClose, onRestored }: Restore
     onClose();
   }
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!isRestoring) closeView();
-      return true;
-    });
-    return () => subscription.remove();
+  const handleBackPress = useEffectEvent(() => {
+    if (!isRestoring) closeView();
+    return true;
   });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
 
   function renderFooter() {
     if (inspection.error) {
