@@ -16,10 +16,19 @@ type KeySelector = (identity: Identity) => string;
 /** Bounds the search among records that share a key, which would otherwise be quadratic. */
 const MAX_CANDIDATE_COUNT = 100;
 
+/** Spreadsheets drop leading zeros, so those do not tell apart two records of one name. */
+function removeLeadingZeros(code: string): string {
+  return code.replace(/^0+/, '');
+}
+
 function hasConflictingCode(row: Identity, record: Identity): boolean {
   return row.codes.some((code, index) => {
-    const storedCode = record.codes[index];
-    return code !== '' && storedCode !== '' && code !== storedCode;
+    const storedCode = record.codes[index] ?? '';
+    return (
+      code !== '' &&
+      storedCode !== '' &&
+      removeLeadingZeros(code) !== removeLeadingZeros(storedCode)
+    );
   });
 }
 
@@ -68,8 +77,8 @@ export function matchRecords(
     // The same name and item code outweigh a corrected barcode; the reverse is another product.
     matchByKey(({ name, codes }) => (codes[index] ? `${name}\n${codes[index]}` : ''), index > 0);
   }
-  if (canCodeRename) codeIndexes.forEach(matchByUniqueCode);
   matchByKey(({ name, detail }) => `${name}\n${detail}`, true);
   matchByKey(({ name }) => name, true);
+  if (canCodeRename) codeIndexes.forEach(matchByUniqueCode);
   return matches;
 }
