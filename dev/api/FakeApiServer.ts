@@ -14,11 +14,13 @@ import { lookupRoutes } from './routes/lookupRoutes';
 import { printRoutes } from './routes/printRoutes';
 import { shopRoutes } from './routes/shopRoutes';
 import { staffRoutes } from './routes/staffRoutes';
+import { storefrontRoutes } from './routes/storefrontRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 
 const ROUTES: FakeRoute[] = [
   // One entry per area.
   ...authRoutes,
+  ...storefrontRoutes,
   ...staffRoutes,
   ...billingRoutes,
   ...printRoutes,

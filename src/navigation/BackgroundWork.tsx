@@ -3,6 +3,7 @@ import { useShopProfileUpload } from '../hooks/useShopProfileUpload';
 import { usePurchaseRecovery } from '../screens/account/subscription/usePurchaseRecovery';
 import { usePostedDraftCleanup } from '../screens/editor/usePostedDraftCleanup';
 import { usePrintQueueRunner } from '../screens/printing/hooks/usePrintQueueRunner';
+import { useStorefrontEngine } from '../screens/storefront/useStorefrontEngine';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 /** Runs while a shop is open, whichever screen is showing. Each area adds one hook call here. */
@@ -13,5 +14,6 @@ export function BackgroundWork() {
   usePrintQueueRunner();
   usePurchaseRecovery();
   usePostedDraftCleanup();
+  useStorefrontEngine();
   return null;
 }

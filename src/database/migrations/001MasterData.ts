@@ -66,6 +66,15 @@ export const masterDataStatements = [
     WHERE barcodeKey IS NOT NULL`,
   `CREATE INDEX productsBySku ON products (sku)
     WHERE sku IS NOT NULL`,
+  // Holds every searchText that a product has had, so a reader must check the product's current one.
+  `CREATE VIRTUAL TABLE productSearchIndex USING fts5 (
+    searchText, productId UNINDEXED, tokenize = 'trigram case_sensitive 1', columnsize = 0
+  )`,
+  `CREATE TRIGGER indexProductSearchText BEFORE INSERT ON products
+    WHEN NEW.searchText IS NOT (SELECT searchText FROM products WHERE id = NEW.id)
+    BEGIN
+      INSERT INTO productSearchIndex (searchText, productId) VALUES (NEW.searchText, NEW.id);
+    END`,
   `CREATE TABLE packs (
     id TEXT NOT NULL,
     productId TEXT NOT NULL,

@@ -42,6 +42,10 @@ export const more = {
       title: 'Price levels',
       detail: 'Retail, wholesale and your own',
     },
+    storefront: {
+      title: 'Mini-shop settings',
+      detail: 'Take orders from a link',
+    },
     reorder: {
       title: 'Reorder list',
       detail: 'What will run out, and when',

@@ -42,6 +42,10 @@ export const more = {
       title: 'Niveles de precio',
       detail: 'Minorista, mayorista y los tuyos',
     },
+    storefront: {
+      title: 'Minitienda',
+      detail: 'Recibe pedidos desde un enlace',
+    },
     reorder: {
       title: 'Lista de reposición',
       detail: 'Qué se acabará y cuándo',

@@ -42,6 +42,10 @@ export const more = {
       title: '价格等级',
       detail: '零售、批发和自定义',
     },
+    storefront: {
+      title: '微店',
+      detail: '通过链接接收订单',
+    },
     reorder: {
       title: '补货清单',
       detail: '哪些商品即将售完',

@@ -70,6 +70,13 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
         permission: 'settings',
         open: navigation => navigation.navigate('PriceLevels'),
       },
+      {
+        key: 'storefront',
+        icon: 'storefront-outline',
+        tone: 'info',
+        permission: 'settings',
+        open: navigation => navigation.navigate('StorefrontSettings'),
+      },
     ],
   },
   {
