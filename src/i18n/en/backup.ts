@@ -39,7 +39,7 @@ export const backup = {
   restore: {
     title: 'Restore',
     open: 'Restore a backup',
-    openDetail: 'Adds what's missing, removes nothing',
+    openDetail: "Adds what's missing, removes nothing",
     checking: 'Checking the file',
     restoring: 'Restoring your books',
     keepOpen: 'Keep Tillbook open until this finishes.',
