@@ -41,7 +41,8 @@ export const projectionStatements = [
     stockLoss INTEGER NOT NULL,
     PRIMARY KEY (productId, ledgerTime, documentId, lineIndex, storeId)
   ) STRICT, WITHOUT ROWID`,
-  `CREATE INDEX stockEntriesByDate ON stockEntries (businessDate)`,
+  `CREATE INDEX stockEntriesByDate
+    ON stockEntries (businessDate, type, quantityChange, netAmount, costOfGoods, averageCost)`,
   `CREATE INDEX purchaseEntries ON stockEntries (productId)
     WHERE type = 'purchase'`,
   `CREATE TABLE productStocks (
