@@ -12,8 +12,8 @@ from sqlalchemy.orm import Session
 
 from tillbook.files.models import ShopImage
 from tillbook.storefront.models import ListedProduct
-from tillbook.storefront.text import normalize_text
 from tillbook.sync.fields import NameText
+from tillbook.text import normalize_text
 
 PAGE_SIZE = 24
 PAGE_ORDER = (ListedProduct.is_sold_out, ListedProduct.sort_key, ListedProduct.id)

@@ -10,7 +10,7 @@ from tillbook.errors import ConflictError
 from tillbook.storefront.models import ListedProduct, Storefront
 from tillbook.storefront.schemas import ListingChanges, ListingEntry
 from tillbook.storefront.service import lock_storefront
-from tillbook.storefront.text import normalize_text
+from tillbook.text import normalize_text
 
 MAX_LISTED_PRODUCT_COUNT = 50_000
 # Normalization can lengthen a name many times, and an index entry has a size limit.

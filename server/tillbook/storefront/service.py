@@ -11,7 +11,7 @@ from tillbook.settings import Settings
 from tillbook.shops.locking import lock_shop
 from tillbook.storefront.models import Storefront
 from tillbook.storefront.schemas import StorefrontSummary
-from tillbook.storefront.text import normalize_text
+from tillbook.text import normalize_text
 
 PAGES_PREFIX = "/s"
 SLUG_PATTERN = re.compile(r"[a-z0-9-]{1,40}")
