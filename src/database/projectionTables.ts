@@ -72,6 +72,7 @@ export interface RollupTables {
   };
   monthlyProductTotals: ProductSums & { month: string; productId: string; storeId: string };
   /** In a large catalogue most products sell about once a month, so months alone save little. */
+  quarterlyProductTotals: ProductSums & { quarter: string; productId: string; storeId: string };
   yearlyProductTotals: ProductSums & { year: string; productId: string; storeId: string };
   monthlyPartyTotals: {
     month: string;
@@ -134,6 +135,7 @@ export const PROJECTION_TABLE_NAMES = [
   'memberBalances',
   'dailyTotals',
   'monthlyProductTotals',
+  'quarterlyProductTotals',
   'yearlyProductTotals',
   'monthlyPartyTotals',
   'dailyTaxTotals',

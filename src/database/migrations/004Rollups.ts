@@ -1,3 +1,18 @@
+function buildProductTotalsStatement(table: string, periodColumn: string): string {
+  return `CREATE TABLE ${table} (
+    ${periodColumn} TEXT NOT NULL,
+    productId TEXT NOT NULL,
+    storeId TEXT NOT NULL,
+    soldQuantity INTEGER NOT NULL,
+    netSales INTEGER NOT NULL,
+    costOfGoods INTEGER NOT NULL,
+    uncostedSales INTEGER NOT NULL,
+    quantityIn INTEGER NOT NULL,
+    quantityOut INTEGER NOT NULL,
+    PRIMARY KEY (${periodColumn}, productId, storeId)
+  ) STRICT, WITHOUT ROWID`;
+}
+
 export const rollupStatements = [
   `CREATE TABLE dailyTotals (
     businessDate TEXT NOT NULL,
@@ -14,30 +29,9 @@ export const rollupStatements = [
     stockLoss INTEGER NOT NULL,
     PRIMARY KEY (businessDate, storeId)
   ) STRICT, WITHOUT ROWID`,
-  `CREATE TABLE monthlyProductTotals (
-    month TEXT NOT NULL,
-    productId TEXT NOT NULL,
-    storeId TEXT NOT NULL,
-    soldQuantity INTEGER NOT NULL,
-    netSales INTEGER NOT NULL,
-    costOfGoods INTEGER NOT NULL,
-    uncostedSales INTEGER NOT NULL,
-    quantityIn INTEGER NOT NULL,
-    quantityOut INTEGER NOT NULL,
-    PRIMARY KEY (month, productId, storeId)
-  ) STRICT, WITHOUT ROWID`,
-  `CREATE TABLE yearlyProductTotals (
-    year TEXT NOT NULL,
-    productId TEXT NOT NULL,
-    storeId TEXT NOT NULL,
-    soldQuantity INTEGER NOT NULL,
-    netSales INTEGER NOT NULL,
-    costOfGoods INTEGER NOT NULL,
-    uncostedSales INTEGER NOT NULL,
-    quantityIn INTEGER NOT NULL,
-    quantityOut INTEGER NOT NULL,
-    PRIMARY KEY (year, productId, storeId)
-  ) STRICT, WITHOUT ROWID`,
+  buildProductTotalsStatement('monthlyProductTotals', 'month'),
+  buildProductTotalsStatement('quarterlyProductTotals', 'quarter'),
+  buildProductTotalsStatement('yearlyProductTotals', 'year'),
   `CREATE TABLE monthlyPartyTotals (
     month TEXT NOT NULL,
     partyId TEXT NOT NULL,

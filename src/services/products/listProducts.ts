@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
-import { matchesSearch } from '../../database/expressions';
+import { matchesSearch, toSqlList } from '../../database/expressions';
 import type { Ledger } from '../ledger';
+import { findSearchCandidates } from './findSearchCandidates';
 import { selectStockedProducts, type StockedProduct } from './productQueries';
 
 const DEFAULT_PAGE_SIZE = 40;
@@ -29,18 +30,28 @@ export interface ProductFilter {
   storeId?: string;
 }
 
-export function listProducts(
+export async function listProducts(
   ledger: Ledger,
   filter: ProductFilter,
   offset = 0,
   limit = DEFAULT_PAGE_SIZE,
 ): Promise<StockedProduct[]> {
   const { query = '', categoryId, hasAlert = false, isArchived = false, sort = 'name' } = filter;
-  let products = selectStockedProducts(ledger, filter.storeId)
-    .where('products.isDeleted', '=', false)
+  const candidateIds = await findSearchCandidates(ledger, query);
+  if (candidateIds?.length === 0) return [];
+
+  // The + keeps SQLite off the name index, so that it reads only the candidates.
+  const isDeleted = candidateIds ? sql`+products.isDeleted` : sql`products.isDeleted`;
+  const products = selectStockedProducts(ledger, filter.storeId).orderBy(SORT_ORDERS[sort]);
+  // Sorting ids alone avoids reading the whole row of each product outside the page.
+  let pageIds = products
+    .clearSelect()
+    .select('products.id')
+    .where(isDeleted, '=', false)
     .where('products.isArchived', '=', isArchived)
     .where(matchesSearch('products.searchText', query));
-  if (categoryId) products = products.where('products.categoryId', '=', categoryId);
-  if (hasAlert) products = products.where('stockLevels.alertKind', 'is not', null);
-  return products.orderBy(SORT_ORDERS[sort]).limit(limit).offset(offset).execute();
+  if (candidateIds) pageIds = pageIds.where('products.id', 'in', toSqlList(candidateIds));
+  if (categoryId) pageIds = pageIds.where('products.categoryId', '=', categoryId);
+  if (hasAlert) pageIds = pageIds.where('stockLevels.alertKind', 'is not', null);
+  return products.where('products.id', 'in', pageIds.limit(limit).offset(offset)).execute();
 }

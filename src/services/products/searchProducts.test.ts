@@ -1,10 +1,12 @@
 import { createTestLedger } from '../../testing/createTestLedger';
 import { createProduct, createStore } from '../../testing/factories';
 import { createId } from '../../domain/ids';
+import { buildProduct } from '../../domain/recordDefaults';
 import type { Ledger } from '../ledger';
-import { saveRecords } from '../records/saveRecords';
+import { saveRecords, updateRecord } from '../records/saveRecords';
 import { deleteCategory, saveCategory } from './categories';
 import { findProductsByBarcode } from './findProductsByBarcode';
+import { MAX_CANDIDATE_COUNT } from './findSearchCandidates';
 import { listProducts } from './listProducts';
 import { searchProducts } from './searchProducts';
 
@@ -22,6 +24,10 @@ describe('searchProducts', () => {
     ['hb-8', ['Hex bolt M8']],
     ['0036000291452', ['Hex bolt M8']],
     ['%', []],
+    ['"hex', []],
+    ['bolt OR cafe', []],
+    ['hex\0bolt', []],
+    ['北大米', ['东北大米']],
   ])('finds by "%s"', async (query, expectedNames) => {
     await createProduct(ledger, { name: 'Hex bolt M8', sku: 'HB-8', barcode: '036000291452' });
     await createProduct(ledger, { name: 'Café molido' });
@@ -30,6 +36,29 @@ describe('searchProducts', () => {
     const products = await searchProducts(ledger, query);
 
     expect(products.map(product => product.name)).toEqual(expectedNames);
+  });
+
+  test.each([
+    ['walnut', 1],
+    ['almond', 0],
+  ])('after Almond is renamed Walnut, "%s" has %i results', async (query, expectedCount) => {
+    const product = await createProduct(ledger, { name: 'Almond' });
+    await updateRecord(ledger, 'products', product.id, { name: 'Walnut' });
+
+    expect(await searchProducts(ledger, query)).toHaveLength(expectedCount);
+  });
+
+  test('finds the first name among more matches than the index returns', async () => {
+    const names = [...Array<string>(MAX_CANDIDATE_COUNT + 1).fill('Zinc bolt'), 'Anchor bolt'];
+    await saveRecords(
+      ledger,
+      'products',
+      names.map(name => buildProduct({ name })),
+    );
+
+    expect(await searchProducts(ledger, 'bolt', { limit: 1 })).toMatchObject([
+      { name: 'Anchor bolt' },
+    ]);
   });
 
   test('leaves out archived and deleted products', async () => {

@@ -4,6 +4,7 @@ import type { RollupTables } from '../../database/projectionTables';
 import { getMonth } from '../../domain/businessDate';
 import type { DocumentType, LedgerDocument } from '../../domain/documents';
 import { getPurchasesSign, getSalesSign } from '../../domain/documentTypes';
+import { getQuarterOfMonth, getYearOfMonth } from '../../domain/rollupPeriods';
 import type { StockEntry } from '../../domain/stockLedger';
 import { getNetAmount } from '../../domain/totals';
 import { mapWithSign, type DocumentChanges } from './documentChanges';
@@ -114,9 +115,22 @@ export async function updateStockRollups(
 ): Promise<void> {
   const dailyRows = mapWithSign(changes, (entry, sign) => [getDailyCostIncrement(entry, sign)]);
   const productRows = mapWithSign(changes, (entry, sign) => [getProductIncrement(entry, sign)]);
-  const yearlyRows = productRows.map(({ month, ...row }) => ({ ...row, year: month.slice(0, 4) }));
+  const quarterlyRows = productRows.map(({ month, ...row }) => ({
+    ...row,
+    quarter: getQuarterOfMonth(month),
+  }));
+  const yearlyRows = productRows.map(({ month, ...row }) => ({
+    ...row,
+    year: getYearOfMonth(month),
+  }));
   const productKey = ['productId', 'storeId'] as const;
   await incrementRows(database, 'dailyTotals', DAILY_KEY, dailyRows);
   await incrementRows(database, 'monthlyProductTotals', ['month', ...productKey], productRows);
+  await incrementRows(
+    database,
+    'quarterlyProductTotals',
+    ['quarter', ...productKey],
+    quarterlyRows,
+  );
   await incrementRows(database, 'yearlyProductTotals', ['year', ...productKey], yearlyRows);
 }

@@ -83,7 +83,10 @@ export function selectFigureSource(figure: Figure, scope: ReportScope): Fragment
       return selectDocuments(sql`${IS_SALES_SIDE} AND ${isParty}`, NET_SALES);
     }
     case 'categoryExpenses':
-      return selectDocuments(sql`type = 'expense' AND category IS ${figure.category}`, sql`total`);
+      return selectDocuments(
+        sql`type = 'expense' AND category IS ${figure.category} COLLATE NOCASE`,
+        sql`total`,
+      );
     case 'productSales':
       return selectStockEntries(figure.productId, sql`${SALES_SIGN} * netAmount`);
     case 'productProfit':

@@ -10,7 +10,7 @@ export interface CategoryExpenses {
   amount: Money;
 }
 
-/** Largest first. */
+/** Largest first. Categories are typed freely, so "rent" counts as "Rent". */
 export async function listExpensesByCategory(
   ledger: Ledger,
   scope: ReportScope,
@@ -19,9 +19,9 @@ export async function listExpensesByCategory(
   requirePermission(ledger, 'reports');
   requirePermission(ledger, 'funds');
   const { rows } = await sql<CategoryExpenses>`
-    SELECT category, count(*) AS documentCount, sum(total) AS amount FROM documents
+    SELECT min(category) AS category, count(*) AS documentCount, sum(total) AS amount FROM documents
     WHERE type = 'expense' AND ${isInScope(scope)} AND ${isNotVoid('id')}
-    GROUP BY category ORDER BY amount DESC, category ${limitToPage(page)}
+    GROUP BY documents.category COLLATE NOCASE ORDER BY amount DESC, category ${limitToPage(page)}
   `.execute(ledger.database);
   return rows;
 }

@@ -7,15 +7,11 @@ import {
   toLocalDate,
   type DateRange,
 } from '../../domain/businessDate';
-import { groupBy } from '../../domain/collections';
 import { countDays } from '../../domain/reportPeriods';
 import type { BusinessDate } from '../../domain/units';
 import type { Ledger } from '../ledger';
 
 const MIDDLE_DAY_OF_MONTH = 16;
-
-/** A year of `yearlyProductTotals` has about as many rows as this many months have. */
-const YEAR_COST_IN_MONTHS = 2;
 
 export interface DayCorrection {
   range: DateRange;
@@ -28,20 +24,13 @@ export interface RangeSumPlan {
   dayCorrections: DayCorrection[];
 }
 
-/** The same sum as a list of months: `years` plus `addedMonths` less `subtractedMonths`. */
-export interface YearlyPlan {
-  years: string[];
-  addedMonths: string[];
-  subtractedMonths: string[];
-}
-
 function getNearestMonthStart(date: BusinessDate): BusinessDate {
   const localDate = toLocalDate(date);
   const monthOffset = localDate.getDate() > MIDDLE_DAY_OF_MONTH ? 1 : 0;
   return toBusinessDate(addMonths(startOfMonth(localDate), monthOffset));
 }
 
-function listMonths(from: BusinessDate, to: BusinessDate): string[] {
+export function listMonths(from: BusinessDate, to: BusinessDate): string[] {
   if (from > to) return [];
   const monthStarts = eachMonthOfInterval({ start: toLocalDate(from), end: toLocalDate(to) });
   return monthStarts.map(monthStart => getMonth(toBusinessDate(monthStart)));
@@ -71,23 +60,6 @@ export function planRangeSum(range: DateRange, lastDate: BusinessDate): RangeSum
     return { months: [], dayCorrections: [{ range, sign: 1 }] };
   }
   return { months: listMonths(roundedStart, shiftBusinessDate(roundedEnd, -1)), dayCorrections };
-}
-
-/** Replaces the months of a year by that year less its other months, where that reads fewer rows. */
-export function planYearlySum(months: readonly string[], lastDate: BusinessDate): YearlyPlan {
-  const plan: YearlyPlan = { years: [], addedMonths: [], subtractedMonths: [] };
-  for (const [year, includedMonths] of groupBy(months, month => month.slice(0, 4))) {
-    const excludedMonths = listMonths(`${year}-01-01`, `${year}-12-31`).filter(
-      month => !includedMonths.includes(month) && month <= getMonth(lastDate),
-    );
-    if (includedMonths.length > excludedMonths.length + YEAR_COST_IN_MONTHS) {
-      plan.years.push(year);
-      plan.subtractedMonths.push(...excludedMonths);
-    } else {
-      plan.addedMonths.push(...includedMonths);
-    }
-  }
-  return plan;
 }
 
 /** The latest date that has a document, or the empty string before the first one. */

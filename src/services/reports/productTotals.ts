@@ -1,9 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { ProductSums } from '../../database/projectionTables';
+import type { ProductSums, RollupTables } from '../../database/projectionTables';
 import type { Product } from '../../domain/masterRecords';
 import type { Money } from '../../domain/units';
 import { requirePermission, type Ledger } from '../ledger';
-import { getLastDocumentDate, planRangeSum, planYearlySum } from './planRangeSum';
+import { getLastDocumentDate, planRangeSum } from './planRangeSum';
+import { planRollupTerms, type RollupUnit } from './planRollupTerms';
 import { ALL_ROWS, isInScope, isInStore, limitToPage, SALES_SIGN } from './reportScope';
 import type { ReportScope, RowPage } from './reportScope';
 
@@ -23,6 +24,13 @@ export type ProductProfit = ProductRow<'netSales' | 'costOfGoods' | 'uncostedSal
 };
 export type ProductMovement = ProductRow<'quantityIn' | 'quantityOut'>;
 
+/** Each table's period column is named after its unit. */
+const ROLLUP_TABLES: Record<RollupUnit, keyof RollupTables> = {
+  month: 'monthlyProductTotals',
+  quarter: 'quarterlyProductTotals',
+  year: 'yearlyProductTotals',
+};
+
 /** What one row of `stockEntries` adds to each column of the product rollups. */
 const ENTRY_EXPRESSIONS: Record<keyof ProductSums, RawBuilder<unknown>> = {
   soldQuantity: sql`${SALES_SIGN} * abs(quantityChange)`,
@@ -41,23 +49,16 @@ async function selectParts(
 ): Promise<RawBuilder<unknown>[]> {
   const lastDate = await getLastDocumentDate(ledger);
   const { months, dayCorrections } = planRangeSum(range, lastDate);
-  const { years, addedMonths, subtractedMonths } = planYearlySum(months, lastDate);
 
   const selectSigned = (
     sign: number,
     getValue: (column: keyof ProductSums) => RawBuilder<unknown>,
   ) =>
     sql`SELECT productId, ${sql.join(columns.map(column => sql`${sign} * ${getValue(column)} AS ${sql.ref(column)}`))}`;
-  const rollupParts = [
-    { periods: years, sign: 1, source: sql`yearlyProductTotals WHERE year` },
-    { periods: addedMonths, sign: 1, source: sql`monthlyProductTotals WHERE month` },
-    { periods: subtractedMonths, sign: -1, source: sql`monthlyProductTotals WHERE month` },
-  ]
-    .filter(({ periods }) => periods.length > 0)
-    .map(
-      ({ periods, sign, source }) =>
-        sql`${selectSigned(sign, sql.ref)} FROM ${source} IN (${sql.join(periods)}) AND ${isInStore(storeId)}`,
-    );
+  const rollupParts = planRollupTerms(months, lastDate).map(
+    ({ unit, period, sign }) => sql`${selectSigned(sign, sql.ref)}
+      FROM ${sql.table(ROLLUP_TABLES[unit])} WHERE ${sql.ref(unit)} = ${period} AND ${isInStore(storeId)}`,
+  );
   const entryParts = dayCorrections.map(
     ({ range: dayRange, sign }) => sql`${selectSigned(sign, column => ENTRY_EXPRESSIONS[column])}
       FROM stockEntries WHERE ${isInScope({ range: dayRange, storeId })}`,

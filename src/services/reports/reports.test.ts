@@ -118,6 +118,16 @@ describe('profit', () => {
       { category: null, documentCount: 1, amount: 100 },
     ]);
   });
+
+  it('ignores the case of an expense category', async () => {
+    const ledger = await createTestLedger();
+    await postMoney(ledger, { type: 'expense', amount: 500, category: 'rent' });
+    await postMoney(ledger, { type: 'expense', amount: 300, category: 'Rent' });
+
+    expect(await listExpensesByCategory(ledger, TODAY)).toEqual([
+      { category: 'Rent', documentCount: 2, amount: 800 },
+    ]);
+  });
 });
 
 describe('stock', () => {

@@ -16,7 +16,7 @@ export function ProductFields({ control, data }: Pick<ProductForm, 'control' | '
     <>
       <Card gap="lg">
         <Row align="flex-start">
-          <PictureField control={control} />{' '}
+          <PictureField control={control} />
           <FormTextField isFlexible control={control} name="name" label={t('common:fields.name')} />
         </Row>
         <BarcodeField control={control} name="barcode" label={t('common:fields.barcode')} />

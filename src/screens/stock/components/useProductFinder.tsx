@@ -76,7 +76,7 @@ export function useProductFinder({
           />
         )}
         {isListening && <HardwareScannerInput onScan={lookUpBarcode} shouldKeepFocus={false} />}
-        {matchSheet}{' '}
+        {matchSheet}
       </>
     ),
   };

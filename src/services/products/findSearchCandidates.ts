@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { countCharacters, splitSearchTerms } from '../../domain/text';
+import type { Ledger } from '../ledger';
+
+const TRIGRAM_LENGTH = 3;
+
+/** With more matches than this, scanning in name order fills a page sooner than sorting them. */
+export const MAX_CANDIDATE_COUNT = 300;
+
+/** FTS5 cannot look up a term shorter than a trigram, and ends its query at a NUL character. */
+function isIndexedTerm(term: string): boolean {
+  return countCharacters(term) >= TRIGRAM_LENGTH && !term.includes('\0');
+}
+
+function quoteTerm(term: string): string {
+  return `"${term.replace(/"/g, '""')}"`;
+}
+
+/**
+ * Returns product ids that include every match of `query`, and possibly others. Returns null when
+ * the index cannot narrow the search, and the caller must scan.
+ */
+export async function findSearchCandidates(
+  { database }: Ledger,
+  query: string,
+): Promise<string[] | null> {
+  const terms = splitSearchTerms(query).filter(isIndexedTerm);
+  if (terms.length === 0) return null;
+  const { rows } = await sql<{ productId: string }>`
+    SELECT productId FROM productSearchIndex(${terms.map(quoteTerm).join(' ')})
+    LIMIT ${MAX_CANDIDATE_COUNT + 1}
+  `.execute(database);
+  return rows.length > MAX_CANDIDATE_COUNT ? null : rows.map(row => row.productId);
+}
