@@ -39,6 +39,9 @@ export const home = {
   },
   attention: {
     title: 'Needs attention',
+    drafts_one: '{{count}} unfinished draft',
+    drafts_other: '{{count}} unfinished drafts',
+    draftsDetail: 'Carry on where you left off',
     rejectedChanges_one: '{{count}} change not synced',
     rejectedChanges_other: '{{count}} changes not synced',
     rejectedChangesDetail: 'See why, then retry or discard',

@@ -39,6 +39,9 @@ export const home = {
   },
   attention: {
     title: 'Requiere atención',
+    drafts_one: '{{count}} borrador sin terminar',
+    drafts_other: '{{count}} borradores sin terminar',
+    draftsDetail: 'Continúa donde lo dejaste',
     rejectedChanges_one: '{{count}} cambio sin sincronizar',
     rejectedChanges_other: '{{count}} cambios sin sincronizar',
     rejectedChangesDetail: 'Mira el motivo y reintenta o descarta',

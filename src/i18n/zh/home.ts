@@ -36,6 +36,8 @@ export const home = {
   },
   attention: {
     title: '待处理',
+    drafts_other: '{{count}} 张未完成的草稿',
+    draftsDetail: '从上次中断处继续',
     rejectedChanges_other: '{{count}} 项更改未同步',
     rejectedChangesDetail: '查看原因后重试或放弃',
     printJobs_other: '{{count}} 个任务未打印',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
+import { selectDrafts } from '../../features/draftsSlice';
 import { selectFaultyJobCount } from '../../features/printQueueSlice';
 import { useAppSelector } from '../../features/store';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -25,6 +26,8 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
   const { rejectedCount } = useSync();
   const faultyJobCount = useAppSelector(selectFaultyJobCount);
   const backupReminder = useBackupReminder();
+  const drafts = useAppSelector(selectDrafts);
+  const [latestDraft] = drafts;
   const { lowStockCount, highStockCount } = status;
   const alertDetails = [
     lowStockCount > 0 && t('attention.lowStock', { count: lowStockCount }),
@@ -45,6 +48,14 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
       title: t('attention.printJobs', { count: faultyJobCount }),
       subtitle: t('attention.printJobsDetail'),
       onPress: () => navigate('PrintQueue'),
+    },
+    latestDraft !== undefined && {
+      icon: 'create-outline',
+      tone: 'warning',
+      title: t('attention.drafts', { count: drafts.length }),
+      subtitle: t('attention.draftsDetail'),
+      onPress: () =>
+        navigate('DocumentEditor', { type: latestDraft.type, draftId: latestDraft.id }),
     },
     status.conflictCount > 0 && {
       icon: 'git-compare-outline',
