@@ -54,6 +54,10 @@ export const more = {
       title: 'Write off stock',
       detail: 'Damaged, expired or lost goods',
     },
+    stockTransfer: {
+      title: 'Transfer stock',
+      detail: 'Move goods between your stores',
+    },
     import: {
       title: 'Import',
       detail: 'Products and contacts from a spreadsheet',

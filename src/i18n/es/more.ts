@@ -54,6 +54,10 @@ export const more = {
       title: 'Dar de baja',
       detail: 'Artículos dañados, caducados o perdidos',
     },
+    stockTransfer: {
+      title: 'Traspasar existencias',
+      detail: 'Mueve artículos entre tus tiendas',
+    },
     import: {
       title: 'Importar',
       detail: 'Productos y contactos de una hoja de cálculo',

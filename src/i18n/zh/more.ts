@@ -54,6 +54,10 @@ export const more = {
       title: '报损',
       detail: '损坏、过期或丢失的商品',
     },
+    stockTransfer: {
+      title: '调拨',
+      detail: '在门店之间调货',
+    },
     import: {
       title: '导入',
       detail: '从表格导入商品和往来单位',

@@ -94,6 +94,12 @@ export const MENU_SECTIONS: { key: keyof typeof more.sections; items: MenuItem[]
         tone: 'danger',
         open: navigation => navigation.navigate('WriteOff'),
       },
+      {
+        key: 'stockTransfer',
+        icon: 'swap-horizontal-outline',
+        tone: 'primary',
+        open: navigation => navigation.navigate('StockTransfer'),
+      },
     ],
   },
   {
