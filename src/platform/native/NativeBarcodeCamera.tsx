@@ -4,6 +4,9 @@ import type { BarcodeCameraProps } from '../componentProps';
 /** The library throttles by time, not by code; its default of 2 s would skip the next item. */
 const SCAN_INTERVAL_MS = 200;
 
+/** Packaging often carries an advertising QR code beside its barcode. */
+const WEB_ADDRESS_PATTERN = /^(https?:\/\/|www\.)/i;
+
 export function NativeBarcodeCamera({ onScan, isTorchOn, style }: BarcodeCameraProps) {
   return (
     <Camera
@@ -32,7 +35,10 @@ export function NativeBarcodeCamera({ onScan, isTorchOn, style }: BarcodeCameraP
         'qr',
         'data-matrix',
       ]}
-      onReadCode={event => onScan(event.nativeEvent.codeStringValue)}
+      onReadCode={({ nativeEvent: { codeStringValue: code } }) => {
+        // Android reports no text for a code with binary content.
+        if (code && !WEB_ADDRESS_PATTERN.test(code)) onScan(code);
+      }}
     />
   );
 }

@@ -7,7 +7,7 @@ import { radii, spacing } from '../../theme';
 import type { DatePickerProps } from '../componentProps';
 
 /** The library's component reopens its dialog whenever a callback changes, so it opens once here. */
-function AndroidDatePicker({ onSelect, ...options }: DatePickerProps) {
+export function AndroidDatePicker({ onSelect, ...options }: DatePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       ...options,

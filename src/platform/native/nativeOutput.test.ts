@@ -1,14 +1,16 @@
+import type { View } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
 import { nativeFiles } from './nativeFiles';
-import { nativePdf, nativeShare } from './nativeOutput';
+import { nativePdf, nativeShare, nativeViewCapture } from './nativeOutput';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../../testing/mockReactNativeFs'),
 );
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({}));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('./specs/NativeTillbookPrint', () => ({}));
 
 const createPdf = (baseName: string) =>
@@ -52,4 +54,24 @@ test('a dismissed share sheet is not an error', async () => {
     return { success: false, dismissedAction: true, message: '' };
   });
   expect(await nativeShare.shareText('Hello')).toBe('cancelled');
+});
+
+describe('capturePng', () => {
+  const view = { getBoundingClientRect: () => ({ width: 256, height: 401 }) } as unknown as View;
+
+  beforeEach(() => {
+    jest.mocked(captureRef).mockResolvedValue('file:///app/cache/Sale%20receipt.png');
+  });
+
+  it('scales the view to the pixel width and keeps its aspect ratio', async () => {
+    await nativeViewCapture.capturePng(view, 384);
+    expect(captureRef).toHaveBeenLastCalledWith(
+      view,
+      expect.objectContaining({ width: 384, height: 602, sizeUnit: 'px' }),
+    );
+  });
+
+  it('converts the file URI to a path', async () => {
+    expect(await nativeViewCapture.capturePng(view, 384)).toBe('/app/cache/Sale receipt.png');
+  });
 });
