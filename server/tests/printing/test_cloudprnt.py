@@ -34,12 +34,20 @@ def test_confirmation_without_a_token_finishes_the_job(printer: Printer, code: s
     assert printer.get_job_state(job_id) == ("printed", None)
 
 
-def test_confirmation_can_report_a_failure(printer: Printer) -> None:
+@pytest.mark.parametrize(
+    ("code", "fault"),
+    [
+        ("511 Media decoding error", "invalid_image"),
+        ("521 Job too large", "invalid_image"),
+        ("520 Timeout", "printer_error"),
+    ],
+)
+def test_confirmation_can_report_a_failure(printer: Printer, code: str, fault: str) -> None:
     job_id = printer.submit_job()
 
-    printer.confirm("511 Media decoding error", token=printer.start_printing())
+    printer.confirm(code, token=printer.start_printing())
 
-    assert printer.get_job_state(job_id) == ("failed", "printer_error")
+    assert printer.get_job_state(job_id) == ("failed", fault)
 
 
 def test_repeated_confirmation_leaves_the_next_job(printer: Printer) -> None:

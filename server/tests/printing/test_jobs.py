@@ -116,7 +116,7 @@ def test_finished_job_keeps_no_image(server: Server, printer: Printer) -> None:
     printer.confirm(token=printer.start_printing())
 
     with server.session_factory() as session:
-        images = session.execute(select(PrintJob.source_pngs, PrintJob.converted_png)).one()
+        images = session.execute(select(PrintJob.source_pngs, PrintJob.page_pngs)).one()
     assert tuple(images) == (None, None)
 
 

@@ -10,13 +10,15 @@ from sqlalchemy.orm import Session
 from tillbook.clock import get_current_time
 from tillbook.dependencies import AppSettings, DatabaseSession
 from tillbook.errors import NotFoundError
-from tillbook.printing.jobs import IS_UNFINISHED, fail_stalled_jobs, finish_jobs
+from tillbook.printing.jobs import IS_UNFINISHED, confirm_page, fail_stalled_jobs, finish_jobs
 from tillbook.printing.models import CloudPrinter, PrinterFault, PrintJob
 from tillbook.printing.printers import lock_printer_by_code
 from tillbook.printing.schemas import PollRequest, PollResponse
 
 MEDIA_TYPE = "image/png"
 FAULTS_BY_STATUS: dict[str, PrinterFault] = {"410": "out_of_paper", "420": "cover_open"}
+# 51x is an image that the printer cannot decode, and 521 one that is too large for it.
+REJECTED_IMAGE_STATUSES = ("51", "521")
 
 # Newer printers first ask for cloudprnt-setting.json here. It is no device code, so they get the
 # 404 that selects this version of the protocol.
@@ -73,11 +75,15 @@ def download_job(
 ) -> Response:
     """Repeatable until the job is confirmed. Older firmware sends no `token`."""
     job = find_current_job(session, printer)
-    if job is None or job.converted_png is None or token not in (None, job.token):
+    if job is None or job.page_pngs is None or token not in (None, job.token):
         raise NotFoundError("No job is ready.")
     job.status = "printing"
     job.fetched_at = get_current_time()
-    return Response(job.converted_png, media_type=MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    headers = {"Cache-Control": "no-store"}
+    if job.remaining_page_count > 1:
+        headers["X-Star-Cut"] = "none; feed=false"
+    page_png = job.page_pngs[-job.remaining_page_count]
+    return Response(page_png, media_type=MEDIA_TYPE, headers=headers)
 
 
 @router.delete("")
@@ -86,4 +92,10 @@ def confirm_job(
 ) -> None:
     # With a token, a late confirmation also corrects a job that has timed out.
     condition = PrintJob.status == "printing" if token is None else PrintJob.token == token
-    finish_jobs(session, printer, condition & (PrintJob.status != "printed"), parse_fault(code))
+    condition &= PrintJob.status != "printed"
+    if code.startswith(REJECTED_IMAGE_STATUSES):
+        finish_jobs(session, printer, condition, "invalid_image")
+    elif fault := parse_fault(code):
+        finish_jobs(session, printer, condition, fault)
+    else:
+        confirm_page(session, printer, condition)

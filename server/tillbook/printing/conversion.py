@@ -5,6 +5,8 @@ from PIL import Image
 MAX_SOURCE_PIXEL_COUNT = 8_000_000
 # Four metres of paper.
 MAX_RECEIPT_HEIGHT = 32_000
+# A printer decodes a whole image in its memory, and rejects one that is too tall. This is 250 mm.
+MAX_PAGE_HEIGHT = 2_000
 # Above the midpoint, so that thin anti-aliased strokes still print.
 BLACK_THRESHOLD = 160
 
@@ -21,8 +23,15 @@ def convert_strip(png: bytes, dot_count: int, max_height: int) -> Image.Image:
     return resized.point(lambda level: 0 if level < BLACK_THRESHOLD else 255, mode="1")
 
 
-def convert_receipt(strip_pngs: list[bytes], dot_count: int) -> bytes:
-    """Join the strips into one black-and-white PNG that is `dot_count` wide."""
+def encode_page(receipt: Image.Image, top: int) -> bytes:
+    output = BytesIO()
+    bottom = min(top + MAX_PAGE_HEIGHT, receipt.height)
+    receipt.crop((0, top, receipt.width, bottom)).save(output, "PNG")
+    return output.getvalue()
+
+
+def convert_receipt(strip_pngs: list[bytes], dot_count: int) -> list[bytes]:
+    """Return the strips as black-and-white PNG pages that are `dot_count` wide, top to bottom."""
     strips: list[Image.Image] = []
     height = 0
     for png in strip_pngs:
@@ -34,6 +43,4 @@ def convert_receipt(strip_pngs: list[bytes], dot_count: int) -> bytes:
     for strip in strips:
         receipt.paste(strip, (0, top))
         top += strip.height
-    output = BytesIO()
-    receipt.save(output, "PNG")
-    return output.getvalue()
+    return [encode_page(receipt, page_top) for page_top in range(0, height, MAX_PAGE_HEIGHT)]

@@ -32,12 +32,27 @@ def finish_jobs(
             status="failed" if fault else "printed",
             fault=fault,
             source_pngs=None,
-            converted_png=None,
+            page_pngs=None,
         )
         .returning(PrintJob.id)
     ).all()
     if finished_ids:
         publish_signal(session, printer.shop_id, "printJobs")
+
+
+def confirm_page(session: Session, printer: CloudPrinter, condition: ColumnElement[bool]) -> None:
+    """Finish the job that matches `condition`, or queue its next page under a new token."""
+    finish_jobs(session, printer, condition & (PrintJob.remaining_page_count == 1), None)
+    session.execute(
+        update(PrintJob)
+        .where(PrintJob.printer_id == printer.id, PrintJob.status == "printing", condition)
+        .values(
+            status="queued",
+            remaining_page_count=PrintJob.remaining_page_count - 1,
+            fetched_at=None,
+            token=uuid4(),
+        )
+    )
 
 
 def fail_stalled_jobs(session: Session, printer: CloudPrinter) -> None:

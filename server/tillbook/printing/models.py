@@ -42,7 +42,9 @@ class PrintJob(Model):
     fault: Mapped[JobFault | None] = mapped_column(Text)
     submitted_at: Mapped[datetime]
     fetched_at: Mapped[datetime | None]
-    # The worker and the printer name a job by this. It is unique across shops and attempts.
+    # The worker and the printer name a job by this. It is unique per attempt and page.
     token: Mapped[UUID] = mapped_column(unique=True)
     source_pngs: Mapped[list[bytes] | None] = mapped_column(ARRAY(LargeBinary), deferred=True)
-    converted_png: Mapped[bytes | None] = mapped_column(deferred=True)
+    page_pngs: Mapped[list[bytes] | None] = mapped_column(ARRAY(LargeBinary), deferred=True)
+    # The pages that the printer has not confirmed, which are the last ones of `page_pngs`.
+    remaining_page_count: Mapped[int] = mapped_column(server_default="1")

@@ -21,11 +21,12 @@ def convert_print_job(context: WorkerContext, token: str) -> None:
             return
         printer = session.get_one(CloudPrinter, job.printer_id)
         try:
-            job.converted_png = convert_receipt(job.source_pngs, printer.dot_count)
+            job.page_pngs = convert_receipt(job.source_pngs, printer.dot_count)
         except DECODING_ERRORS:
             finish_jobs(session, printer, PrintJob.token == job.token, "invalid_image")
         else:
             job.status = "queued"
+            job.remaining_page_count = len(job.page_pngs)
             job.source_pngs = None
 
 
