@@ -84,6 +84,19 @@ test('payment', async ({ phone, page }) => {
   await phone.capture('saleSaved', ['narrow']);
 });
 
+test('the whole keypad is in view on small phones', async ({ phone, page }) => {
+  await phone.openDemoShop();
+  await phone.navigate('Checkout');
+  await scanWithHardware(page, BASKET);
+  await getButton(page, /^Charge/).click();
+  for (const height of [640, 760, 844]) {
+    await page.setViewportSize({ width: 320, height });
+    for (const name of ['Exact', 'Split payment', '1', '0']) {
+      await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+    }
+  }
+});
+
 test('new shop with the camera denied', async ({ phone, page }) => {
   await phone.openEmptyShop({
     deviceState: {

@@ -13,9 +13,11 @@ interface KeypadProps {
   value: string;
   onChange: (text: string) => void;
   fractionDigits?: number;
+  /** Lowers the keys to the smallest touch target, for a short window. */
+  isCompact?: boolean;
 }
 
-export function Keypad({ value, onChange, fractionDigits = 2 }: KeypadProps) {
+export function Keypad({ value, onChange, fractionDigits = 2, isCompact = false }: KeypadProps) {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatters();
   const styles = useStyles();
@@ -40,7 +42,7 @@ export function Keypad({ value, onChange, fractionDigits = 2 }: KeypadProps) {
               onPress={() =>
                 onChange(applyKeypadKey(value, key, { decimalSeparator, fractionDigits }))
               }
-              style={styles.key}
+              style={[styles.key, isCompact && styles.compactKey]}
             >
               {key === 'backspace' ? (
                 <Icon name="backspace-outline" />
@@ -66,4 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
+  compactKey: { minHeight: sizes.touchTarget },
 }));

@@ -5,11 +5,11 @@ import { usePlatform } from '../context/PlatformContext';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radii, spacing } from '../theme';
 import { AppText } from './AppText';
-import { createScanFilter } from './createScanFilter';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { useCameraPermission } from './useCameraPermission';
+import { useScanFilter } from './useScanFilter';
 
 export interface ScanFeedback {
   message: string;
@@ -22,6 +22,8 @@ interface ScannerViewProps {
   feedback?: ScanFeedback | null;
   /** Ignores readings but keeps tracking them, so a code still in view does not count on resuming. */
   isPaused?: boolean;
+  /** Set to false, instead of unmounting, while another screen covers this one. */
+  isCameraOn?: boolean;
   /** Wraps the notice that replaces the camera when it cannot be used. */
   renderNotice?: (notice: ReactNode) => ReactNode;
   /** Adds a button that puts the camera away. */
@@ -29,11 +31,11 @@ interface ScannerViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Mount only while its screen is focused, since it holds the camera. */
 export function ScannerView({
   onScan,
   feedback,
   isPaused = false,
+  isCameraOn = true,
   renderNotice = notice => notice,
   onHide,
   style,
@@ -43,7 +45,7 @@ export function ScannerView({
   const styles = useStyles();
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isNewScan] = useState(createScanFilter);
+  const scanFilter = useScanFilter(isCameraOn);
 
   if (permission === 'unavailable') {
     return renderNotice(<Notice icon="videocam-off-outline" message={t('scanner.unavailable')} />);
@@ -61,12 +63,12 @@ export function ScannerView({
   }
 
   function handleReading(barcode: string) {
-    if (isNewScan(barcode, Date.now()) && !isPaused) onScan(barcode);
+    if (scanFilter.acceptReading(barcode, Date.now()) && !isPaused) onScan(barcode);
   }
 
   return (
     <View style={[styles.view, style]}>
-      {permission === 'granted' && (
+      {permission === 'granted' && isCameraOn && (
         <BarcodeCamera
           onScan={handleReading}
           isTorchOn={isTorchOn}

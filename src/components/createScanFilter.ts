@@ -1,12 +1,38 @@
 /** A code must leave the camera's view for this long before it counts again. */
 const ABSENCE_DURATION_MS = 1200;
+/** The camera reports no readiness, and takes up to this long to start and focus. */
+const STARTUP_DURATION_MS = 1500;
 
-/** Returns a predicate that accepts a camera reading only when its code has just come into view. */
-export function createScanFilter(): (barcode: string, time: number) => boolean {
+export interface ScanFilter {
+  /** Records a reading, and returns true when its code has just come into view. */
+  acceptReading(barcode: string, time: number): boolean;
+  /** The camera stops. A code that is in view is assumed to stay there until `resume`. */
+  suspend(time: number): void;
+  resume(time: number): void;
+}
+
+export function createScanFilter(): ScanFilter {
   const lastSeenTimes = new Map<string, number>();
-  return (barcode, time) => {
-    const lastSeenTime = lastSeenTimes.get(barcode) ?? -Infinity;
-    lastSeenTimes.set(barcode, time);
-    return time - lastSeenTime >= ABSENCE_DURATION_MS;
+  const suspendedBarcodes = new Set<string>();
+
+  function isInView(barcode: string, time: number): boolean {
+    return time - (lastSeenTimes.get(barcode) ?? -Infinity) < ABSENCE_DURATION_MS;
+  }
+
+  return {
+    acceptReading(barcode, time) {
+      const wasInView = suspendedBarcodes.has(barcode) || isInView(barcode, time);
+      lastSeenTimes.set(barcode, time);
+      return !wasInView;
+    },
+    suspend(time) {
+      for (const barcode of lastSeenTimes.keys()) {
+        if (isInView(barcode, time)) suspendedBarcodes.add(barcode);
+      }
+    },
+    resume(time) {
+      suspendedBarcodes.forEach(barcode => lastSeenTimes.set(barcode, time + STARTUP_DURATION_MS));
+      suspendedBarcodes.clear();
+    },
   };
 }

@@ -23,6 +23,14 @@ export async function chooseBluetoothPrinter(
   await pickOption(app, name);
 }
 
+/** Posts a sale that repeats one product on `lineCount` lines, and opens it. */
+export async function openLongSale(app: TestApp, lineCount: number): Promise<void> {
+  const product = await createProduct(app.ledger);
+  const lines = Array.from({ length: lineCount }, () => buildLine(product, 1000, 100));
+  const sale = await postTrade(app.ledger, lines);
+  await app.navigate('DocumentDetail', { documentId: sale.id });
+}
+
 /** Posts a cash sale of 2 boxes at 15.00 for each name, and opens it. */
 export async function openNewSale(app: TestApp, names = ['Hex bolt M8']): Promise<LedgerDocument> {
   const lines = [];

@@ -72,6 +72,7 @@ export const checkout = {
     outcomes: { settled: 'Change', short: 'Still due', overpaid: 'Too much' },
     exact: 'Exact',
     split: 'Split payment',
+    drawerHint: 'Cash taken on this device goes here.',
     splitHint: 'Type the part that is paid this way.',
     takePart: 'Take {{amount}} and continue',
     removePart: 'Remove the part paid by {{name}}',

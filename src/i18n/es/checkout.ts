@@ -72,6 +72,7 @@ export const checkout = {
     outcomes: { settled: 'Cambio', short: 'Falta', overpaid: 'Sobra' },
     exact: 'Exacto',
     split: 'Pago dividido',
+    drawerHint: 'Aquí va el efectivo cobrado en este dispositivo.',
     splitHint: 'Escribe la parte que se paga de esta forma.',
     takePart: 'Cobrar {{amount}} y seguir',
     removePart: 'Quitar la parte pagada con {{name}}',

@@ -64,6 +64,7 @@ export const checkout = {
     outcomes: { settled: '找零', short: '还差', overpaid: '多收' },
     exact: '正好',
     split: '组合支付',
+    drawerHint: '本设备收取的现金计入此钱箱。',
     splitHint: '输入用此方式支付的金额。',
     takePart: '收 {{amount}} 并继续',
     removePart: '移除{{name}}支付的部分',

@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readReceiptLines } from '../../../dev/fakes/printouts/parseEscPos';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { getFundBalance } from '../../services/balances';
 import type { Ledger } from '../../services/ledger';
 import { findButton } from '../../testing/checkoutSteps';
 import { buildLine, createProduct, postTrade } from '../../testing/factories';
+import { chooseBluetoothPrinter } from '../../testing/printSteps';
 import { renderApp } from '../../testing/renderApp';
 
 async function seedSales(ledger: Ledger) {
@@ -55,6 +57,17 @@ test('the shared summary shows the expected cash and the difference', async () =
       /Expected\s*\$27\.00.*Difference\s*−\$1\.50/s,
     ),
   );
+});
+
+test('the printed summary shows the amount counted and the difference', async () => {
+  const app = await renderApp({ seed: seedSales });
+  await chooseBluetoothPrinter(app);
+  await app.navigate('CashCount');
+  await postCount(app.user, '25.50');
+  await app.user.press(await findButton('Print summary'));
+  await waitFor(() => expect(app.controls.getState().prints).toHaveLength(1));
+  const lines = app.controls.getState().prints.flatMap(({ bytes }) => readReceiptLines(bytes));
+  expect(lines.join('\n')).toMatch(/Counted +\$25\.50\s+Difference +-\$1\.50/);
 });
 
 test('staff without the funds permission see no figures', async () => {

@@ -15,6 +15,7 @@ import { createFundAccount } from '../../testing/factories';
 
 const MEMBER_ID = '00000000-0000-7000-8000-000000000128';
 const BANK_ID = '00000000-0000-7000-8000-0000000000ba';
+const DRAWER_ID = '00000000-0000-7000-8000-0000000000d2';
 
 function listSales({ database }: Ledger) {
   return database
@@ -52,6 +53,25 @@ test('a float of 100, a sale of 7 and 20 tendered leave Cash at 107', async () =
   await user.press(await findButton('Finish sale'));
   await screen.findByText('Change $13.00');
   expect(await getFundBalance(ledger, CASH_ACCOUNT_ID)).toBe(10_700);
+});
+
+test('a second till keeps its drawer for the next sale', async () => {
+  const { user, ledger } = await renderCheckout({
+    seed: shop => createFundAccount(shop, { id: DRAWER_ID, name: 'Till 2', kind: 'cash' }),
+  });
+  await scanWithHardware([OIL_BARCODE]);
+  await user.press(await findButton('Charge $7.00'));
+  await user.press(await findButton('Drawer'));
+  await user.press(await screen.findByRole('radio', { name: 'Till 2' }));
+  await user.press(await findButton('Finish sale'));
+  await screen.findByText('Sale saved');
+
+  await scanWithHardware([BREAD_BARCODE]);
+  await user.press(await findButton('Charge $30.00'));
+  await user.press(await findButton('Finish sale'));
+  await screen.findByText('Sale saved');
+
+  expect(await getFundBalance(ledger, DRAWER_ID)).toBe(3700);
 });
 
 test('too little cash cannot finish the sale', async () => {

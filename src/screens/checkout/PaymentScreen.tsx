@@ -1,34 +1,28 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AppText, Button, Column, Keypad, Screen, SegmentedControl } from '../../components';
+import { Button, OptionSheet, Screen } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { inputQueued } from '../../features/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../features/store';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import type { RootScreenProps } from '../../navigation/types';
 import { CartMemberSheet } from './cart/CartMemberSheet';
-import { AmountDue } from './payment/AmountDue';
-import { TakenTenders } from './payment/TakenTenders';
-import { TenderAmountCard } from './payment/TenderAmountCard';
-import { TenderSource } from './payment/TenderSource';
+import { useAmountDueLabel } from './payment/AmountDue';
+import { PaymentBody } from './payment/PaymentBody';
 import { usePayment } from './payment/usePayment';
+import { usePaymentDensity } from './payment/usePaymentDensity';
 import { HardwareScannerInput } from './scanning/HardwareScannerInput';
-
-const METHODS = ['cash', 'storedValue', 'other'] as const;
-
-/** On a shorter window the amount due shrinks and Split payment moves under the keypad. */
-const FULL_LAYOUT_HEIGHT = 780;
 
 export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>) {
   const { t } = useTranslation('checkout');
   const { formatMoney } = useFormatters();
   const dispatch = useAppDispatch();
   const isVisible = useIsVisible();
-  const isCompact = useWindowDimensions().height < FULL_LAYOUT_HEIGHT;
+  const density = usePaymentDensity();
   const payment = usePayment(() => navigation.popTo('Checkout'));
+  const amountDueLabel = useAmountDueLabel(payment);
   const { entry, outcome, isSplit, isPosting } = payment;
-  const [isFindingMember, setIsFindingMember] = useState(false);
+  const [sheet, setSheet] = useState<'member' | 'drawer' | null>(null);
   const hasQueuedInput = useAppSelector(state => state.cart.inputQueue.length > 0);
 
   // Checkout resolves a scan made here, so that the customer is never charged an outdated total.
@@ -36,7 +30,10 @@ export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>
     if (hasQueuedInput && !isPosting) navigation.popTo('Checkout');
   }, [hasQueuedInput, isPosting, navigation]);
 
-  const isAmountEditable = entry.method === 'cash' || (isSplit && entry.tender !== null);
+  const isAmountInHeader = density === 'compact';
+  const hasSeveralDrawers = entry.method === 'cash' && entry.accounts.length > 1;
+  const drawer = entry.accounts.find(({ id }) => id === entry.tender?.fundAccountId);
+  const subtitleParts = [isAmountInHeader && amountDueLabel, hasSeveralDrawers && drawer?.name];
   const finishAction = payment.isReceiptPrinted
     ? ({ icon: 'print-outline', label: t('payment.finishAndPrint') } as const)
     : ({ icon: 'checkmark', label: t('payment.finish') } as const);
@@ -44,17 +41,29 @@ export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>
     isSplit && outcome.kind === 'short'
       ? { label: t('payment.takePart', { amount: formatMoney(entry.amount) }) }
       : finishAction;
-  const splitButton = !isSplit && entry.method !== 'storedValue' && (
-    <Button variant="text" size="small" label={t('payment.split')} onPress={payment.startSplit} />
-  );
 
   return (
     <Screen
-      title={t('payment.title')}
+      title={isAmountInHeader ? formatMoney(payment.amountDue) : t('payment.title')}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       onBack={navigation.goBack}
+      actions={[
+        hasSeveralDrawers && {
+          icon: 'file-tray-outline',
+          label: t('cashCount.drawer'),
+          onPress: () => setSheet('drawer'),
+        },
+        density !== 'full' &&
+          payment.canSplit && {
+            icon: 'pie-chart-outline',
+            label: t('payment.split'),
+            onPress: payment.startSplit,
+          },
+      ]}
+      layout="fill"
       footer={
         <>
-          {isVisible && !isFindingMember && (
+          {isVisible && sheet === null && (
             <HardwareScannerInput
               onScan={barcode => dispatch(inputQueued({ kind: 'barcode', barcode }))}
             />
@@ -68,30 +77,18 @@ export function PaymentScreen({ navigation }: RootScreenProps<'CheckoutPayment'>
         </>
       }
     >
-      <AmountDue payment={payment} isCompact={isCompact} />
-      <TakenTenders />
-      <SegmentedControl
-        options={METHODS.map(value => ({ value, label: t(`payment.methods.${value}`) }))}
-        value={entry.method}
-        onChange={entry.selectMethod}
-      />
-      <TenderSource payment={payment} onFindMember={() => setIsFindingMember(true)} />
-      {isAmountEditable && <TenderAmountCard payment={payment} />}
-      {!isCompact && splitButton}
-      {isSplit && isAmountEditable && payment.amountDue === payment.total && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {t('payment.splitHint')}
-        </AppText>
+      <PaymentBody payment={payment} density={density} onFindMember={() => setSheet('member')} />
+      {sheet === 'member' && <CartMemberSheet onClose={() => setSheet(null)} />}
+      {sheet === 'drawer' && (
+        <OptionSheet
+          title={t('cashCount.drawer')}
+          subtitle={t('payment.drawerHint')}
+          options={entry.accounts.map(({ id, name }) => ({ value: id, label: name }))}
+          value={drawer?.id ?? null}
+          onChange={entry.selectAccount}
+          onClose={() => setSheet(null)}
+        />
       )}
-      {isAmountEditable && (
-        <Column justify="flex-end" style={styles.keypad}>
-          <Keypad value={entry.keypadText} onChange={entry.typeAmount} />
-        </Column>
-      )}
-      {isCompact && splitButton}
-      {isFindingMember && <CartMemberSheet onClose={() => setIsFindingMember(false)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ keypad: { flexGrow: 1 } });

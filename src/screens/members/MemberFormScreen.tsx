@@ -23,7 +23,7 @@ async function getInitialFields(
 ): Promise<MemberFields> {
   if (memberId) return getMemberCard(ledger, memberId);
   const cardNumber = await suggestCardNumber(ledger);
-  return { cardNumber, name: '', phone: null, discountRate: toDiscountRate(0) };
+  return { cardNumber, name: '', phone: null, partyId: null, discountRate: toDiscountRate(0) };
 }
 
 export function MemberFormScreen({ navigation, route }: RootScreenProps<'MemberForm'>) {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getMemberBalance } from '../../services/balances';
 import { findMember } from '../../services/members/memberQueries';
 import { createFundedMember, findButton } from '../../testing/checkoutSteps';
-import { createMember } from '../../testing/factories';
+import { createMember, createParty } from '../../testing/factories';
 import { createSignedInApp, renderApp } from '../../testing/renderApp';
 
 async function renderMembers() {
@@ -33,6 +33,19 @@ test('a card number in use is refused beside its field', async () => {
   await user.paste(await screen.findByLabelText('Card number'), '000129');
   await user.press(await findButton('Save member'));
   expect(await screen.findByText('Tom already has this number.')).toBeOnTheScreen();
+});
+
+test('a member can be linked to a customer', async () => {
+  const { user, ledger, navigate, member } = await renderMembers();
+  const customer = await createParty(ledger, { name: 'Riverside Café' });
+  await navigate('MemberForm', { memberId: member.id });
+  await user.press(await findButton('Customer: None'));
+  await user.press(await screen.findByText('Riverside Café'));
+  await findButton('Customer: Riverside Café');
+  await user.press(await findButton('Save member'));
+
+  await findButton(/Tom/);
+  expect(await findMember(ledger, '000128')).toMatchObject({ partyId: customer.id });
 });
 
 test('scanning a card opens its member with their history', async () => {

@@ -6,7 +6,7 @@ import { DomainError } from '../../domain/errors';
 import type { PrintJobState } from '../../features/printQueueSlice';
 
 /** The server's limit. */
-const MAX_STRIP_COUNT = 16;
+export const MAX_CLOUD_STRIP_COUNT = 16;
 const UPLOAD_TIMEOUT_MS = 30_000;
 
 function convertJobState({ status, fault }: Schemas['PrintJobState']): PrintJobState {
@@ -29,7 +29,6 @@ export async function submitCloudJob(
   printerId: string,
   pngs: Uint8Array[],
 ): Promise<PrintJobState> {
-  if (pngs.length > MAX_STRIP_COUNT) throw new DomainError('printing.tooLongForCloud');
   const body = { id, printerId, strips: pngs.map(png => Buffer.from(png).toString('base64')) };
   try {
     return convertJobState(await api.post('/print/jobs', { body, timeout: UPLOAD_TIMEOUT_MS }));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getFakePrintState } from '../../../dev/api/routes/printRoutes';
-import { openNewSale, pressButton } from '../../testing/printSteps';
+import { openLongSale, openNewSale, pressButton } from '../../testing/printSteps';
 import { renderApp } from '../../testing/renderApp';
 
 async function openAddSheet() {
@@ -53,6 +53,14 @@ test('a cloud print offline keeps the job with Retry', async () => {
   app.controls.setState({ isOnline: false });
   await pressButton(app, 'Print');
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a receipt of 321 lines is refused before anything is drawn', async () => {
+  const app = await addCloudPrinter();
+  await openLongSale(app, 321);
+  await pressButton(app, 'Print');
+  await screen.findByText('This is too long for a cloud printer. Share it as a PDF.');
+  expect(app.controls.getState().capturedTexts).toEqual([]);
 });
 
 test('a printer removed on another phone fails the job with that reason', async () => {

@@ -27,6 +27,10 @@ function splitRows({ table }: PrintLayout): string[][][] {
   return table.rows.length === 0 ? [[]] : splitIntoChunks(table.rows, ROWS_PER_IMAGE);
 }
 
+export function countReceiptStrips(layout: PrintLayout): number {
+  return splitRows(layout).length;
+}
+
 /** Resolves PNG strips that make one receipt when they are printed one under the other. */
 export async function drawReceiptStrips(
   capture: CaptureDrawing,

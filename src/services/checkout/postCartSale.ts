@@ -6,6 +6,8 @@ import type { Money } from '../../domain/units';
 import { getDocuments } from '../documents/getDocuments';
 import { postDocument } from '../documents/postDocument';
 import type { Ledger } from '../ledger';
+import { findLinkedCustomer } from '../members/findLinkedCustomer';
+import { getRecord } from '../records/getRecords';
 
 export interface CartSaleInput {
   cart: Cart;
@@ -23,12 +25,15 @@ export async function postCartSale(
   const { id, lines, memberId } = cart;
   const { total } = calculateTotals(lines, discount, isTaxInclusive);
   const { payments, cashAmount, change } = settleTenders(total, [...cart.tenders, finalTender]);
+  const member = memberId === null ? null : await getRecord(ledger, 'members', memberId);
+  const customer = await findLinkedCustomer(ledger, member?.partyId ?? null);
   const sale = await postDocument(ledger, {
     id,
     type: 'sale',
     source: 'pos',
     lines,
     memberId,
+    partyId: customer?.id,
     discount,
     isTaxInclusive,
     payments,

@@ -8,7 +8,10 @@ import { findMembersByCardNumber } from './memberQueries';
 
 const ISSUED_NUMBER_LENGTH = 6;
 
-export type MemberFields = Pick<Member, 'cardNumber' | 'name' | 'phone' | 'discountRate'>;
+export type MemberFields = Pick<
+  Member,
+  'cardNumber' | 'name' | 'phone' | 'discountRate' | 'partyId'
+>;
 
 /** Checkout reads cards and goods with one scanner, so a number must not be either already. */
 async function requireUnusedCardNumber(ledger: Ledger, cardNumber: string, memberId: string) {
@@ -23,7 +26,7 @@ async function requireUnusedCardNumber(ledger: Ledger, cardNumber: string, membe
 export function createMember(ledger: Ledger, id: string, fields: MemberFields): Promise<void> {
   return runInTransaction(ledger, async transaction => {
     await requireUnusedCardNumber(transaction, fields.cardNumber, id);
-    const member = { id, ...fields, partyId: null, isArchived: false, isDeleted: false };
+    const member = { id, ...fields, isArchived: false, isDeleted: false };
     await saveRecords(transaction, 'members', [member]);
   });
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, EmptyState, ListRow, Notice, RowGroup } from '../../../components';
+import { Button, EmptyState, ListRow, Notice, RowGroup } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { usePermission } from '../../../hooks/usePermission';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
@@ -75,15 +75,10 @@ function OtherAccountSource({ payment: { entry } }: Pick<TenderSourceProps, 'pay
   );
 }
 
-/** The card, account or drawer that the selected method uses. */
+/** The card or account that the selected method uses. The drawer is chosen in the header. */
 export function TenderSource({ payment, onFindMember }: TenderSourceProps) {
-  const { method, accounts, tender, selectAccount } = payment.entry;
+  const { method } = payment.entry;
   if (method === 'storedValue')
     return <StoredValueSource payment={payment} onFindMember={onFindMember} />;
-  if (method === 'other') return <OtherAccountSource payment={payment} />;
-  if (accounts.length < 2) return null;
-  const options = accounts.map(account => ({ value: account.id, label: account.name }));
-  return (
-    <ChipGroup options={options} value={tender?.fundAccountId ?? null} onChange={selectAccount} />
-  );
+  return method === 'other' ? <OtherAccountSource payment={payment} /> : null;
 }

@@ -25,6 +25,7 @@ export interface Payment {
   /** What the entered tender would leave. */
   outcome: TenderOutcome;
   isSplit: boolean;
+  canSplit: boolean;
   /** The card has been refused for the entered amount. */
   isBalanceRefused: boolean;
   canSubmit: boolean;
@@ -87,6 +88,7 @@ export function usePayment(onCompleted: () => void): Payment {
     entry,
     outcome,
     isSplit,
+    canSplit: !isSplit && method !== 'storedValue',
     isBalanceRefused: isBalanceShort && refusedAmount === amount,
     canSubmit:
       isMemberLoaded &&

@@ -41,11 +41,12 @@ export function CartScanner({ isCovered }: { isCovered: boolean }) {
 
   return (
     <View>
-      {isCameraShown && isVisible && (
+      {isCameraShown && (
         <ScannerView
           onScan={queueBarcode}
           feedback={feedback}
           isPaused={!isListening}
+          isCameraOn={isVisible}
           renderNotice={renderNotice}
           onHide={toggleCamera}
         />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -21,6 +21,7 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { Ledger } from '../../../services/ledger';
 import type { MemberFields } from '../../../services/members/saveMember';
+import { MemberCustomerField } from './MemberCustomerField';
 
 interface MemberFormProps {
   title: string;
@@ -52,6 +53,7 @@ export function MemberForm({
       z.object({
         name: fields.name,
         phone: fields.phone,
+        partyId: z.string().nullable(),
         cardNumber: fields.barcode.pipe(z.string('members.cardNumberRequired')),
         discountRate: fields.optionalRate.transform(rateOff => toDiscountRate(rateOff ?? 0)),
       }),
@@ -60,6 +62,7 @@ export function MemberForm({
       name: initialFields.name,
       phone: initialFields.phone ?? '',
       cardNumber: initialFields.cardNumber,
+      partyId: initialFields.partyId,
       discountRate: formatters.formatRateInput(toRateOff(initialFields.discountRate) || null),
     },
   });
@@ -135,6 +138,13 @@ export function MemberForm({
         hint={t('form.discountHint')}
         placeholder="0"
         suffix={t('form.discountSuffix')}
+      />
+      <Controller
+        control={control}
+        name="partyId"
+        render={({ field }) => (
+          <MemberCustomerField partyId={field.value} onChange={field.onChange} />
+        )}
       />
       <ScannerSheet
         isVisible={isScanning}

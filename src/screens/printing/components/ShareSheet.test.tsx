@@ -1,5 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
-import { openNewSale, pressButton } from '../../../testing/printSteps';
+import { screen, waitFor } from '@testing-library/react-native';
+import { openLongSale, openNewSale, pressButton } from '../../../testing/printSteps';
 import { renderApp } from '../../../testing/renderApp';
 
 async function shareSale(action: string, names?: string[]) {
@@ -23,6 +23,15 @@ test('a long document is shared as numbered images with every line and one total
   expect(fileNames).toEqual([`Sale-${number}-1.png`, `Sale-${number}-2.png`]);
   expect(capturedTexts.join('').match(/Product \d+\./g)).toEqual(names);
   expect(capturedTexts.map(text => text.includes('Total'))).toEqual([false, true]);
+});
+
+test('a document of 601 lines is refused as images, not truncated', async () => {
+  const app = await renderApp();
+  await openLongSale(app, 601);
+  await pressButton(app, 'Share');
+  await pressButton(app, 'Share as image');
+  await screen.findByText('Images hold up to 600 lines. Share this one as a PDF.');
+  expect(app.controls.getState().shares).toEqual([]);
 });
 
 test('a document is shared as an A4 PDF', async () => {

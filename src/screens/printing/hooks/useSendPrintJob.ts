@@ -16,9 +16,9 @@ import {
 } from '../../../printing/encodeEscPos';
 import { encodeTspl } from '../../../printing/encodeTspl';
 import { isReceiptFormat, RECEIPT_PAPERS } from '../../../printing/papers';
-import { submitCloudJob } from '../cloudJobs';
+import { MAX_CLOUD_STRIP_COUNT, submitCloudJob } from '../cloudJobs';
 import { useCapture } from '../components/CaptureProvider';
-import { drawLabels, drawReceiptStrips } from '../drawings';
+import { countReceiptStrips, drawLabels, drawReceiptStrips } from '../drawings';
 import { usePrintLoaders } from './usePrintLoaders';
 
 /** Returns a function that sends a job to the printer now chosen, and resolves its next state. */
@@ -49,7 +49,10 @@ export function useSendPrintJob(): (job: PrintJob) => Promise<PrintJobState> {
     const printer = printersByRole[getPrinterRole(job)];
     if (!printer) throw new DomainError('printing.noPrinter');
     if (printer.kind === 'cloud' && !('labels' in job.source)) {
-      const strips = await drawReceiptStrips(capture, await loadLayout(job.source), receiptFormat);
+      const layout = await loadLayout(job.source);
+      if (countReceiptStrips(layout) > MAX_CLOUD_STRIP_COUNT)
+        throw new DomainError('printing.tooLongForCloud');
+      const strips = await drawReceiptStrips(capture, layout, receiptFormat);
       return submitCloudJob(api, job.id, printer.address, strips);
     }
     if ((await permissions.check('bluetooth')) !== 'granted')
