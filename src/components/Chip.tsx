@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Leaves part of the previous chip in view, to show that the row scrolls back. */
+const SELECTED_CHIP_INSET = 120;
 
 export interface Option<Value extends string> {
   value: Value;
@@ -18,6 +21,7 @@ interface ChipProps {
   icon?: IconName;
   isFlexible?: boolean;
   accessibilityLabel?: string;
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function Chip({
@@ -27,6 +31,7 @@ export function Chip({
   icon,
   isFlexible,
   accessibilityLabel,
+  onLayout,
 }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
@@ -35,6 +40,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.touchArea, isFlexible && styles.flexible]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
@@ -51,13 +57,22 @@ interface ChipRowProps {
   children: ReactNode;
   /** Wraps onto further lines. By default the row scrolls from one screen edge to the other. */
   isWrapped?: boolean;
+  /** The x position of the selected chip, which the row scrolls into view. */
+  selectedOffset?: number;
 }
 
-export function ChipRow({ children, isWrapped = false }: ChipRowProps) {
+export function ChipRow({ children, isWrapped = false, selectedOffset }: ChipRowProps) {
   const styles = useStyles();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
+
   if (isWrapped) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -82,14 +97,21 @@ export function ChipGroup<Value extends string>({
   onChange,
   isWrapped,
 }: ChipGroupProps<Value>) {
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
   return (
-    <ChipRow isWrapped={isWrapped}>
+    <ChipRow
+      isWrapped={isWrapped}
+      selectedOffset={value === null ? undefined : offsetsByValue[value]}
+    >
       {options.map(option => (
         <Chip
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByValue(offsets => ({ ...offsets, [option.value]: layout.x }))
+          }
         />
       ))}
     </ChipRow>

@@ -11,6 +11,7 @@ export { Chip, ChipGroup, ChipRow, type Option } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
+export { DateRangeChip } from './DateRangeChip';
 export { DateRangeSheet } from './DateRangeSheet';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
@@ -23,6 +24,7 @@ export {
   FormTextField,
   FormUnitField,
 } from './FormFields';
+export { HeadlineCard, type Statistic } from './HeadlineCard';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
@@ -33,7 +35,7 @@ export { runAfterDismissal } from './modalDismissal';
 export { Notice } from './Notice';
 export { NumberField } from './NumberField';
 export { OptionSheet, type SheetOption } from './OptionSheet';
-
+export { PendingScreen } from './PendingScreen';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';

@@ -1,8 +1,8 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
-/** The height of the home bar, or 0 while the keyboard covers it. */
+/** The height of the home bar, less the part that the keyboard covers. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return useIsKeyboardVisible() ? 0 : bottom;
+  return Math.max(bottom - useKeyboardHeight(), 0);
 }

@@ -1,14 +1,8 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
-function subscribeToKeyboard(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
+/** With a scanner gun or a hardware keyboard, iOS reports its shortcut bar as the keyboard. */
+const MAX_SHORTCUT_BAR_HEIGHT = 100;
 
 export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return useKeyboardHeight() > MAX_SHORTCUT_BAR_HEIGHT;
 }

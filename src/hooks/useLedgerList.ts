@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Ledger } from '../services/ledger';
 import { useLedgerInfiniteQuery } from './useLedgerQuery';
 
-const PAGE_SIZE = 40;
+const DEFAULT_PAGE_SIZE = 40;
 
 export interface LedgerList<Item> {
   /** Undefined while the first page loads. */
@@ -15,13 +15,14 @@ export interface LedgerList<Item> {
 export function useLedgerList<Item>(
   key: QueryKey,
   readPage: (ledger: Ledger, offset: number, limit: number) => Promise<Item[]>,
+  pageSize = DEFAULT_PAGE_SIZE,
 ): LedgerList<Item> {
   const query = useLedgerInfiniteQuery(
     key,
-    (ledger, offset: number) => readPage(ledger, offset, PAGE_SIZE),
+    (ledger, offset: number) => readPage(ledger, offset, pageSize),
     {
       initialCursor: 0,
-      getNextCursor: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
+      getNextCursor: (page, pages) => (page.length < pageSize ? null : pages.length * pageSize),
       shouldKeepPreviousData: true,
     },
   );

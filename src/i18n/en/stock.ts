@@ -110,6 +110,8 @@ export const stock = {
     noProductsMessage: 'Add products under Goods, then price them here.',
   },
   errors: {
+    countFull:
+      'This count is full at {{limit}} products. Review and post it, then start another for the rest.',
     duplicateLevel: 'You already have a level with this name.',
     builtInLevel: "The retail and wholesale levels can't be deleted.",
   },

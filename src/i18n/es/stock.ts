@@ -111,6 +111,8 @@ export const stock = {
     noProductsMessage: 'Añade productos y luego fija aquí sus precios.',
   },
   errors: {
+    countFull:
+      'Este recuento llegó a su límite de {{limit}} productos. Revísalo, regístralo y empieza otro con el resto.',
     duplicateLevel: 'Ya tienes un nivel con este nombre.',
     builtInLevel: 'Los niveles minorista y mayorista no se pueden eliminar.',
   },

@@ -100,6 +100,7 @@ export const stock = {
     noProductsMessage: '先添加商品，再来定价。',
   },
   errors: {
+    countFull: '本次盘点已达 {{limit}} 种商品的上限。请先核对并入账，再新建盘点继续。',
     duplicateLevel: '已有同名价格等级。',
     builtInLevel: '零售和批发等级不能删除。',
   },

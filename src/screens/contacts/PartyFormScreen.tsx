@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormTextField, Screen } from '../../components';
+import { Button, FormTextField, PendingScreen, Screen } from '../../components';
 import type { PartyKind } from '../../domain/masterRecords';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../navigation/types';
 import { getPartyFormData, type PartyFormData } from '../../services/parties/getPartyFormData';
-import { PendingScreen } from './components/PendingScreen';
 import { CreditFields } from './form/CreditFields';
 import { PartyRemoval } from './form/PartyRemoval';
 import { PriceLevelFields } from './form/PriceLevelFields';

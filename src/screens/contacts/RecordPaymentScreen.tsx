@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormNumberField, Screen, SegmentedControl, SummaryRow } from '../../components';
+import {
+  Button,
+  FormNumberField,
+  PendingScreen,
+  Screen,
+  SegmentedControl,
+  SummaryRow,
+} from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -7,7 +14,6 @@ import type { RootScreenProps } from '../../navigation/types';
 import { getPaymentBasis, type PaymentBasis } from '../../services/parties/getPaymentBasis';
 import { FormFundAccountField } from '../funds/components/FundAccountPicker';
 import { CorrectionNotice, DateAndNoteFields } from '../funds/components/MoneyFormParts';
-import { PendingScreen } from './components/PendingScreen';
 import { getBalanceStatus } from './getBalanceStatus';
 import { PaymentParty } from './payment/PaymentParty';
 import { PaymentTargetField } from './payment/PaymentTargetField';

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { shiftBusinessDate } from '../../domain/businessDate';
 import type { Party } from '../../domain/masterRecords';
 import { getToday } from '../../services/ledger';
+import { updateShopSettings } from '../../services/shop/shopSettings';
 import { pressButton } from '../../testing/editorSteps';
 import { createParty, postMoney } from '../../testing/factories';
 import { postOnAccount } from '../../testing/postOnAccount';
@@ -107,4 +108,40 @@ test('a statement longer than one page of the list is shared whole, on several i
   const { capturedTexts } = controls.getState();
   expect(capturedTexts).toHaveLength(3);
   expect(capturedTexts.join('\n').match(/SO-\d{8}-\d{3}/g)).toHaveLength(45);
+});
+
+test('the shared PDF lists the unpaid documents', async () => {
+  const { user, controls, postSale, openStatement } = await createCustomerApp();
+  const sale = await postSale(4000);
+  await openStatement();
+
+  await pressButton(user, 'Share');
+  await pressButton(user, 'Share as PDF');
+
+  await waitFor(() => expect(controls.getState().shares).toHaveLength(1));
+  expect(controls.getState().pdfs[0]?.html).toContain(sale.number);
+});
+
+test("markup in a customer's name stays text in the PDF", async () => {
+  const { user, controls, openStatement } = await createCustomerApp({ name: '<b>Ana</b>' });
+  await openStatement();
+
+  await pressButton(user, 'Share');
+  await pressButton(user, 'Share as PDF');
+
+  await waitFor(() => expect(controls.getState().pdfs).toHaveLength(1));
+  expect(controls.getState().pdfs[0]?.html).toContain('&lt;b&gt;Ana&lt;/b&gt;');
+});
+
+test('in the A4 format, Print sends the statement to the system dialog', async () => {
+  const { user, ledger, controls, postSale, openStatement } = await createCustomerApp();
+  await updateShopSettings(ledger, { printFormat: 'A4' });
+  const sale = await postSale(4000);
+  await openStatement();
+
+  await pressButton(user, 'Share');
+  await pressButton(user, 'Print');
+
+  await waitFor(() => expect(controls.getState().systemPrints).toHaveLength(1));
+  expect(controls.getState().pdfs[0]?.html).toContain(sale.number);
 });

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Screen } from '../../components';
+import { Button, PendingScreen, Row, Screen } from '../../components';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import { getStatement, type StatementPeriod } from '../../services/parties/getStatement';
-import { PendingScreen } from './components/PendingScreen';
 import { ShareStatementButton } from './statement/ShareStatementButton';
 import { StatementBody } from './statement/StatementBody';
 import { useCallParty } from './useCallParty';

@@ -7,6 +7,7 @@ import {
   Button,
   FormNumberField,
   FormTextField,
+  PendingScreen,
   Screen,
   SegmentedControl,
   useFieldSchemas,
@@ -24,7 +25,6 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '../../navigation/types';
 import { saveFundAccount } from '../../services/funds/saveFundAccount';
 import { getRecord } from '../../services/records/getRecords';
-import { PendingScreen } from '../contacts/components/PendingScreen';
 import { ArchiveAccountButton } from './components/ArchiveAccountButton';
 import { FundsGate } from './components/FundsGate';
 

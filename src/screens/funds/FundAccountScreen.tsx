@@ -1,15 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, Row, Screen, SectionTitle, SummaryRow } from '../../components';
+import {
+  Column,
+  DateRangeChip,
+  Divider,
+  HeadlineCard,
+  PendingScreen,
+  Row,
+  Screen,
+  SectionTitle,
+  SummaryRow,
+} from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import type { DateRange } from '../../domain/businessDate';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
 import { getFundLedger, type FundLedger } from '../../services/funds/fundLedger';
-import { DateRangeChip } from '../contacts/components/DateRangeChip';
-import { PendingScreen } from '../contacts/components/PendingScreen';
-import { HeadlineCard } from '../reports/components/HeadlineCard';
 import { FundActions } from './components/FundActions';
 import { FundEntryList } from './components/FundEntryList';
 import { FundsGate } from './components/FundsGate';
@@ -40,6 +48,7 @@ function AccountLedger({ fundAccountId }: { fundAccountId: string }) {
   const { t } = useTranslation(['funds', 'common']);
   const { formatMoney } = useFormatters();
   const navigation = useRootNavigation();
+  const today = useToday();
   const [range, setRange] = useState<DateRange | null>(null);
   const query = useLedgerQuery(
     ['fundLedger', fundAccountId, range],
@@ -80,7 +89,7 @@ function AccountLedger({ fundAccountId }: { fundAccountId: string }) {
               <Column isFlexible>
                 <SectionTitle title={t('ledger.activity')} />
               </Column>
-              <DateRangeChip value={range} onChange={setRange} />
+              <DateRangeChip value={range} today={today} onChange={setRange} />
             </Row>
           </>
         }

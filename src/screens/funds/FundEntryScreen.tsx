@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormNumberField, FormTextField, Notice, Screen } from '../../components';
+import {
+  Button,
+  FormNumberField,
+  FormTextField,
+  Notice,
+  PendingScreen,
+  Screen,
+} from '../../components';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../navigation/types';
 import { getDocument } from '../../services/documents/getDocuments';
-import { PendingScreen } from '../contacts/components/PendingScreen';
 import { CategorySuggestions } from './components/CategorySuggestions';
 import { FormFundAccountField } from './components/FundAccountPicker';
 import { FundsGate } from './components/FundsGate';

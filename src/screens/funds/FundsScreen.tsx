@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  HeadlineCard,
   ListRow,
   QueryState,
   Row,
@@ -13,7 +14,6 @@ import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getFundsOverview, type FundsOverview } from '../../services/funds/getFundsOverview';
 import type { FundAccountSummary } from '../../services/funds/listFundAccounts';
-import { HeadlineCard } from '../reports/components/HeadlineCard';
 import { FundAccountTile } from './components/FundAccountTile';
 import { FundActions } from './components/FundActions';
 import { FundsGate } from './components/FundsGate';

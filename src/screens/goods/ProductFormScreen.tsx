@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, QueryState, Screen } from '../../components';
+import { Button, PendingScreen, Screen } from '../../components';
 import { useToast } from '../../context/ToastContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -48,9 +48,5 @@ export function ProductFormScreen({ route, navigation }: RootScreenProps<'Produc
   const title = productId ? t('form.editTitle') : t('form.newTitle');
   if (query.data)
     return <LoadedProductForm title={title} data={query.data} prefill={{ barcode }} />;
-  return (
-    <Screen title={title} onClose={navigation.goBack}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} onClose={navigation.goBack} />;
 }

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, Screen } from '../../components';
+import { CardList, HeadlineCard, Screen } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { usePermission } from '../../hooks/usePermission';
 import type { RootScreenProps } from '../../navigation/types';
 import { listDebtors } from '../../services/planning/debtReminders';
-import { HeadlineCard } from '../reports/components/HeadlineCard';
 import { DayCountControl } from './components/DayCountControl';
 import { DebtorRow } from './components/DebtorRow';
 import { useSendReminder } from './useSendReminder';

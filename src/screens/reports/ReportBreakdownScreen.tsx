@@ -1,5 +1,5 @@
 import { CardList, Screen } from '../../components';
-import { useLedgerInfiniteQuery } from '../../hooks/useLedgerQuery';
+import { useLedgerList } from '../../hooks/useLedgerList';
 import { useShareCsv } from '../../hooks/useShareCsv';
 import type { RootScreenProps } from '../../navigation/types';
 import { getBreakdown } from './breakdowns';
@@ -17,14 +17,10 @@ export function ReportBreakdownScreen({ navigation, route }: RootScreenProps<'Re
   const { t, todayRange } = context;
   const shareCsv = useShareCsv();
   const breakdown = getBreakdown(name);
-  const query = useLedgerInfiniteQuery(
+  const list = useLedgerList(
     ['reportBreakdown', name, scope],
-    (ledger, offset: number) => breakdown.listRows(ledger, scope, { offset, limit: PAGE_SIZE }),
-    {
-      initialCursor: 0,
-      getNextCursor: (lastPage, pages) =>
-        lastPage.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE,
-    },
+    (ledger, offset, limit) => breakdown.listRows(ledger, scope, { offset, limit }),
+    PAGE_SIZE,
   );
 
   return (
@@ -42,8 +38,7 @@ export function ReportBreakdownScreen({ navigation, route }: RootScreenProps<'Re
       ]}
     >
       <CardList
-        query={query}
-        items={query.data?.pages.flat()}
+        {...list}
         getKey={(_row, index) => String(index)}
         renderItem={row => <BreakdownRow description={breakdown.describeRow(row, context)} />}
         empty={{

@@ -1,12 +1,10 @@
-import { CardList, ListRow, Screen } from '../../components';
-import { useLedgerInfiniteQuery } from '../../hooks/useLedgerQuery';
+import { CardList, HeadlineCard, ListRow, Screen } from '../../components';
+import { useLedgerPages } from '../../hooks/useLedgerPages';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Figure } from '../../services/reports/figureSources';
 import { listFigureEntries } from '../../services/reports/listFigureEntries';
 import type { FigureCursor, FigureEntry } from '../../services/reports/listFigureEntries';
-
 import { useDocumentLabels } from '../documents/useDocumentLabels';
-import { HeadlineCard } from './components/HeadlineCard';
 import { useReportContext } from './useReportContext';
 import { useScopeLabel } from './useScopeLabel';
 
@@ -35,12 +33,10 @@ export function ReportFigureScreen({ navigation, route }: RootScreenProps<'Repor
   const { figure, scope, title } = route.params;
   const { t, formatMoney, formatRelativeDate, formatSignedQuantity } = useReportContext(scope);
   const { getTitle } = useDocumentLabels();
-  const query = useLedgerInfiniteQuery(
+  const { query, entries } = useLedgerPages(
     ['reportFigure', figure, scope],
     (ledger, cursor: FigureCursor | null) => listFigureEntries(ledger, figure, scope, cursor),
-    { initialCursor: null, getNextCursor: page => page.nextCursor },
   );
-  const entries = query.data?.pages.flatMap(page => page.entries);
   const total = entries?.[0]?.runningTotal;
 
   function formatAmount(amount: number): string {

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createId } from '../../domain/ids';
+import { MAX_LINE_COUNT } from '../../domain/limits';
 import { getStockQuantity } from '../../services/balances';
 import { buildLine, createProduct, createStore, postTrade } from '../../testing/factories';
 import { createSignedInApp } from '../../testing/renderApp';
@@ -108,4 +110,28 @@ test('discarding the count leaves nothing to review', async () => {
   await press('Discard');
 
   expect(await screen.findByRole('button', { name: 'Review', disabled: true })).toBeOnTheScreen();
+});
+
+test('a full count refuses another product and says how to go on', async () => {
+  const app = await createSignedInApp();
+  await createProduct(app.ledger, { name: 'Olive oil' });
+  const lines = Array.from({ length: MAX_LINE_COUNT }, () => ({
+    productId: createId(),
+    quantity: 1000,
+    countedLedgerTime: 1,
+  }));
+  const draftsByStore = { [app.ledger.actor.storeId]: { documentId: createId(), lines } };
+  await app.services.keyValueStorage.setItem(
+    `persist:shop:${app.session.shop.id}:stocktake`,
+    JSON.stringify({ draftsByStore: JSON.stringify(draftsByStore) }),
+  );
+  await app.start();
+  await app.navigate('Stocktake');
+
+  await app.user.press(await screen.findByRole('button', { name: /Olive oil/ }));
+  await app.user.paste(await screen.findByLabelText('Counted quantity'), '3');
+  await app.user.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(await screen.findAllByText(/^This count is full at 2,000 products/)).toHaveLength(2);
+  expect(screen.getByRole('tab', { name: 'Counted 2,000' })).toBeOnTheScreen();
 });

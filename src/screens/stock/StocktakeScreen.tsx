@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmSheet,
+  Notice,
   RowGroup,
   Screen,
   SegmentedControl,
   SwitchRow,
 } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
+import { MAX_LINE_COUNT } from '../../domain/limits';
 import { QUANTITY_SCALE } from '../../domain/units';
 import { useLedger } from '../../hooks/useLedger';
 import type { RootScreenProps } from '../../navigation/types';
@@ -24,7 +26,7 @@ export function StocktakeScreen({ navigation }: RootScreenProps<'Stocktake'>) {
   const { formatCount } = useFormatters();
   const { actor } = useLedger();
   const [storeId, setStoreId] = useState(actor.storeId);
-  const { lines, countProduct, clearDraft } = useStocktakeDraft(storeId);
+  const { lines, isFull, countProduct, clearDraft } = useStocktakeDraft(storeId);
   const [view, setView] = useState<'all' | 'counted'>('all');
   const [isTallying, setIsTallying] = useState(false);
   const [openProduct, setOpenProduct] = useState<StockedProduct | null>(null);
@@ -87,6 +89,12 @@ export function StocktakeScreen({ navigation }: RootScreenProps<'Stocktake'>) {
       }
     >
       {scanner}
+      {isFull && (
+        <Notice
+          tone="warning"
+          message={t('errors.countFull', { limit: formatCount(MAX_LINE_COUNT) })}
+        />
+      )}
       <CountList
         storeId={storeId}
         lines={lines}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, ListRow, PickerField, RowGroup, Sheet } from '../../../components';
+import type { LedgerCursor } from '../../../domain/runningTotal';
+import { useLedgerPages } from '../../../hooks/useLedgerPages';
 import type { PaymentTarget } from '../../../services/parties/getPaymentBasis';
 import { listUnpaidItems } from '../../../services/parties/statementEntries';
 import { UnpaidRow } from '../statement/UnpaidRow';
-import { useLedgerPages } from '../useLedgerPages';
 
 interface PaymentTargetFieldProps {
   partyId: string;
@@ -20,8 +21,9 @@ function TargetSheet({
   onClose,
 }: PaymentTargetFieldProps & { onClose: () => void }) {
   const { t } = useTranslation('contacts');
-  const { query, entries } = useLedgerPages(['unpaidItems', partyId, null], (ledger, cursor) =>
-    listUnpaidItems(ledger, partyId, null, cursor),
+  const { query, entries } = useLedgerPages(
+    ['unpaidItems', partyId, null],
+    (ledger, cursor: LedgerCursor | null) => listUnpaidItems(ledger, partyId, null, cursor),
   );
 
   function selectTarget(target: PaymentTarget | null) {

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardList, ListRow, Notice, SummaryRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
+import type { LedgerCursor } from '../../../domain/runningTotal';
 import type { WithRunningTotal } from '../../../domain/runningTotal';
 import type { Money } from '../../../domain/units';
+import { useLedgerPages } from '../../../hooks/useLedgerPages';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Statement } from '../../../services/parties/getStatement';
 import {
@@ -11,7 +13,6 @@ import {
   type StatementEntry,
 } from '../../../services/parties/statementEntries';
 import type { ColorName } from '../../../theme';
-import { useLedgerPages } from '../useLedgerPages';
 import { describeEntry } from './describeEntry';
 
 function getAmountColor(amount: Money): ColorName {
@@ -50,7 +51,7 @@ export function ActivityList({ statement, header, footer }: ActivityListProps) {
   const { formatMoney, formatDate } = useFormatters();
   const { query, entries } = useLedgerPages(
     ['statementEntries', party.id, range, broughtForward],
-    (ledger, cursor) => listStatementEntries(ledger, statement, cursor),
+    (ledger, cursor: LedgerCursor | null) => listStatementEntries(ledger, statement, cursor),
   );
   return (
     <CardList

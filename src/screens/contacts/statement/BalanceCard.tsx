@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Divider, SummaryRow } from '../../../components';
+import { Divider, HeadlineCard, SummaryRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { Statement } from '../../../services/parties/getStatement';
 import type { Tone } from '../../../theme';
-import { HeadlineCard } from '../../reports/components/HeadlineCard';
 import { getBalanceStatus } from '../getBalanceStatus';
 import { AgeingBar } from './AgeingBar';
 

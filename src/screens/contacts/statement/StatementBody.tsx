@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, Row, SegmentedControl } from '../../../components';
+import { DateRangeChip, Notice, Row, SegmentedControl } from '../../../components';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
+import { useToday } from '../../../hooks/useToday';
 import type { Statement, StatementPeriod } from '../../../services/parties/getStatement';
 import { restoreParty } from '../../../services/parties/saveParty';
-import { DateRangeChip } from '../components/DateRangeChip';
 import { ActivityList } from './ActivityList';
 import { BalanceCard } from './BalanceCard';
 import { StatementFooter } from './StatementFooter';
@@ -25,6 +25,7 @@ export function StatementBody({ statement, period, onPeriodChange }: StatementBo
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     party.balance > 0 ? 'unpaid' : 'activity',
   );
+  const today = useToday();
   const restoration = useLedgerMutation(restoreParty);
   // The default period covers every open document, so for the unpaid ones it is all dates.
   const isAllDates = period === 'all' || (period === 'default' && view === 'unpaid');
@@ -49,7 +50,11 @@ export function StatementBody({ statement, period, onPeriodChange }: StatementBo
             onChange={setView}
           />
         </View>
-        <DateRangeChip value={range} onChange={value => onPeriodChange(value ?? 'all')} />
+        <DateRangeChip
+          value={range}
+          today={today}
+          onChange={value => onPeriodChange(value ?? 'all')}
+        />
       </Row>
     </>
   );

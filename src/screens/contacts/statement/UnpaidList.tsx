@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { CardList, Notice } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { DateRange } from '../../../domain/businessDate';
+import type { LedgerCursor } from '../../../domain/runningTotal';
+import { useLedgerPages } from '../../../hooks/useLedgerPages';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { PartySummary } from '../../../services/parties/partyQueries';
 import { listUnpaidItems, type UnpaidItem } from '../../../services/parties/statementEntries';
-import { useLedgerPages } from '../useLedgerPages';
 import { UnpaidRow } from './UnpaidRow';
 
 interface UnpaidListProps {
@@ -21,8 +22,9 @@ export function UnpaidList({ party, range, header, footer }: UnpaidListProps) {
   const { t } = useTranslation('contacts');
   const { formatMoney } = useFormatters();
   const navigation = useRootNavigation();
-  const { query, entries } = useLedgerPages(['unpaidItems', party.id, range], (ledger, cursor) =>
-    listUnpaidItems(ledger, party.id, range, cursor),
+  const { query, entries } = useLedgerPages(
+    ['unpaidItems', party.id, range],
+    (ledger, cursor: LedgerCursor | null) => listUnpaidItems(ledger, party.id, range, cursor),
   );
 
   function openItem({ id, number }: UnpaidItem) {

@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardList, IconTile, ListRow, SummaryRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
+import type { LedgerCursor } from '../../../domain/runningTotal';
 import type { WithRunningTotal } from '../../../domain/runningTotal';
+import { useLedgerPages } from '../../../hooks/useLedgerPages';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import {
   listFundEntries,
   type FundEntry,
   type FundLedger,
 } from '../../../services/funds/fundLedger';
-import { useLedgerPages } from '../../contacts/useLedgerPages';
 import { APPEARANCE_BY_TYPE } from '../../documents/documentAppearance';
 
 function FundEntryRow({ entry }: { entry: WithRunningTotal<FundEntry> }) {
@@ -49,7 +50,7 @@ export function FundEntryList({
   const { formatMoney, formatRelativeDate } = useFormatters();
   const { query, entries } = useLedgerPages(
     ['fundEntries', account.id, range, closingBalance],
-    (ledger, cursor) => listFundEntries(ledger, fundLedger, cursor),
+    (ledger, cursor: LedgerCursor | null) => listFundEntries(ledger, fundLedger, cursor),
   );
   const isComplete = entries !== undefined && entries.length > 0 && !query.hasNextPage;
   return (

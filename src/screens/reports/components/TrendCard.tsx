@@ -1,10 +1,9 @@
-import { BarChart, type BadgeProps } from '../../../components';
+import { BarChart, HeadlineCard, type BadgeProps, type Statistic } from '../../../components';
 import type { ReportPeriod } from '../../../domain/reportPeriods';
 import type { BusinessDate, Rate } from '../../../domain/units';
 import type { Trend, TrendMeasure } from '../../../services/reports/getTrend';
 import type { ReportScope } from '../../../services/reports/reportScope';
 import { useReportContext } from '../useReportContext';
-import { HeadlineCard, type Statistic } from './HeadlineCard';
 
 interface TrendCardProps {
   trend: Trend;

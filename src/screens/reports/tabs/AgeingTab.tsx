@@ -1,9 +1,8 @@
-import { EmptyState, QueryState } from '../../../components';
+import { EmptyState, HeadlineCard, QueryState } from '../../../components';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { getReceivablesAgeing } from '../../../services/reports/ageingReport';
 import { AgeingBar } from '../../contacts/statement/AgeingBar';
 import { BreakdownSection } from '../components/BreakdownSection';
-import { HeadlineCard } from '../components/HeadlineCard';
 import { useReportContext } from '../useReportContext';
 import type { ReportTabProps } from './tabProps';
 

@@ -1,9 +1,8 @@
-import { QueryState } from '../../../components';
+import { HeadlineCard, QueryState } from '../../../components';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { getCashFlow } from '../../../services/reports/cashReport';
 import { BreakdownSection } from '../components/BreakdownSection';
 import { EmptyPeriod } from '../components/EmptyPeriod';
-import { HeadlineCard } from '../components/HeadlineCard';
 import { useReportContext } from '../useReportContext';
 import type { ReportTabProps } from './tabProps';
 

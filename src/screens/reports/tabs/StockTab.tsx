@@ -1,9 +1,8 @@
-import { Notice, QueryState } from '../../../components';
+import { HeadlineCard, Notice, QueryState } from '../../../components';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { getPeriodTotals } from '../../../services/reports/periodTotals';
 import { getStockSummary } from '../../../services/reports/stockValueReport';
 import { BreakdownSection } from '../components/BreakdownSection';
-import { HeadlineCard } from '../components/HeadlineCard';
 import { useReportContext } from '../useReportContext';
 import type { ReportTabProps } from './tabProps';
 

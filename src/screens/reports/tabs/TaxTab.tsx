@@ -1,8 +1,7 @@
-import { QueryState } from '../../../components';
+import { HeadlineCard, QueryState } from '../../../components';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { getTaxSummary } from '../../../services/reports/taxReport';
 import { BreakdownSection } from '../components/BreakdownSection';
-import { HeadlineCard } from '../components/HeadlineCard';
 import { useReportContext } from '../useReportContext';
 import type { ReportTabProps } from './tabProps';
 

@@ -67,8 +67,9 @@ export function useProductFinder({
     isCameraOpen,
     scanner: (
       <>
-        {isCameraOpen && isVisible && (
+        {isCameraOpen && (
           <ScannerView
+            isCameraOn={isVisible}
             onScan={lookUpBarcode}
             onHide={() => setIsCameraOpen(false)}
             feedback={feedback}

@@ -17,6 +17,8 @@ interface StocktakeDraftControls {
   /** Undefined until the first product is counted. */
   documentId: string | undefined;
   lines: CountedLine[];
+  /** A draft becomes one document, so it holds at most `MAX_LINE_COUNT` products. */
+  isFull: boolean;
   countProduct: (productId: string, quantity: Quantity, mode: 'set' | 'add') => void;
   removeCount: (productId: string) => void;
   clearDraft: () => void;
@@ -39,9 +41,11 @@ export function useStocktakeDraft(storeId: string): StocktakeDraftControls {
     if (isPosted) dispatch(stocktakeCleared(storeId));
   }, [isPosted, storeId, dispatch]);
 
+  const isFull = lines.length >= MAX_LINE_COUNT;
+
   async function recordCount(productId: string, quantity: Quantity, mode: 'set' | 'add') {
-    if (lines.length >= MAX_LINE_COUNT && !lines.some(line => line.productId === productId)) {
-      throw new DomainError('ledger.tooManyLines', { limit: MAX_LINE_COUNT });
+    if (isFull && !lines.some(line => line.productId === productId)) {
+      throw new DomainError('stock.countFull', { limit: MAX_LINE_COUNT });
     }
     const countedLedgerTime = await reserveLedgerTime(ledger);
     dispatch(productCounted({ storeId, productId, quantity, mode, countedLedgerTime }));
@@ -50,6 +54,7 @@ export function useStocktakeDraft(storeId: string): StocktakeDraftControls {
   return {
     documentId,
     lines,
+    isFull,
     countProduct: (productId, quantity, mode) =>
       void recordCount(productId, quantity, mode).catch(showError),
     removeCount: productId => dispatch(countRemoved({ storeId, productId })),

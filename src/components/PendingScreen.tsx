@@ -1,6 +1,6 @@
-import { QueryState, Screen } from '../../../components';
-import type { QueryStatus } from '../../../components/QueryState';
-import type { ScreenHeaderProps } from '../../../components/ScreenHeader';
+import { QueryState, type QueryStatus } from './QueryState';
+import { Screen } from './Screen';
+import type { ScreenHeaderProps } from './ScreenHeader';
 
 /** A screen whose `query` has no data yet: its skeleton, or its error with Retry. */
 export function PendingScreen({

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, DateRangeSheet } from '../../../components';
-import { useFormatters } from '../../../context/FormatContext';
-import type { DateRange } from '../../../domain/businessDate';
-import { useLedger } from '../../../hooks/useLedger';
-import { getToday } from '../../../services/ledger';
+import { useFormatters } from '../context/FormatContext';
+import type { DateRange } from '../domain/businessDate';
+import type { BusinessDate } from '../domain/units';
+import { Chip } from './Chip';
+import { DateRangeSheet } from './DateRangeSheet';
 
 interface DateRangeChipProps {
   /** Null is all dates. */
   value: DateRange | null;
+  today: BusinessDate;
   onChange: (range: DateRange | null) => void;
 }
 
-export function DateRangeChip({ value, onChange }: DateRangeChipProps) {
+export function DateRangeChip({ value, today, onChange }: DateRangeChipProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const ledger = useLedger();
   const [isOpen, setIsOpen] = useState(false);
   const label = value ? formatDateRange(value) : t('dateRange.allDates');
   return (
@@ -29,7 +29,7 @@ export function DateRangeChip({ value, onChange }: DateRangeChipProps) {
       {isOpen && (
         <DateRangeSheet
           value={value}
-          today={getToday(ledger)}
+          today={today}
           onChange={onChange}
           onClear={() => onChange(null)}
           onClose={() => setIsOpen(false)}

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Badge, Card, Column, Divider, Row, Touchable } from '../../../components';
-import type { BadgeProps } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
 
 export interface Statistic {
   label: string;
@@ -33,6 +37,7 @@ function OptionalButton({ onPress, children }: { onPress?: () => void; children:
   );
 }
 
+/** The main figure of a screen. */
 export function HeadlineCard(props: HeadlineCardProps) {
   const { label, value, onPress, isNegative, caption, badge, children, statistics = [] } = props;
   return (
