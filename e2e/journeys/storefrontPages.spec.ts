@@ -60,6 +60,21 @@ test('a typed quantity is ordered, and keeps the details already typed', async (
   await expect(page.getByRole('listitem').last()).toHaveText(/40 × Hex bolt M8\s*\$600\.00/);
 });
 
+test('a price change found while sending a typed quantity stops the order', async ({ page }) => {
+  const entry = buildListingEntry('Hex bolt M8');
+  const { api, customer, uploadEntries } = await visitShop(page, [entry]);
+  await customer.addProduct('Hex bolt M8');
+  await customer.openCart();
+  await customer.fillDetails();
+  await uploadEntries([{ ...entry, price: 1600 }]);
+
+  await page.getByLabel('Quantity of Hex bolt M8').fill('40');
+  await customer.placeOrder();
+
+  await expect(page.getByText('Price changed from $15.00')).toBeVisible();
+  expect((await api.get('/storefront/orders')).orders).toEqual([]);
+});
+
 test('a change that could not be sent is undone and reported', async ({ page, context }) => {
   const { customer } = await visitShop(page);
   await customer.addProduct('Hex bolt M8');

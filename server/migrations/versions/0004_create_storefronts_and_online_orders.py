@@ -44,7 +44,7 @@ def upgrade() -> None:
         "online_orders",
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
@@ -76,7 +76,7 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("is_tax_inclusive", sa.Boolean(), nullable=False),
         sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
-        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("last_order_sequence", sa.BigInteger(), nullable=False),
         sa.Column("product_count", sa.Integer(), nullable=False),
         sa.Column("category_names", sa.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(

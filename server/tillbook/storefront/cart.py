@@ -25,10 +25,6 @@ class Cart:
     id: str = field(default_factory=lambda: secrets.token_hex(16))
     lines_by_product_id: dict[UUID, CartLine] = field(default_factory=dict)
 
-    @property
-    def is_full(self) -> bool:
-        return len(self.lines_by_product_id) >= MAX_CART_LINE_COUNT
-
 
 def decode_cart(cookie: str) -> Cart:
     """Skip whatever is malformed."""

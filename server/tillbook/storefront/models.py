@@ -28,7 +28,7 @@ class Storefront(Model):
     is_tax_inclusive: Mapped[bool] = mapped_column(default=True)
     # The shop's time zone, which gives an order its business date.
     utc_offset_minutes: Mapped[int] = mapped_column(default=0)
-    order_count: Mapped[int] = mapped_column(default=0)
+    last_order_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     # Derived at each upload, so that a page never scans the listing.
     product_count: Mapped[int] = mapped_column(default=0)
     category_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
@@ -74,8 +74,8 @@ class OnlineOrder(Model):
 
     shop_id: Mapped[ShopIdPrimaryKey]
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    # The devices' cursor: Storefront.order_count when the order was placed.
-    sequence: Mapped[int]
+    # The devices' cursor. It rises with each order of the shop.
+    sequence: Mapped[int] = mapped_column(BigInteger)
     number: Mapped[str]
     token_hash: Mapped[str] = mapped_column(unique=True)
     status: Mapped[OrderStatus] = mapped_column(Text)

@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tillbook.clock import get_current_time
+from tillbook.clock import get_current_time, to_timestamp
 from tillbook.hashing import hash_secret
 from tillbook.rate_limits import enforce_rate_limit
 from tillbook.schemas import MAX_AMOUNT
@@ -75,12 +75,13 @@ def create_order(
     """The shop must be locked, so that orders commit in the order of their `sequence`."""
     now = get_current_time()
     business_date = now.astimezone(get_time_zone(storefront)).date()
-    storefront.order_count += 1
+    # A plain counter would fall behind the devices' cursors when the database is restored.
+    storefront.last_order_sequence = max(storefront.last_order_sequence + 1, to_timestamp(now))
     session.add(
         OnlineOrder(
             shop_id=storefront.shop_id,
             id=uuid4(),
-            sequence=storefront.order_count,
+            sequence=storefront.last_order_sequence,
             number=get_next_number(session, storefront.shop_id, business_date),
             token_hash=hash_order_token(token),
             status="pending",

@@ -47,6 +47,10 @@ class Quote:
         ]
 
     @property
+    def is_full(self) -> bool:
+        return len(self.lines) >= MAX_CART_LINE_COUNT
+
+    @property
     def total(self) -> int:
         return sum(line.line_total for line in self.order_lines)
 
@@ -86,12 +90,18 @@ def quote_cart(session: Session, storefront: Storefront, cart: Cart) -> Quote:
 def set_unit_count(
     session: Session, shop_id: UUID, cart: Cart, product_id: UUID, unit_count: int
 ) -> Cart:
-    """Return the changed cart, without the products that have left the listing."""
-    products = get_products_by_id(session, shop_id, [*cart.lines_by_product_id, product_id])
-    lines = {key: line for key, line in cart.lines_by_product_id.items() if key in products}
-    product = products.get(product_id)
-    if product is None or product.is_sold_out or unit_count <= 0:
+    """Return the changed cart. A line keeps the price at which it was added."""
+    lines = dict(cart.lines_by_product_id)
+    unit_count = min(unit_count, MAX_UNIT_COUNT)
+    if unit_count <= 0:
         lines.pop(product_id, None)
-    elif product_id in lines or len(lines) < MAX_CART_LINE_COUNT:
-        lines[product_id] = CartLine(min(unit_count, MAX_UNIT_COUNT), product.price)
+    elif product_id in lines:
+        lines[product_id] = lines[product_id]._replace(unit_count=unit_count)
+    else:
+        products = get_products_by_id(session, shop_id, [*lines, product_id])
+        # A product that has left the listing cannot be removed by hand, so it gives way here.
+        lines = {key: line for key, line in lines.items() if key in products}
+        product = products.get(product_id)
+        if product and not product.is_sold_out and len(lines) < MAX_CART_LINE_COUNT:
+            lines[product_id] = CartLine(unit_count, product.price)
     return Cart(cart.id, lines)

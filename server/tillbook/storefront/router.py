@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, status
 
 from tillbook.auth.dependencies import CurrentActor, SettingsActor
 from tillbook.dependencies import AppSettings, DatabaseSession
+from tillbook.schemas import MAX_SAFE_INTEGER
 from tillbook.storefront import listing, orders
 from tillbook.storefront.schemas import (
     ListingChanges,
@@ -16,7 +17,6 @@ from tillbook.storefront.schemas import (
 from tillbook.storefront.service import lock_storefront, summarize_storefront
 
 MAX_LISTING_BODY_BYTES = 2 * 1024 * 1024
-MAX_ORDER_SEQUENCE = 2**31 - 1
 
 # The app's side of the storefront, open to every plan. The customers' side is in pages.py.
 router = APIRouter(prefix="/storefront", tags=["storefront"])
@@ -61,7 +61,7 @@ def clear_listing(actor: SettingsActor, session: DatabaseSession) -> None:
 def list_online_orders(
     actor: CurrentActor,
     session: DatabaseSession,
-    since: Annotated[int, Query(ge=0, le=MAX_ORDER_SEQUENCE)] = 0,
+    since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
 ) -> OnlineOrderPage:
     """Return the pending and accepted orders after the cursor `since`."""
     return orders.list_open_orders(session, actor.shop.id, since)

@@ -31,7 +31,8 @@ body:has(.listing) { --container-width: 1040px; }
 .product > :is(h2, p) { padding-inline: 4px; }
 .product h2 { margin-top: 4px; line-height: 1.3; }
 .product-price { margin-block: auto 4px; }
-.product-price .amount { font-size: 1rem; font-weight: 800; }
+.product-price .amount { font-size: 1rem; font-weight: 800; white-space: normal; }
+.product-unit { display: inline-block; }
 .product .button { width: 100%; gap: 4px; }
 .picture { width: 100%; height: auto; aspect-ratio: 1; border-radius: var(--radius-tile); }
 img.picture { background: var(--surface-raised); object-fit: cover; }
@@ -59,19 +60,23 @@ img.picture { background: var(--surface-raised); object-fit: cover; }
 }
 .dock:not(:has(.button, .notice:not([hidden]))) { display: none; }
 .dock > .notice { margin-bottom: 12px; }
-.dock-button { flex-wrap: wrap; gap: 0 10px; text-align: start; }
+.dock-button { flex-wrap: wrap; justify-content: flex-start; gap: 0 10px; text-align: start; }
 .dock-button .flexible { flex-basis: auto; }
-.dock-button .amount { font-size: 1.125rem; font-weight: 800; }
+.dock-button .amount { font-size: 1.125rem; font-weight: 800; white-space: normal; }
 .dock-count { margin-left: 4px; color: var(--on-accent-muted); font-size: 0.8125rem; font-weight: 500; white-space: nowrap; }
 
 /* Cart */
 .cart-lines { padding-block: 4px; }
-.cart-line { display: flex; flex-wrap: wrap; align-items: center; justify-content: flex-end; gap: 8px 12px; padding-block: 12px; }
+.cart-line { display: flex; align-items: flex-start; gap: 12px; padding-block: 12px; }
 .cart-line + .cart-line { border-top: 1px solid var(--border); }
-.cart-line .picture { width: 44px; border-radius: var(--radius-input); font-size: 0.9375rem; }
-.cart-line-text { flex: 1 1 7.5rem; min-width: 0; }
-.cart-line .badge { margin-top: 4px; }
-.total { display: flex; align-items: baseline; justify-content: space-between; gap: 12px; }
+.cart-line .picture { flex: none; width: min(72px, 16vw); font-size: 1.25rem; }
+.cart-line form { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 8px; margin-top: 6px; }
+.cart-line form > :last-child { margin-left: auto; }
+.cart-line .total + .badge { margin-top: 4px; }
+/* An amount that would squeeze its label moves to a line of its own. */
+.total { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 12px; }
+.total > :first-child { flex: 1 1 7rem; }
+.total > .amount { margin-left: auto; }
 .total + .caption { margin-top: 4px; }
 .section-title { display: flex; align-items: center; gap: 8px; margin-top: 12px; }
 .section-title::before { content: ''; width: 4px; height: 18px; border-radius: 2px; background: var(--primary); }

@@ -3,6 +3,7 @@
 
 const POLL_INTERVAL_MS = 10_000;
 const REQUEST_TIMEOUT_MS = 15_000;
+const WARNING_SELECTOR = '.badge, .notice:not([hidden])';
 
 // Each cart request rewrites the cookie, so they must not overlap.
 let cartQueue = Promise.resolve();
@@ -83,7 +84,10 @@ document.addEventListener('submit', event => {
     queueCartLine(form, Number(event.submitter?.value ?? 0));
   } else if (pendingCount > 0) {
     event.preventDefault();
-    cartQueue.then(() => form.requestSubmit());
+    // The customer must first read anything that the pending responses point out.
+    cartQueue.then(() => {
+      if (!document.querySelector(WARNING_SELECTOR)) form.requestSubmit();
+    });
   }
 });
 

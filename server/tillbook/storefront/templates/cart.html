@@ -16,24 +16,24 @@
     {% set product = line.product %}
     <li id="product-{{ product.id }}" class="cart-line{{ ' sold-out' if product.is_sold_out }}">
       {{ picture(product) }}
-      <div class="cart-line-text">
-        <h2 class="strong">{{ product.name }}</h2>
-        {% if product.is_sold_out %}
-        <p class="badge tone-danger">{{ t('soldOut') }}</p>
-        {% else %}
-        <p class="caption"><span class="muted">{{ format_money(product.price, currency) }} / {{ format_unit(product.unit) }} ·</span> <span class="amount">{{ format_money(product.price * line.unit_count, currency) }}</span></p>
-        {% if product.price != line.seen_price %}
+      <div class="flexible">
+        <div class="total">
+          <h2 class="strong">{{ product.name }}</h2>
+          {% if not product.is_sold_out %}<span class="amount">{{ format_money(product.price * line.unit_count, currency) }}</span>{% endif %}
+        </div>
+        {% if product.price != line.seen_price and not product.is_sold_out %}
         <p class="badge tone-warning">{{ t('cart.priceChanged', price=format_money(line.seen_price, currency)) }}</p>
         {% endif %}
+        {% call line_form(product, 'cart') %}
+        {% if product.is_sold_out %}
+        <p class="badge tone-danger">{{ t('soldOut') }}</p>
+        <button class="button button-secondary button-small" aria-label="{{ t('stepper.remove', name=product.name) }}">{{ t('cart.remove') }}</button>
+        {% else %}
+        <p class="caption muted">{{ format_money(product.price, currency) }} / {{ format_unit(product.unit) }}</p>
+        {{ stepper(product, line.unit_count) }}
         {% endif %}
+        {% endcall %}
       </div>
-      {% call line_form(product, 'cart') %}
-      {% if product.is_sold_out %}
-      <button class="button button-secondary button-small" aria-label="{{ t('stepper.remove', name=product.name) }}">{{ t('cart.remove') }}</button>
-      {% else %}
-      {{ stepper(product, line.unit_count) }}
-      {% endif %}
-      {% endcall %}
     </li>
     {% endfor %}
   </ul>

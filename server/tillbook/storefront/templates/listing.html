@@ -36,7 +36,7 @@
   <li id="product-{{ product.id }}" class="card product{{ ' sold-out' if product.is_sold_out }}">
     {{ picture(product) }}
     <h2 class="strong">{{ product.name }}</h2>
-    <p id="price-{{ product.id }}" class="product-price" data-region><span class="amount">{{ format_money(product.price, currency) }}</span> <span class="caption muted">/ {{ format_unit(product.unit) }}</span></p>
+    <p id="price-{{ product.id }}" class="product-price" data-region><span class="amount">{{ format_money(product.price, currency) }}</span> <span class="caption muted product-unit">/ {{ format_unit(product.unit) }}</span></p>
     <div id="control-{{ product.id }}" data-region>
       {% if product.is_sold_out %}
       <p class="sold-out-label tone-neutral">{{ t('soldOut') }}</p>
@@ -45,7 +45,7 @@
       {% if line %}
       {{ stepper(product, line.unit_count) }}
       {% else %}
-      <button id="more-{{ product.id }}" class="button button-secondary button-small" name="step" value="1" aria-label="{{ t('listing.addProduct', name=product.name) }}"{{ ' disabled' if cart.is_full }}>{{ icon('add') }}{{ t('listing.add') }}</button>
+      <button id="more-{{ product.id }}" class="button button-secondary button-small" name="step" value="1" aria-label="{{ t('listing.addProduct', name=product.name) }}"{{ ' disabled' if quote.is_full }}>{{ icon('add') }}{{ t('listing.add') }}</button>
       {% endif %}
       {% endcall %}
       {% endif %}
@@ -64,7 +64,7 @@
 <aside class="dock" aria-label="{{ t('cart.title') }}">
   {{ connection_error() }}
   <div id="cart-summary" class="stack" aria-live="polite" data-region>
-    {% if cart.is_full %}{{ notice(t('cart.full', count=cart.lines_by_product_id | length)) }}{% endif %}
+    {% if quote.is_full %}{{ notice(t('cart.full', count=quote.lines | length)) }}{% endif %}
     {% if quote.lines %}
     <a class="button dock-button" href="{{ base_path }}/cart">
       {{ icon('cart-outline') }}

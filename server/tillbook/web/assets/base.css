@@ -127,7 +127,7 @@ button { padding: 0; border: 0; background: none; cursor: pointer; touch-action:
 .tone-neutral { background: var(--surface-raised); color: var(--text-muted); }
 .badge { display: inline-block; padding: 2px 8px; border-radius: var(--radius-badge); font-size: 0.75rem; font-weight: 700; }
 .notice { display: flex; gap: 8px; padding: 12px; border-radius: var(--radius-tile); font-weight: 600; }
-.state { display: flex; flex-direction: column; align-items: center; gap: 8px; max-width: 380px; margin-inline: auto; padding-block: 48px 24px; text-align: center; }
+.state { display: flex; flex-direction: column; align-items: center; gap: 8px; max-width: 380px; margin-inline: auto; padding-block: 48px 24px; text-align: center; text-wrap: balance; }
 .state .button { margin-top: 12px; }
 .state-icon { display: grid; place-items: center; width: 72px; height: 72px; margin-bottom: 8px; border-radius: 50%; }
 .state-icon .icon { width: 32px; height: 32px; }
