@@ -86,6 +86,7 @@ export const account = {
   },
   outcomes: {
     active: 'Your plan is active. Your books sync by themselves from now on.',
+    deferred: 'Your change is confirmed. The app store applies it by the next renewal.',
     cancelled: 'Purchase cancelled. You were not charged.',
     pending:
       'Your payment is waiting for approval. The plan starts by itself once it goes through.',

@@ -93,6 +93,8 @@ export const account = {
   },
   outcomes: {
     active: 'Tu plan está activo. Desde ahora tus datos se sincronizan solos.',
+    deferred:
+      'Tu cambio está confirmado. La tienda de apps lo aplica a más tardar en la próxima renovación.',
     cancelled: 'Compra cancelada. No se te cobró nada.',
     pending: 'Tu pago espera aprobación. El plan empieza solo en cuanto se complete.',
     checking:

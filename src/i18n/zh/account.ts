@@ -70,6 +70,7 @@ export const account = {
   },
   outcomes: {
     active: '套餐已生效，账本从现在起自动同步。',
+    deferred: '更换已确认，应用商店最迟会在下次续订时生效。',
     cancelled: '已取消购买，未扣款。',
     pending: '付款正在等待批准。付款完成后套餐会自动生效。',
     checking: '购买已保留，但尚未确认。Tillbook 会自动完成，请勿重复购买。',

@@ -139,6 +139,20 @@ test('a lapsed shop with two stores is offered the smallest plan that holds both
   expect(await screen.findByRole('radio', { name: /Pro Team/, checked: true })).toBeOnTheScreen();
 });
 
+test('a downgrade that the app store defers is not shown as active', async () => {
+  const app = await createSignedInApp({ plan: 'pro' });
+  const receipt = buildReceipt(app.session.shop.id, 'tillbook.pro.medium');
+  app.controls.setState({ entitlement: receipt });
+  app.services.billing.purchase = async () => ({ status: 'purchased', receipt });
+  await app.start();
+  await app.navigate('Subscription');
+
+  await app.user.press(await screen.findByRole('radio', { name: /Pro Shop/ }));
+  await pressButton(app.user, 'Switch for $9.99 a month');
+
+  expect(await screen.findByText(/applies it by the next renewal/)).toBeOnTheScreen();
+});
+
 test('a plan from another app store account cannot be changed here', async () => {
   const { user, navigate } = await renderApp({ plan: 'pro' });
   await navigate('Subscription');

@@ -9,7 +9,7 @@ import { type BackupSummary, inspectBackup } from '../../services/backup/inspect
 import { restoreBackup } from '../../services/backup/restoreBackup';
 import type { Ledger } from '../../services/ledger';
 import { setInitialSyncPending } from '../../sync/initialSync';
-import { restoreReferencedRecords } from '../../sync/restoreReferencedRecords';
+import { restoreReferencedRecords } from '../../sync/referencedRecords';
 import { useProgress } from './useProgress';
 
 export interface Restore {

@@ -8,8 +8,11 @@ import type { Tone } from '../../../theme';
 import type { PlanOffer } from '../plans';
 import type { PurchaseMutation, PurchaseOutcome } from './usePurchase';
 
-const TONES_BY_OUTCOME: Record<PurchaseOutcome, Tone> = {
+type DisplayedOutcome = PurchaseOutcome | 'deferred';
+
+const TONES_BY_OUTCOME: Record<DisplayedOutcome, Tone> = {
   active: 'success',
+  deferred: 'info',
   cancelled: 'neutral',
   pending: 'info',
   checking: 'info',
@@ -18,6 +21,17 @@ const TONES_BY_OUTCOME: Record<PurchaseOutcome, Tone> = {
   invalid: 'danger',
   wrong_shop: 'danger',
 };
+
+/** Compares the result with the shop's plan, which can change while this screen is open. */
+function getOutcome(
+  { data, variables }: PurchaseMutation,
+  currentPlanId: string,
+): DisplayedOutcome | undefined {
+  if (data === undefined || variables.type === 'restore') return data;
+  if (variables.planId === currentPlanId) return 'active';
+  // An app store can keep the larger plan until its paid month ends.
+  return data === 'active' ? 'deferred' : data;
+}
 
 interface PurchaseFooterProps {
   purchase: PurchaseMutation;
@@ -30,11 +44,9 @@ export function PurchaseFooter({ purchase, offer }: PurchaseFooterProps) {
   const navigation = useRootNavigation();
   const formatters = useFormatters();
   const { planId, planTier } = useSession().shop;
-  const request = purchase.variables;
-  // A pending or unconfirmed purchase can be granted in the background while this screen is open.
-  const isGranted = request?.type === 'purchase' && request.planId === planId;
-  const outcome = purchase.data && isGranted ? 'active' : purchase.data;
-  const isBuying = purchase.isPending && request?.type === 'purchase';
+  const outcome = getOutcome(purchase, planId);
+  const isBuying = purchase.isPending && purchase.variables.type === 'purchase';
+  const isComplete = outcome === 'active' || outcome === 'deferred';
   const isAwaitingGrant = outcome === 'pending' || outcome === 'checking';
 
   return (
@@ -43,8 +55,8 @@ export function PurchaseFooter({ purchase, offer }: PurchaseFooterProps) {
       {purchase.error && (
         <Notice tone="danger" message={getErrorMessage(purchase.error, formatters)} />
       )}
-      {outcome === 'active' && <Button label={t('common:done')} onPress={navigation.goBack} />}
-      {offer && outcome !== 'active' && !isAwaitingGrant && (
+      {isComplete && <Button label={t('common:done')} onPress={navigation.goBack} />}
+      {offer && !isComplete && !isAwaitingGrant && (
         <>
           <Button
             label={
