@@ -27,7 +27,7 @@ def test_amounts_are_the_stored_ones(browser: Browser, paid_owner: ApiClient) ->
     lines = [build_line(unitPrice=1999, discountShare=500, taxAmount=250)]
     amounts = {"discount": 500, "tax": 250, "total": 2750, "paid": 0, "payments": []}
 
-    text = read_document(browser, push_document(paid_owner, lines=lines, **amounts))
+    text = read_document(browser, push_document(paid_owner, "SO-1", lines=lines, **amounts))
 
     assert "Hex bolt M8 2 boxes $19.99 $30.00" in text
     assert "Subtotal $30.00 Discount -$5.00 Tax $2.50 Total $27.50 Paid at the time $0.00" in text

@@ -1,0 +1,203 @@
+import { randomInt } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { createDemoShop } from '../../dev/demo/createDemoShop';
+import { initializeLedger } from '../../src/services/shop/initializeLedger';
+import { provisionShop } from '../simulation/provisionShop';
+import { SimulatedDevice } from '../simulation/SimulatedDevice';
+import { fetchSession, openPaidShop, signInThroughApi } from '../support/apiSignIn';
+import { API_URL } from '../support/environment';
+import { test } from './BackOfficeBrowser';
+import { createEmailAddress, expect } from './fixtures';
+
+const DEMO_ADDRESS = `maya.${createEmailAddress()}`;
+const NARROW_VIEWPORT = { width: 360, height: 760 };
+
+test.beforeAll(async () => {
+  const client = await openPaidShop(API_URL, DEMO_ADDRESS);
+  const device = await SimulatedDevice.open(client);
+  device.ledger.actor.name = 'Maya Lindqvist';
+  await initializeLedger(device.ledger, {
+    name: 'Harbour Street Stores',
+    address: null,
+    currency: 'USD',
+    storeName: 'Main store',
+    cashAccountName: 'Cash',
+    retailLevelName: 'Retail',
+    wholesaleLevelName: 'Wholesale',
+  });
+  // No picture is uploaded, so the table falls back to initials.
+  await createDemoShop(device.ledger, { hasOptionalFeatures: true, writeImage: async () => {} });
+  await device.sync();
+});
+
+test('signing in and out', async ({ computer }) => {
+  const { page } = computer;
+  await computer.open();
+  await computer.capture('sign-in', 'Sign in to your shop');
+  await page.getByLabel('Phone number or e-mail').fill('555 0100');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await computer.capture('sign-in-error', 'Enter a full e-mail address');
+
+  const code = await computer.requestCode(DEMO_ADDRESS);
+  await computer.capture('code', 'Enter your code');
+  await computer.enterCode(code === '000000' ? '111111' : '000000');
+  await computer.capture('code-error', "That code isn't right");
+  await computer.enterCode(code);
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('heading')).toHaveText('Sign in to your shop');
+  await page.context().clearCookies();
+  await page.getByLabel('Phone number or e-mail').fill(DEMO_ADDRESS);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await computer.capture('expired', 'This page had expired');
+});
+
+test('filtering and exporting documents', async ({ computer }) => {
+  const { page } = computer;
+  await computer.signIn(DEMO_ADDRESS);
+  await computer.capture('documents', /^Live$/);
+  await page.getByRole('link', { name: 'Next' }).click();
+  await page.getByRole('link', { name: 'Previous' }).scrollIntoViewIfNeeded();
+  await computer.capture('documents-paging', 'Previous');
+
+  await page.getByRole('searchbox').fill('riverside cafe');
+  await page.getByLabel('Type').selectOption('Receipt');
+  await expect(page).toHaveURL(/\?query=riverside\+cafe&type=receipt$/);
+  await computer.capture('documents-filtered', 'Clear filters');
+  const download = page.waitForEvent('download');
+  await page.getByRole('link', { name: 'Export CSV' }).click();
+  const csvLines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
+  await expect(page.getByRole('row')).toHaveCount(csvLines.length);
+
+  await page.getByRole('searchbox').fill('zebra');
+  await computer.capture('documents-no-results', 'No documents match');
+  await computer.open('/documents/unknown');
+  await computer.capture('not-found', "We can't find that page");
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await computer.open();
+  await computer.capture('documents-narrow', /^Live$/);
+});
+
+test('one document', async ({ computer }) => {
+  const { page } = computer;
+  await computer.signIn(DEMO_ADDRESS);
+  const filtersByName = {
+    void: 'status=void',
+    order: 'type=order',
+    stocktake: 'type=stocktake',
+    transfer: 'type=transfer',
+    'cash-count': 'type=cashCount',
+    return: 'type=saleReturn',
+    sale: 'type=sale&query=maria',
+  };
+  for (const [name, filters] of Object.entries(filtersByName)) {
+    await computer.open(`/documents?${filters}`);
+    await page.getByRole('row').getByRole('link').first().click();
+    await computer.capture(`document-${name}`, 'History');
+  }
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await computer.capture('document-narrow', 'History');
+});
+
+test('editing products', async ({ computer }) => {
+  const { page } = computer;
+  const ricePrice = page.getByLabel('Retail price of Basmati rice 5 kg');
+  await computer.signIn(DEMO_ADDRESS);
+  await computer.open('/products');
+  await computer.capture('products', 'Edit any name or price');
+
+  await ricePrice.fill('12.345');
+  await page.getByLabel('Wholesale price of Coffee beans 1 kg').fill('16');
+  await computer.capture('products-edited', 'Unsaved changes');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(ricePrice).toBeFocused();
+  await computer.capture('products-error', 'Use at most 2 decimals');
+  await ricePrice.fill('12.35');
+  await ricePrice.press('Enter');
+  await computer.capture('products-saved', 'Saved 2 products');
+
+  await page.getByRole('searchbox').fill('zebra');
+  await page.getByRole('button', { name: 'Search' }).click();
+  await computer.capture('products-no-results', 'No products match');
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await computer.open('/products');
+  await computer.capture('products-narrow', 'Edit any name or price');
+});
+
+test('leaving unsaved edits asks first', async ({ computer }) => {
+  const { page } = computer;
+  await computer.signIn(DEMO_ADDRESS);
+  await computer.open('/products');
+  await page.getByLabel('Name of Basmati rice 5 kg').click();
+  await page.keyboard.type('Best ');
+
+  const dialogType = page.waitForEvent('dialog').then(async dialog => {
+    await dialog.dismiss();
+    return dialog.type();
+  });
+  await page.getByRole('link', { name: 'Documents' }).click();
+
+  expect(await dialogType).toBe('beforeunload');
+});
+
+test('the arrow keys move along a column', async ({ computer }) => {
+  const prices = computer.page.getByLabel(/^Retail price of/);
+  await computer.signIn(DEMO_ADDRESS);
+  await computer.open('/products');
+
+  await prices.first().press('ArrowDown');
+
+  await expect(prices.nth(1)).toBeFocused();
+});
+
+test('a dropped socket reconnects', async ({ computer }) => {
+  let isServerReachable = false;
+  await computer.page.routeWebSocket('**/admin/socket', async socket => {
+    if (isServerReachable) socket.connectToServer();
+    else await socket.close();
+  });
+  await computer.signIn(DEMO_ADDRESS);
+  await computer.capture('documents-reconnecting', 'Reconnecting…');
+
+  isServerReachable = true;
+
+  await expect(computer.page.getByText(/^Live$/)).toBeVisible({ timeout: 40_000 });
+});
+
+test('an empty shop whose plan lapses', async ({ computer }) => {
+  const address = createEmailAddress();
+  const { shop } = await fetchSession((await openPaidShop(API_URL, address)).api);
+  await computer.signIn(address);
+  await computer.open('/products');
+  await computer.capture('products-empty', 'No products yet');
+  await computer.open();
+  await computer.capture('documents-empty', /^Live$/);
+
+  await computer.page.request.put(`${API_URL}/dev/shops/${shop.id}/plan`, {
+    data: { planId: null },
+  });
+
+  await computer.capture('lapsed-plan', 'Your plan has ended');
+});
+
+test('an account without a shop, then on the free plan', async ({ computer }) => {
+  const address = createEmailAddress();
+  const { api } = await signInThroughApi(API_URL, address);
+  await computer.signIn(address);
+  await computer.capture('no-shop', 'No shop on this account');
+
+  await api.post('/shop', {
+    body: { name: 'Bolt & Beam', address: null, currency: 'USD', storeName: 'Main store' },
+  });
+  await computer.page.getByRole('link', { name: 'Check again' }).click();
+
+  await computer.capture('free-plan', 'Use your phone and computer together');
+});
+
+test('staff are refused', async ({ computer }) => {
+  const { staff } = await provisionShop(API_URL, randomInt(10_000));
+
+  await computer.signIn((await fetchSession(staff.api)).user.phone ?? '');
+
+  await computer.capture('staff', 'The back office is for owners');
+});
