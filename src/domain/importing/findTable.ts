@@ -14,10 +14,18 @@ import {
 /** Exceeds the width score, so that one matched field outranks any width. */
 const FIELD_SCORE = 10;
 
-function scoreHeader({ cells }: SheetRow, kind: ImportKind): number {
-  const mapping = matchColumns(cells.map(getCellText), kind);
+/** Bounds the work on a very wide row. A filled cell beyond it is reported as an extra cell. */
+const MAX_COLUMN_COUNT = 1000;
+
+function listHeaders({ cells }: SheetRow): string[] {
+  return cells.slice(0, MAX_COLUMN_COUNT).map(getCellText);
+}
+
+function scoreHeader(row: SheetRow, kind: ImportKind): number {
+  const headers = listHeaders(row);
+  const mapping = matchColumns(headers, kind);
   const fieldCount = Object.keys(mapping).length;
-  const width = cells.filter(hasContent).length;
+  const width = headers.filter(hasContent).length;
   // One match without a name is more likely a data cell, such as the unit "unit".
   const isHeader = fieldCount > 1 || hasNameColumn(mapping);
   // Any row of several cells outranks a title, and the earliest wins the tie.
@@ -43,7 +51,7 @@ export function findTable(rows: readonly SheetRow[], kind: ImportKind): Table {
   if (dataRows.length > MAX_ROW_COUNT) throw createRowLimitError();
   return {
     headerRowNumber: header.rowNumber,
-    headers: header.cells.map(getCellText),
+    headers: listHeaders(header),
     rows: dataRows,
   };
 }

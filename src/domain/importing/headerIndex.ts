@@ -34,7 +34,7 @@ export interface HeaderIndex {
   findFirst(aliases: string): number[];
   /** The columns of every alias that occurs, in the order of `aliases`. */
   findAll(aliases: string): number[];
-  /** The columns whose normalized header matches `pattern`. */
+  /** The columns whose normalized header matches `pattern`, sorted by that header. */
   findByPattern(pattern: RegExp): number[];
 }
 
@@ -54,6 +54,9 @@ export function indexHeaders(headers: readonly string[]): HeaderIndex {
     findFirst: aliases => findEach(aliases).find(indexes => indexes.length > 0) ?? [],
     findAll: aliases => findEach(aliases).flat(),
     findByPattern: pattern =>
-      columns.filter(({ key }) => pattern.test(key)).map(({ index }) => index),
+      columns
+        .filter(({ key }) => pattern.test(key))
+        .sort((first, second) => (first.key < second.key ? -1 : 1))
+        .map(({ index }) => index),
   };
 }

@@ -1,4 +1,5 @@
-import { parseDecimal, type DecimalSeparator } from '../numberInput';
+import { listDistinct } from '../collections';
+import { formatDecimal, parseDecimal, type DecimalSeparator } from '../numberInput';
 import { createOptionalNumberSchema, NUMBER_KINDS } from '../numberSchemas';
 import type { ColumnMapping, ImportField } from './importFields';
 import type { CellProblemCode } from './importProblem';
@@ -46,6 +47,10 @@ const CURRENCY_PATTERN = new RegExp(`^([-−]?)\\s*${CURRENCY}\\s*|\\s*(?:${CURR
 const AMBIGUOUS_PATTERN = /^[-+−]?[1-9]\d{0,2}[.,]\d{3}$/;
 const PLAIN_NUMBER_PATTERN = /^-?[\d.,]*$/;
 
+function isAmountField(field: NumberField): boolean {
+  return FORMATS_BY_FIELD[field].fractionDigits === NUMBER_KINDS.money.fractionDigits;
+}
+
 /** Removes currency signs, and rewrites the accountant's `(5)` and `5-` as `-5`. */
 function cleanNumberText(text: string, field: NumberField): string {
   if (PLAIN_NUMBER_PATTERN.test(text) || text.length > MAX_NUMBER_LENGTH) return text;
@@ -53,8 +58,7 @@ function cleanNumberText(text: string, field: NumberField): string {
   if (field === 'taxRate') return text.replace(/^\w*\s*@\s*|\s*%$/g, '');
   const signedText = unescapeCode(text).replace(/^\((.*)\)$/, '-$1');
   // A quantity keeps its suffix and is refused: `2 DOZ` is not 2.
-  const isAmount = FORMATS_BY_FIELD[field].fractionDigits === NUMBER_KINDS.money.fractionDigits;
-  const digits = isAmount ? signedText.replace(CURRENCY_PATTERN, '$1') : signedText;
+  const digits = isAmountField(field) ? signedText.replace(CURRENCY_PATTERN, '$1') : signedText;
   // Excel's accounting format writes zero as a dash.
   return /^[-–—]$/.test(digits) ? '' : digits.replace(/^(.*\d)-$/, '-$1');
 }
@@ -69,10 +73,6 @@ function inferSeparator(text: string): DecimalSeparator | undefined {
   return (mark === '.') === isGroupMark ? ',' : '.';
 }
 
-function getOnlyValue<Value>(values: ReadonlySet<Value>): Value | undefined {
-  return values.size === 1 ? [...values][0] : undefined;
-}
-
 function inspectColumn(rows: readonly SheetRow[], columnIndex: number, field: NumberField) {
   const separators = new Set<DecimalSeparator>();
   const seenCells = new Set<string>();
@@ -83,12 +83,13 @@ function inspectColumn(rows: readonly SheetRow[], columnIndex: number, field: Nu
     const separator = inferSeparator(cleanNumberText(cell.trim(), field));
     if (separator) separators.add(separator);
   }
-  return { columnIndex, separators, hasComma: [...seenCells].some(cell => cell.includes(',')) };
+  const hasComma = [...seenCells].some(cell => cell.includes(','));
+  return { columnIndex, separators: [...separators], isAmount: isAmountField(field), hasComma };
 }
 
 /**
- * Decides each number column's decimal separator from its own cells, or else from the other number
- * columns. A column is left out where they prove nothing or contradict each other.
+ * Decides each number column's decimal separator from its own cells, else from the columns of its
+ * kind (amounts or quantities), else from all. It is undefined where those prove nothing or disagree.
  */
 export function detectSeparators(
   rows: readonly SheetRow[],
@@ -97,14 +98,18 @@ export function detectSeparators(
   const columns = (Object.keys(FORMATS_BY_FIELD) as NumberField[]).flatMap(field =>
     (mapping[field] ?? []).map(columnIndex => inspectColumn(rows, columnIndex, field)),
   );
-  const fileSeparators = new Set(columns.flatMap(column => [...column.separators]));
   // Tillbook's own export has a decimal point and no group marks.
-  if (mapping.id && !columns.some(column => column.hasComma)) fileSeparators.add('.');
+  const isOwnFormat = mapping.id !== undefined && !columns.some(column => column.hasComma);
   return new Map(
-    columns.map(({ columnIndex, separators }) => [
-      columnIndex,
-      getOnlyValue(separators.size > 0 ? separators : fileSeparators),
-    ]),
+    columns.map(column => {
+      const similarColumns = columns.filter(({ isAmount }) => isAmount === column.isAmount);
+      const [separator, otherSeparator] =
+        [[column], similarColumns, columns]
+          .map(group => listDistinct(group.flatMap(({ separators }) => separators)))
+          .find(separators => separators.length > 0) ?? [];
+      if (isOwnFormat) return [column.columnIndex, '.'];
+      return [column.columnIndex, otherSeparator ? undefined : separator];
+    }),
   );
 }
 
@@ -114,20 +119,12 @@ export interface NumberReading {
   problemCode?: CellProblemCode;
 }
 
-/** Rounds half away from zero. `text` is a valid number with too many decimals for `field`. */
-function roundNumber(text: string, field: NumberField): NumberReading {
-  const { fractionDigits, schemas, maximum } = FORMATS_BY_FIELD[field];
-  const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
-  const end = separatorIndex + 1 + fractionDigits;
-  const truncated = schemas[text[separatorIndex] === ',' ? ',' : '.'].safeParse(text.slice(0, end));
-  if (typeof truncated.data !== 'number' || /^[-−]0*[.,]/.test(text)) {
-    return { problemCode: 'invalidNumber' };
-  }
-  const increment = Number(text[end]) >= 5 ? 1 : 0;
-  const value = truncated.data + (truncated.data < 0 ? -increment : increment);
-  return Math.abs(value) > maximum
-    ? { problemCode: 'numberTooLarge' }
-    : { value, problemCode: 'rounded' };
+/** Rounds half away from zero. `text` is a valid number with more than `fractionDigits` decimals. */
+function roundNumberText(text: string, fractionDigits: number): string {
+  const [, wholeText = '', fractionText = ''] = /^(.*)[.,](\d*)$/.exec(text) ?? [];
+  const truncated = Number(wholeText.replace(/\D/g, '') + fractionText.slice(0, fractionDigits));
+  const magnitude = truncated + (Number(fractionText[fractionDigits]) >= 5 ? 1 : 0);
+  return formatDecimal(/^[-−]/.test(text) ? -magnitude : magnitude, fractionDigits);
 }
 
 export function readNumberCell(
@@ -141,11 +138,19 @@ export function readNumberCell(
   const separator = typeof cell === 'number' ? '.' : columnSeparator;
   if (!separator && AMBIGUOUS_PATTERN.test(text)) return { problemCode: 'ambiguousNumber' };
 
-  const { schemas, tooPreciseCode, tooLargeCode } = FORMATS_BY_FIELD[field];
-  const result = schemas[separator ?? '.'].safeParse(text);
+  const { schemas, fractionDigits, tooPreciseCode, tooLargeCode } = FORMATS_BY_FIELD[field];
+  // The schema takes some eight-digit numbers for a scanned barcode, unless they have decimals.
+  const result = schemas[separator ?? '.'].safeParse(text.replace(/^\d{8}$/, '$&.0'));
   if (result.success) return { value: result.data ?? undefined };
   const issueCode = result.error.issues[0]?.message;
-  if (issueCode === tooPreciseCode) return roundNumber(text, field);
+  if (issueCode === tooPreciseCode && /^[\d\s.,+−-]+$/.test(text)) {
+    const { value, problemCode = 'rounded' } = readNumberCell(
+      roundNumberText(text, fractionDigits),
+      field,
+      '.',
+    );
+    return { value, problemCode };
+  }
   if (issueCode === 'negativeNumber') return { problemCode: issueCode };
   const isTooLarge = issueCode === tooLargeCode || issueCode === 'barcodeInNumberField';
   return { problemCode: isTooLarge ? 'numberTooLarge' : 'invalidNumber' };

@@ -108,6 +108,7 @@ export const dataTransfer = {
     noPrice: 'No price',
     skippedSection: 'Left out',
     changedSection: 'Imported, with a note',
+    unnamed: 'No name',
     row: 'Row {{rowNumber}}',
     noProblems: 'Every row was read without a problem.',
     hasNotes_one: '{{total}} note is listed below.',
@@ -123,6 +124,7 @@ export const dataTransfer = {
     comma: '1,5 with a comma',
   },
   columns: {
+    source: 'From “{{headers}}”',
     title: 'Columns',
     subtitle: 'Choose where each detail comes from',
     none: 'Not imported',
@@ -134,7 +136,7 @@ export const dataTransfer = {
     choose: 'Match columns',
   },
   problems: {
-    missingName: 'It has no name.',
+    missingName: 'The row needs a name.',
     extraCells:
       'It has more cells than there are headings. Put quotes around text or numbers that contain a comma.',
     totalRow: 'It is a row of totals.',

@@ -108,6 +108,7 @@ export const dataTransfer = {
     noPrice: 'Sin precio',
     skippedSection: 'Omitidas',
     changedSection: 'Importadas con aviso',
+    unnamed: 'Sin nombre',
     row: 'Fila {{rowNumber}}',
     noProblems: 'Todas las filas se leyeron sin problemas.',
     hasNotes_one: 'Hay {{total}} aviso más abajo.',
@@ -124,6 +125,7 @@ export const dataTransfer = {
     comma: '1,5 con coma',
   },
   columns: {
+    source: 'De «{{headers}}»',
     title: 'Columnas',
     subtitle: 'Elige de dónde sale cada dato',
     none: 'No se importa',
@@ -135,7 +137,7 @@ export const dataTransfer = {
     choose: 'Asignar columnas',
   },
   problems: {
-    missingName: 'No tiene nombre.',
+    missingName: 'La fila necesita un nombre.',
     extraCells:
       'Tiene más celdas que encabezados. Pon entre comillas los textos o números con coma.',
     totalRow: 'Es una fila de totales.',

@@ -102,6 +102,7 @@ export const dataTransfer = {
     noPrice: '无价格',
     skippedSection: '未导入',
     changedSection: '已导入，请留意',
+    unnamed: '无名称',
     row: '第 {{rowNumber}} 行',
     noProblems: '所有行均已正确读取。',
     hasNotes_other: '下方列出了 {{total}} 条提示。',
@@ -114,6 +115,7 @@ export const dataTransfer = {
     comma: '1,5 用逗号',
   },
   columns: {
+    source: '来自“{{headers}}”',
     title: '列',
     subtitle: '选择每项资料来自哪一列',
     none: '不导入',
@@ -125,7 +127,7 @@ export const dataTransfer = {
     choose: '匹配列',
   },
   problems: {
-    missingName: '没有名称。',
+    missingName: '此行缺少名称。',
     extraCells: '单元格比表头多。请给含逗号的文字或数字加上引号。',
     totalRow: '这是合计行。',
     repeatedHeader: '与表头重复。',

@@ -51,7 +51,7 @@ function ExportList({ counts }: { counts: Record<ExportKind, number> }) {
             records: formatRecordCount(kind, counts[kind]),
           })}
           isDisabled={pendingKind !== null}
-          onPress={() => startExport(kind)}
+          onPress={kind === pendingKind ? undefined : () => startExport(kind)}
         >
           {kind === pendingKind && <ProgressBar fraction={fraction} label={t('export.progress')} />}
         </ListRow>

@@ -28,7 +28,7 @@ test('the preview lists each problem with its row, and writes nothing', async ()
     await screen.findByText('Price: “free” is not a number, so it is left out.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Row 3')).toBeOnTheScreen();
-  expect(screen.getByText('It has no name.')).toBeOnTheScreen();
+  expect(screen.getByText('The row needs a name.')).toBeOnTheScreen();
   expect(await listStoredProducts(ledger)).toEqual([]);
 });
 

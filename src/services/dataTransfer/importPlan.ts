@@ -39,8 +39,9 @@ export function applyChanges<Record extends object>(
   record: Record,
   changes: Partial<Record>,
 ): Record {
-  const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
-  return { ...record, ...Object.fromEntries(definedChanges) };
+  const result = { ...record };
+  for (const field in changes) result[field] = changes[field] ?? record[field];
+  return result;
 }
 
 export function getAction<Record extends object>(

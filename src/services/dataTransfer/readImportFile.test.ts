@@ -44,6 +44,9 @@ test.each([
   ['R$ 4,5', 450, []],
   ['500/-', 50_000, []],
   ['0.125', 13, ['2:rounded']],
+  ['-0.125', undefined, ['2:negativeNumber']],
+  ['1,999.995', 200_000, ['2:rounded']],
+  ['12345670', 1_234_567_000, []],
   ['-3', undefined, ['2:negativeNumber']],
   ['(3.00)', undefined, ['2:negativeNumber']],
   ['5k', undefined, ['2:invalidNumber']],
@@ -60,9 +63,12 @@ describe('1.500', () => {
   test.each([
     ['its own column has a decimal comma', 'Tea;;1.500\nJam;;2,5', 1_500_000],
     ['its own column has a decimal point', 'Tea;2,50;1.500\nJam;;0.000', 1500],
+    ['a quantity column disagrees with the prices', 'Tea;2,50;1.500;0.000', 1500],
     ['only another column has a decimal comma', 'Tea;2,50;1.500', 1_500_000],
   ])('follows the file when %s', async (_evidence, rows, stock) => {
-    expect((await readValues(`Name;Price;Stock\n${rows}`)).values[0]).toMatchObject({ stock });
+    expect((await readValues(`Name;Price;Stock;Minimum\n${rows}`)).values[0]).toMatchObject({
+      stock,
+    });
   });
 
   test('is reported when nothing in the file decides it', async () => {

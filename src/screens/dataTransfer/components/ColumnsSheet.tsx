@@ -56,7 +56,10 @@ export function ColumnsSheet({ source, onChange, onClose }: ColumnsSheetProps) {
             <ListRow
               key={field}
               title={t(`fields.${field}`)}
-              subtitle={mapping[field]?.map(getHeader).join(' · ')}
+              subtitle={
+                mapping[field] &&
+                t('columns.source', { headers: mapping[field].map(getHeader).join(' · ') })
+              }
               hasChevron
               onPress={() => setEditedField(field)}
             />
@@ -68,11 +71,13 @@ export function ColumnsSheet({ source, onChange, onClose }: ColumnsSheetProps) {
           title={t(`fields.${editedField}`)}
           options={[
             { value: NO_COLUMN, label: t('columns.none') },
-            ...table.headers.map((_, index) => ({
-              value: String(index),
-              label: getHeader(index),
-              description: getSampleText(table, index),
-            })),
+            ...[...table.headers.keys()]
+              .filter(index => table.headers[index] || getSampleText(table, index))
+              .map(index => ({
+                value: String(index),
+                label: getHeader(index),
+                description: getSampleText(table, index),
+              })),
           ]}
           value={getSelectedValue(editedField)}
           onChange={value =>

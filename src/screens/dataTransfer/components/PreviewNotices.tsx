@@ -60,7 +60,7 @@ export function PreviewNotices({
           message={t('preview.hasNotes', { count, total: formatCount(count) })}
         />
       )}
-      {remarks.length > 0 && <Notice message={remarks.join('\n')} />}
+      {remarks.length > 0 && <Notice message={remarks.join('\n\n')} />}
     </>
   );
 }

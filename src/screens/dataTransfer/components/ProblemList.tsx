@@ -11,10 +11,8 @@ function ProblemRow({ problem }: { problem: ImportProblem }) {
   const rowLabel = t('preview.row', { rowNumber });
   return (
     <ListRow
-      title={name || rowLabel}
-      badge={
-        name ? { label: rowLabel, tone: isRowSkipped(problem) ? 'danger' : 'warning' } : undefined
-      }
+      title={name || t('preview.unnamed')}
+      badge={{ label: rowLabel, tone: isRowSkipped(problem) ? 'danger' : 'warning' }}
     >
       <AppText variant="caption" color="textMuted">
         {t(`problems.${code}`, { column, value })}
