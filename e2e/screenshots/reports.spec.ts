@@ -50,6 +50,16 @@ test('reports with tax and two stores', async ({ phone, page }) => {
   await phone.capture('one-store');
 });
 
+test('stock value at the end of last month', async ({ phone, page }) => {
+  await phone.openDemoShop();
+  await phone.navigate('Reports');
+  await pressButton(page, 'Stock');
+  await pressButton(page, 'Choose dates');
+  await pressButton(page, 'Last month');
+  await expect(page.getByText(/^Value on/)).toBeVisible();
+  await phone.capture('closing-stock', ['narrow', 'spanish']);
+});
+
 test('report states', async ({ phone, page }) => {
   await phone.openEmptyShop();
   await phone.navigate('Reports');

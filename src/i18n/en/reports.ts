@@ -39,6 +39,7 @@ export const reports = {
     returnCount: 'Returns',
     uncostedSales: 'Sales without a cost',
     stockValue: 'Stock value',
+    stockValueOn: 'Value on {{date}}',
     stockValueToday: 'Stock value today',
     receivable: 'To collect',
     moneyIn: 'Money in',

@@ -39,6 +39,7 @@ export const reports = {
     returnCount: 'Devoluciones',
     uncostedSales: 'Ventas sin costo',
     stockValue: 'Valor de existencias',
+    stockValueOn: 'Valor al {{date}}',
     stockValueToday: 'Valor de existencias hoy',
     receivable: 'Por cobrar',
     moneyIn: 'Entradas',

@@ -32,6 +32,7 @@ export const reports = {
     returnCount: '退货单数',
     uncostedSales: '无成本的销售额',
     stockValue: '库存价值',
+    stockValueOn: '{{date}}库存价值',
     stockValueToday: '今日库存价值',
     receivable: '应收',
     moneyIn: '流入',

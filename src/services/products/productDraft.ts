@@ -8,14 +8,3 @@ export interface ProductDraft {
   /** By price level id. Null or absent means that the level has no price of its own. */
   levelPrices: Readonly<Record<string, Money | null>>;
 }
-
-/** Returns the fields of `edited` that differ from `original`. */
-export function getChangedFields<Fields extends object>(
-  edited: Fields,
-  original: Fields,
-): Partial<Fields> {
-  const entries = Object.entries(edited).filter(
-    ([name, value]) => value !== original[name as keyof Fields],
-  );
-  return Object.fromEntries(entries) as Partial<Fields>;
-}

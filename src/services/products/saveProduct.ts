@@ -1,11 +1,12 @@
 import { indexBy } from '../../domain/collections';
 import { DomainError } from '../../domain/errors';
 import type { Prices } from '../../domain/masterRecords';
+import { pickChangedFields } from '../../domain/pickChangedFields';
 import { requirePermission, runInTransaction, type Ledger } from '../ledger';
 import { saveRecords, updateRecord } from '../records/saveRecords';
 import { getProduct } from './getProducts';
 import { setLevelPrice } from './priceLevels';
-import { getChangedFields, type ProductDraft } from './productDraft';
+import type { ProductDraft } from './productDraft';
 import type { SellableProduct } from './productQueries';
 import { checkBarcodes, hasDocuments } from './productRules';
 
@@ -24,7 +25,7 @@ function requirePricePermission(ledger: Ledger, changes: Partial<Prices>): void 
 async function saveProductRecord(ledger: Ledger, { draft, original }: SaveProductInput) {
   if (!original) return saveRecords(ledger, 'products', [draft.product]);
   const { id } = draft.product;
-  const changes = getChangedFields(draft.product, original.product);
+  const changes = pickChangedFields(draft.product, original.product);
   requirePricePermission(ledger, changes);
   const isOpeningChanged = 'openingQuantity' in changes || 'openingStoreId' in changes;
   if (isOpeningChanged && (await hasDocuments(ledger, id)))
@@ -38,7 +39,7 @@ async function savePacks(ledger: Ledger, { draft, original }: SaveProductInput) 
     const originalPack = unmatchedPacks.get(pack.id);
     unmatchedPacks.delete(pack.id);
     if (originalPack) {
-      const changes = getChangedFields(pack, originalPack);
+      const changes = pickChangedFields(pack, originalPack);
       requirePricePermission(ledger, changes);
       await updateRecord(ledger, 'packs', pack.id, changes);
     } else {

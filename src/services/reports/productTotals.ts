@@ -1,5 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
+import { toSqlList } from '../../database/expressions';
 import type { ProductSums, RollupTables } from '../../database/projectionTables';
+import { groupBy } from '../../domain/collections';
 import type { Product } from '../../domain/masterRecords';
 import type { Money } from '../../domain/units';
 import { requirePermission, type Ledger } from '../ledger';
@@ -55,9 +57,14 @@ async function selectParts(
     getValue: (column: keyof ProductSums) => RawBuilder<unknown>,
   ) =>
     sql`SELECT productId, ${sql.join(columns.map(column => sql`${sign} * ${getValue(column)} AS ${sql.ref(column)}`))}`;
-  const rollupParts = planRollupTerms(months, lastDate).map(
-    ({ unit, period, sign }) => sql`${selectSigned(sign, sql.ref)}
-      FROM ${sql.table(ROLLUP_TABLES[unit])} WHERE ${sql.ref(unit)} = ${period} AND ${isInStore(storeId)}`,
+  // One query per table and sign, since SQLite allows only 500 in a UNION.
+  const termsByUnit = groupBy(planRollupTerms(months, lastDate), term => term.unit);
+  const rollupParts = [...termsByUnit].flatMap(([unit, unitTerms]) =>
+    [...groupBy(unitTerms, term => term.sign)].map(
+      ([sign, terms]) => sql`${selectSigned(sign, sql.ref)} FROM ${sql.table(ROLLUP_TABLES[unit])}
+        WHERE ${sql.ref(unit)} IN ${toSqlList(terms.map(term => term.period))}
+          AND ${isInStore(storeId)}`,
+    ),
   );
   const entryParts = dayCorrections.map(
     ({ range: dayRange, sign }) => sql`${selectSigned(sign, column => ENTRY_EXPRESSIONS[column])}

@@ -14,6 +14,7 @@ import { listSalesByCustomer } from './listSalesByCustomer';
 import { getPeriodTotals } from './periodTotals';
 import { listProfitByProduct, listSalesByProduct, listStockMovements } from './productTotals';
 import type { ReportScope } from './reportScope';
+import { getClosingStockValue, getStockSummary } from './stockValueReport';
 import { listTaxByRate } from './taxReport';
 
 const PERIOD_FIGURE_TYPES = [
@@ -92,6 +93,21 @@ test('every figure equals the sum of the documents behind it', () =>
       expect([figure, await sumDocumentsBehind(ledger, figure, scope)]).toEqual([figure, value]);
     }
   }, 15));
+
+test("a past day's stock value is the current one less the later entries' changes", () =>
+  assertOverRandomMonths(async ({ ledger }, generate) => {
+    const { from: date } = generate(createRangeArbitrary, 45);
+    const laterEntries = await ledger.database
+      .selectFrom('stockEntries')
+      .select('valueChange')
+      .where('businessDate', '>', date)
+      .execute();
+    const { stockValue } = await getStockSummary(ledger, { storeId: null });
+
+    expect(await getClosingStockValue(ledger, date)).toBe(
+      stockValue - sumBy(laterEntries, entry => entry.valueChange),
+    );
+  }, 10));
 
 test('rollups give the exact sum over any range of three years', async () => {
   const ledger = await createTestLedger();

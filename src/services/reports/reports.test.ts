@@ -20,7 +20,7 @@ import { listProfitLines } from './listProfitLines';
 import { listSalesByCustomer } from './listSalesByCustomer';
 import { getPeriodTotals } from './periodTotals';
 import { listProfitByProduct, listSalesByProduct, listStockMovements } from './productTotals';
-import { getStockSummary, listStockValues } from './stockValueReport';
+import { getClosingStockValue, getStockSummary, listStockValues } from './stockValueReport';
 import { getTaxSummary, listTaxByRate } from './taxReport';
 
 const TODAY = { range: { from: TEST_TODAY, to: TEST_TODAY }, storeId: null };
@@ -139,6 +139,26 @@ describe('stock', () => {
     expect(await listStockMovements(ledger, TODAY)).toMatchObject([
       { quantityIn: 24_000, quantityOut: 5000 },
     ]);
+  });
+
+  it("leaves later movements out of a past day's value", async () => {
+    const { ledger, bolt } = await createShop();
+    await postTrade(ledger, [buildLine(bolt, 2000, 1000)], { businessDate: '2025-02-28' });
+    await postTrade(ledger, [buildLine(bolt, 24_000, 700)], {
+      type: 'purchase',
+      businessDate: '2025-03-01',
+    });
+    await postTrade(ledger, [buildLine(bolt, 5000, 1000)]);
+
+    expect(await getClosingStockValue(ledger, '2025-02-28')).toBe(4800);
+  });
+
+  it('sums a range of more than 500 years', async () => {
+    const { ledger, bolt } = await createShop();
+    await postTrade(ledger, [buildLine(bolt, 5000, 1000)]);
+    const scope = { range: { from: '1500-01-01', to: TEST_TODAY }, storeId: null };
+
+    expect(await listStockMovements(ledger, scope)).toMatchObject([{ quantityOut: 5000 }]);
   });
 
   it('values archived stock', async () => {

@@ -1,6 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
-import { QUANTITY_SCALE, type Money, type Quantity } from '../../domain/units';
+import { shiftBusinessDate } from '../../domain/businessDate';
+import { QUANTITY_SCALE, type BusinessDate, type Money, type Quantity } from '../../domain/units';
 import { requirePermission, type Ledger } from '../ledger';
+import { getPeriodTotals } from './periodTotals';
+import { getLastDocumentDate } from './planRangeSum';
 import { PRODUCT_COLUMNS, type ReportedProduct } from './productTotals';
 import { ALL_ROWS, limitToPage, type ReportScope } from './reportScope';
 
@@ -45,6 +48,17 @@ export async function getStockSummary(ledger: Ledger, scope: StoreScope): Promis
       ),
     ])
     .executeTakeFirstOrThrow();
+}
+
+/**
+ * The value of all stores' stock at the end of `date`, worked back from the current value. Opening
+ * stock has no date, so it counts from the beginning.
+ */
+export async function getClosingStockValue(ledger: Ledger, date: BusinessDate): Promise<Money> {
+  const { stockValue } = await getStockSummary(ledger, { storeId: null });
+  const range = { from: shiftBusinessDate(date, 1), to: await getLastDocumentDate(ledger) };
+  const later = await getPeriodTotals(ledger, { range, storeId: null });
+  return stockValue - (later.netPurchases - later.costOfGoods - later.stockLoss);
 }
 
 /** Highest value first. */

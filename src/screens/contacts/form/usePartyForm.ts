@@ -63,7 +63,8 @@ export function usePartyForm(kind: PartyKind, storedParty: Party | null) {
     setFocus,
     today,
     allowLeave,
-    isSaving: saving.isPending || quoting.isPending,
+    // Stays true after success, so that a second tap cannot land while the form closes.
+    isSaving: [saving, quoting].some(mutation => mutation.isPending || mutation.isSuccess),
     save: () => void handleSubmit(fields => saving.mutate(fields))(),
     saveAndOpenQuote: () => void handleSubmit(fields => quoting.mutate(fields))(),
   };
