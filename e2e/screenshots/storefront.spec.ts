@@ -1,3 +1,6 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../support/environment';
 import { expect, MAIN_VARIANTS, test } from './fixtures';
 
 test('mini-shop settings and products', async ({ phone, page }) => {
@@ -28,6 +31,14 @@ test('a new mini-shop', async ({ phone, page }) => {
   await phone.navigate('StorefrontSettings');
   await expect(page.getByRole('button', { name: 'Pick products' })).toBeVisible();
   await phone.capture('settings-new', ['narrow']);
+
+  await page.getByRole('button', { name: 'Share QR' }).click();
+  await expect.poll(async () => (await phone.getDeviceState()).shares).toHaveLength(1);
+  const [poster] = (await phone.getDeviceState()).shares.flatMap(share => share.files);
+  await writeFile(
+    path.join(PROJECT_DIRECTORY, 'screenshots/storefront/poster.png'),
+    poster?.bytes ?? '',
+  );
 
   await page.getByRole('button', { name: 'Pick products' }).click();
   await expect(page.getByText('No products yet')).toBeVisible();

@@ -10,7 +10,7 @@ export const storefront = {
     scan: 'Scan to order online',
     open: 'View as a customer',
     share: 'Share link',
-    shareQrCode: 'Share QR code',
+    shareQrCode: 'Share QR',
     message: 'Order online from {{name}}: {{url}}',
   },
   listing: {

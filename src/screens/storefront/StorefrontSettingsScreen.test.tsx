@@ -71,7 +71,7 @@ describe('Mini-shop settings', () => {
     const { open, user, controls } = await createApp();
     await open('StorefrontSettings');
 
-    await user.press(await screen.findByRole('button', { name: 'Share QR code' }));
+    await user.press(await screen.findByRole('button', { name: 'Share QR' }));
 
     await waitFor(() =>
       expect(controls.getState().shares).toMatchObject([{ mimeType: 'image/png' }]),

@@ -26,6 +26,8 @@ body:has(.listing) { --container-width: 1040px; }
   background: var(--background);
   scrollbar-width: none;
 }
+/* A mouse cannot swipe. */
+@media (pointer: fine) { .categories { scrollbar-width: thin; } }
 .products { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(8.5rem, 18%), 1fr)); gap: 12px; }
 .product { display: flex; flex-direction: column; gap: 4px; padding: 8px; }
 .product > :is(h2, p) { padding-inline: 4px; }

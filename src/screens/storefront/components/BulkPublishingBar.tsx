@@ -35,7 +35,7 @@ export function BulkPublishingBar({ filter, counts, categoryName }: BulkPublishi
   const summary = t('products.summary', { ...counts });
 
   return (
-    <Column gap="sm" isFlexible>
+    <Column gap="sm">
       <AppText variant="captionStrong" color="textMuted">
         {categoryName ? `${categoryName} · ${summary}` : summary}
       </AppText>

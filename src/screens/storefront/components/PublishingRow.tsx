@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
@@ -12,7 +13,15 @@ export function PublishingRow({ product }: { product: PublishableProduct }) {
   const { t } = useTranslation('storefront');
   const { formatMoney, formatUnit } = useFormatters();
   const publish = useLedgerMutation(setProductsPublished);
+  // A native switch springs back unless its value follows at once, before the list is read again.
+  const [choice, setChoice] = useState<{ product: PublishableProduct; isPublished: boolean }>();
+  const isChoiceCurrent = choice?.product === product && !publish.isError;
   const { id, retailPrice } = product;
+
+  function setPublished(isPublished: boolean): void {
+    setChoice({ product, isPublished });
+    publish.mutate({ productIds: [id], isPublished });
+  }
 
   function describeOffer(): string {
     if (retailPrice === null) return t('products.needsPrice');
@@ -25,9 +34,9 @@ export function PublishingRow({ product }: { product: PublishableProduct }) {
       leading={<ProductImage product={product} />}
       title={product.name}
       subtitle={describeOffer()}
-      value={product.isListed}
+      value={isChoiceCurrent ? choice.isPublished : product.isListed}
       isDisabled={retailPrice === null}
-      onChange={isPublished => publish.mutate({ productIds: [id], isPublished })}
+      onChange={setPublished}
     />
   );
 }
