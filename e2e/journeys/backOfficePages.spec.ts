@@ -1,16 +1,23 @@
 import { randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { createDemoShop } from '../../dev/demo/createDemoShop';
+import { uploadImage } from '../../src/api/images';
 import { initializeLedger } from '../../src/services/shop/initializeLedger';
 import { provisionShop } from '../simulation/provisionShop';
 import { SimulatedDevice } from '../simulation/SimulatedDevice';
 import { fetchSession, openPaidShop, signInThroughApi } from '../support/apiSignIn';
-import { API_URL } from '../support/environment';
-import { test } from './BackOfficeBrowser';
+import { API_URL, PROJECT_DIRECTORY } from '../support/environment';
+import { BackOfficeBrowser, DESKTOP_VIEWPORT, test } from './BackOfficeBrowser';
 import { createEmailAddress, expect } from './fixtures';
 
 const DEMO_ADDRESS = `maya.${createEmailAddress()}`;
+const OLIVE_IMAGE_NAME = '1fad2';
+const OLIVE_IMAGE_PATH = path.join(PROJECT_DIRECTORY, 'server/dev/catalog/oil.png');
 const NARROW_VIEWPORT = { width: 360, height: 760 };
+
+// Each capture runs axe twice, on tables of 50 rows.
+test.describe.configure({ timeout: 300_000 });
 
 test.beforeAll(async () => {
   const client = await openPaidShop(API_URL, DEMO_ADDRESS);
@@ -25,8 +32,14 @@ test.beforeAll(async () => {
     retailLevelName: 'Retail',
     wholesaleLevelName: 'Wholesale',
   });
-  // No picture is uploaded, so the table falls back to initials.
-  await createDemoShop(device.ledger, { hasOptionalFeatures: true, writeImage: async () => {} });
+  await createDemoShop(device.ledger, {
+    hasOptionalFeatures: true,
+    // The other products fall back to their initials.
+    async writeImage(imageName, fileName) {
+      if (imageName !== OLIVE_IMAGE_NAME) return;
+      await uploadImage(client.api, fileName, await readFile(OLIVE_IMAGE_PATH));
+    },
+  });
   await device.sync();
 });
 
@@ -106,6 +119,7 @@ test('editing products', async ({ computer }) => {
   await computer.open('/products');
   await computer.capture('products', 'Edit any name or price');
 
+  await computer.open('/products?query=kg');
   await ricePrice.fill('12.345');
   await page.getByLabel('Wholesale price of Coffee beans 1 kg').fill('16');
   await computer.capture('products-edited', 'Unsaved changes');
@@ -120,8 +134,22 @@ test('editing products', async ({ computer }) => {
   await page.getByRole('button', { name: 'Search' }).click();
   await computer.capture('products-no-results', 'No products match');
   await page.setViewportSize(NARROW_VIEWPORT);
-  await computer.open('/products');
+  await computer.open('/products?query=oil');
+  await expect(page.getByRole('table').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await computer.capture('products-narrow', 'Edit any name or price');
+});
+
+test('in Spanish', async ({ browser, computer }) => {
+  await computer.signIn(DEMO_ADDRESS);
+  const storageState = await computer.page.context().storageState();
+  const page = await browser.newPage({ locale: 'es-ES', viewport: DESKTOP_VIEWPORT, storageState });
+  const spanishComputer = new BackOfficeBrowser(page);
+
+  await spanishComputer.open('/documents?status=void');
+  await spanishComputer.capture('documents-spanish', 'En vivo');
+  await spanishComputer.open('/products?query=ml');
+  await spanishComputer.capture('products-spanish', 'Edita cualquier nombre');
+  await page.close();
 });
 
 test('leaving unsaved edits asks first', async ({ computer }) => {

@@ -14,6 +14,7 @@ from tests.admin.support import (
     push_accepted,
     push_product,
 )
+from tests.support.images import create_image, upload_image
 
 PATH = "/admin/products"
 
@@ -170,6 +171,23 @@ def test_prices_use_the_visitors_decimal_symbol(browser: Browser, paid_owner: Ap
     browser.http.headers["Accept-Language"] = "es-ES"
 
     assert read_inputs(browser.open(PATH))[f"retailPrice.{product_id}"] == "15,00"
+
+
+def test_picture_is_shown_only_once_uploaded(browser: Browser, paid_owner: ApiClient) -> None:
+    file_name = f"{create_id()}.jpg"
+    push_product(paid_owner, imageFileName=file_name)
+    assert file_name not in browser.open(PATH).text
+
+    upload_image(paid_owner, file_name, create_image())
+
+    assert f'src="/admin/images/{file_name}"' in browser.open(PATH).text
+
+
+def test_another_shops_picture_is_not_found(browser: Browser, other_owner: ApiClient) -> None:
+    file_name = f"{create_id()}.jpg"
+    upload_image(other_owner, file_name, create_image())
+
+    assert browser.open(f"/admin/images/{file_name}").status_code == 404
 
 
 def test_markup_stays_text(browser: Browser, paid_owner: ApiClient) -> None:

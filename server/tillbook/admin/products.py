@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
 from pydantic import Field
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillbook.admin.paging import BLANK_AS_NONE, PAGE_SIZE, Keyset, Page, PageParameters
@@ -10,6 +11,7 @@ from tillbook.admin.product_form import FieldValue
 from tillbook.admin.records import IS_NOT_DELETED, select_record_ids
 from tillbook.clock import get_current_time, to_timestamp
 from tillbook.errors import ConflictError, NotFoundError
+from tillbook.files.models import ShopImage
 from tillbook.shops.models import Membership
 from tillbook.sync.bulk import match_ids
 from tillbook.sync.models import MasterRecord
@@ -46,6 +48,15 @@ def load_products(session: Session, shop_id: UUID, ids: Collection[str]) -> list
     if len(products) < len(ids):
         raise NotFoundError("ids names a product that the shop does not have.")
     return [products[product_id] for product_id in ids]
+
+
+def find_uploaded_file_names(
+    session: Session, shop_id: UUID, products: Collection[ProductRecord]
+) -> set[str]:
+    """A product can sync before its picture is uploaded."""
+    file_names = [product.image_file_name for product in products if product.image_file_name]
+    query = select(ShopImage.file_name).filter_by(shop_id=shop_id)
+    return set(session.scalars(query.where(ShopImage.file_name.in_(file_names))))
 
 
 def save_product_changes(

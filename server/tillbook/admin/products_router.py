@@ -12,6 +12,7 @@ from tillbook.admin.paths import PRODUCTS_PATH, build_url
 from tillbook.admin.product_form import PRICE_FIELD_NAMES, FormRow, build_form_row, read_form_rows
 from tillbook.admin.products import (
     ProductParameters,
+    find_uploaded_file_names,
     load_product_page,
     load_products,
     save_product_changes,
@@ -98,6 +99,7 @@ def render_table(
         rows=rows,
         links=links,
         category_names=load_names(session, owner.shop.id, category_ids),
+        uploaded_file_names=find_uploaded_file_names(session, owner.shop.id, products),
         error_count=error_count,
         form_url=build_url(PRODUCTS_PATH, parameters.model_dump()),
         price_field_names=PRICE_FIELD_NAMES,

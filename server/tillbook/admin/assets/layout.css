@@ -1,11 +1,11 @@
 /* The back office's frame, panels and document page, on top of web/base.css. */
 
 :root { --container-width: 1280px; --shadow: 0 12px 32px rgb(15 23 42 / 16%); }
-html { scrollbar-gutter: stable; scroll-padding-block: 56px 96px; }
+html { scroll-padding-block: 56px 96px; }
 h1 { font-size: 1.625rem; font-weight: 800; line-height: 1.25; letter-spacing: -0.02em; }
 .truncated { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-.tile { position: relative; display: grid; flex: none; place-items: center; width: 40px; height: 40px; overflow: hidden; border-radius: var(--radius-input); font-size: 0.8125rem; font-weight: 700; white-space: nowrap; }
-.tile img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: cover; }
+.tile { display: grid; flex: none; place-items: center; width: 40px; height: 40px; overflow: hidden; border-radius: var(--radius-input); font-size: 0.8125rem; font-weight: 700; white-space: nowrap; }
+img.tile { object-fit: cover; }
 .button { white-space: nowrap; }
 .button:hover { filter: brightness(0.95); }
 .button-plain { border: 1px solid var(--border); background: var(--surface); color: var(--text); }
@@ -60,6 +60,8 @@ h1 { font-size: 1.625rem; font-weight: 800; line-height: 1.25; letter-spacing: -
 .facts dd { font-weight: 600; text-align: end; }
 .totals { padding: 20px; }
 .table + .totals { padding-inline-start: max(20px, 100% - 380px); border-top: 1px solid var(--border); }
+.payment-row { padding-inline-start: 12px; border-inline-start: 2px solid var(--border); font-size: 0.8125rem; }
+.payment-row dd { color: var(--text-muted); }
 .total-row { font-size: 1.125rem; }
 .total-row :is(dt, dd) { color: var(--text); font-weight: 800; }
 .total-row:not(:last-child) { padding-bottom: 10px; border-bottom: 1px solid var(--border); }

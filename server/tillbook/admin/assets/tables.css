@@ -45,6 +45,7 @@ tr.linked-row:hover { background: var(--background); }
 
 /* Products */
 .product-table tbody td { padding-block: 8px; }
+.product-table .name-column { width: 32%; }
 .product-table .price-column { width: 150px; padding-inline: 4px; }
 .product-table th.price-column { padding-inline-end: 16px; }
 .product-table th.price-column:last-child { padding-inline-end: 32px; }
@@ -52,7 +53,7 @@ tr.linked-row:hover { background: var(--background); }
 .product-table tr:has(.field-error) td:not(.price-column) { padding-top: 8px; vertical-align: top; line-height: 44px; }
 .product-table tr:has(.field-error) .row { align-items: start; }
 .product-table .field-error { margin-top: 4px; line-height: 1.3; }
-.product-code { width: 120px; font-variant-numeric: tabular-nums; }
+.product-code { font-variant-numeric: tabular-nums; }
 .cell-input { display: block; min-height: 44px; padding: 0 11px; font-size: inherit; font-weight: 600; line-height: 1.4; text-align: inherit; text-overflow: ellipsis; }
 .cell-input:not(.price-column *, :focus, tr:hover *, .is-edited, [aria-invalid]) { border-color: transparent; }
 .cell-input.is-edited:not([aria-invalid]) { border-color: var(--primary); background: var(--primary-tint); }

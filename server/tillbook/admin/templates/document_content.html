@@ -1,6 +1,6 @@
 {% from "document_macros.html" import money with context %}
-{% macro amount_row(label, amount, is_total=false) %}
-<div{% if is_total %} class="total-row"{% endif %}><dt>{{ label }}</dt><dd class="amount">{{ money(amount) }}</dd></div>
+{% macro amount_row(label, amount, class_name=none) %}
+<div{{ {'class': class_name} | xmlattr }}><dt>{{ label }}</dt><dd class="amount">{{ money(amount) }}</dd></div>
 {% endmacro %}
 
 <section class="card table-card" aria-label="{{ t('detail.content') }}">
@@ -40,16 +40,16 @@
     {% endif %}
     {% if document.type == 'cashCount' %}
     {% if document.cash_amount is not none %}{{ amount_row(t('columns.counted'), document.cash_amount) }}{% endif %}
-    {{ amount_row(t('detail.difference'), document.total, is_total=true) }}
+    {{ amount_row(t('detail.difference'), document.total, 'total-row') }}
     {% else %}
-    {{ amount_row(t('columns.total'), document.total, is_total=true) }}
+    {{ amount_row(t('columns.total'), document.total, 'total-row') }}
     {% endif %}
     {% if document.lines and document.type != 'order' %}
     {{ amount_row(t('detail.refunded' if document.type.endswith('Return') else 'columns.paid'), document.paid) }}
     {% endif %}
     {% for payment in document.payments %}
     {% set account_name = detail.names_by_id.get(payment.fund_account_id, t('detail.account')) %}
-    {{ amount_row(account_name if payment.fund_account_id else t('detail.storedValue'), payment.amount) }}
+    {{ amount_row(account_name if payment.fund_account_id else t('detail.storedValue'), payment.amount, 'payment-row') }}
     {% endfor %}
   </dl>
   {% endif %}

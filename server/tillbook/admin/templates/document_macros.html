@@ -17,7 +17,7 @@
   'topUp': ('wallet-outline', 'success'),
   'cashCount': ('calculator-outline', 'warning'),
 } %}
-{% set status_tones = {'posted': 'success', 'void': 'danger', 'originalVoid': 'danger', 'cancelled': 'neutral'} %}
+{% set status_tones = {'posted': 'neutral', 'void': 'danger', 'originalVoid': 'danger', 'cancelled': 'warning'} %}
 
 {% macro money(amount) %}{{ format_money(amount, owner.shop.currency) }}{% endmacro %}
 

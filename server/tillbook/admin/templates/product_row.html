@@ -14,14 +14,15 @@
 <tr>
   <td>
     <div class="row">
-      <span class="tile tone-primary" aria-hidden="true">
-        {{- product.name.split()[:2] | map('first') | join | upper -}}
-        {% if product.image_file_name %}<img src="/admin/images/{{ product.image_file_name }}" alt="" loading="lazy">{% endif %}
-      </span>
+      {% if product.image_file_name in uploaded_file_names %}
+      <img class="tile" src="/admin/images/{{ product.image_file_name }}" alt="" loading="lazy">
+      {% else %}
+      <span class="tile tone-primary" aria-hidden="true">{{ product.name.split()[:2] | map('first') | join | upper }}</span>
+      {% endif %}
       <div class="flexible">{{ cell_input('name') }}</div>
-      <span class="caption muted truncated product-code wide-only">{{ product.barcode or product.sku or '' }}</span>
     </div>
   </td>
+  <td class="wide-only muted"><span class="truncated short-text product-code">{{ product.barcode or product.sku or '' }}</span></td>
   <td class="wide-only muted"><span class="truncated short-text">{{ category_names.get(product.category_id, '') }}</span></td>
   <td class="wide-only muted"><span class="truncated short-text">{{ format_unit(product.unit) }}</span></td>
   {% for name in price_field_names %}

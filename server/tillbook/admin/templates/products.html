@@ -38,7 +38,8 @@
     <table class="table product-table" aria-label="{{ t('products.title') }}">
       <thead>
         <tr>
-          <th scope="col">{{ t('products.fields.name') }}</th>
+          <th scope="col" class="name-column">{{ t('products.fields.name') }}</th>
+          <th scope="col" class="wide-only">{{ t('columns.code') }}</th>
           <th scope="col" class="wide-only">{{ t('columns.category') }}</th>
           <th scope="col" class="wide-only">{{ t('columns.unit') }}</th>
           {% for name in price_field_names %}
