@@ -5,8 +5,7 @@ import { openDatabase } from '../../src/database/openDatabase';
 import { createActor } from '../../src/features/createActor';
 import type { Ledger } from '../../src/services/ledger';
 import { type BatchSizer, createBatchSizer } from '../../src/sync/createBatchSizer';
-import { pullChanges } from '../../src/sync/pullChanges';
-import { pushChanges } from '../../src/sync/pushChanges';
+import { syncLedger } from '../../src/sync/syncLedger';
 import { fetchSession, type SignedInClient } from '../support/apiSignIn';
 
 interface DeviceOptions {
@@ -39,9 +38,7 @@ export class SimulatedDevice {
   }
 
   async sync(api: ApiClient = this.client.api): Promise<void> {
-    const context = { ledger: this.ledger, api, batchSizer: this.batchSizer };
-    await pushChanges(context);
-    await pullChanges(context);
+    await syncLedger({ ledger: this.ledger, api, batchSizer: this.batchSizer });
   }
 
   /** Returns false if the network failed. Any other error is a fault of the app or the server. */

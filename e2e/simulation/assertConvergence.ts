@@ -6,6 +6,7 @@ import { getDatabaseSnapshot, getProjectionSnapshot } from '../../src/testing/le
 const UNSYNCED_TABLE_NAMES: readonly string[] = [
   'localValues',
   'alertNotifications',
+  'productSearchIndex',
   ...PROJECTION_TABLE_NAMES,
 ];
 
@@ -38,10 +39,14 @@ export async function assertSameLedger(
   }
 }
 
+export async function listDocumentIds({ database }: Ledger): Promise<string[]> {
+  const documents = await database.selectFrom('documents').select('id').orderBy('id').execute();
+  return documents.map(({ id }) => id);
+}
+
 export async function assertDocumentIds(
   ledger: Ledger,
   expectedIds: ReadonlySet<string>,
 ): Promise<void> {
-  const documents = await ledger.database.selectFrom('documents').select('id').execute();
-  assert.deepEqual(documents.map(({ id }) => id).sort(), [...expectedIds].sort());
+  assert.deepEqual(await listDocumentIds(ledger), [...expectedIds].sort());
 }

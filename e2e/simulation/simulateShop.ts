@@ -10,7 +10,7 @@ import { createTradingShop, runTradeStep, tradeStepArbitrary } from '../../src/t
 import { TEST_TODAY } from '../../src/testing/createTestLedger';
 import { fetchSession } from '../support/apiSignIn';
 import type { TestServer } from '../support/startTestServer';
-import { assertDocumentIds, assertSameLedger } from './assertConvergence';
+import { assertDocumentIds, assertSameLedger, listDocumentIds } from './assertConvergence';
 import { createFaultyAdapter } from './createFaultyAdapter';
 import { editMasterData } from './editMasterData';
 import type { ShopClients } from './provisionShop';
@@ -22,12 +22,16 @@ const CLOCK_OFFSETS_MS = [0, 600_000, -600_000, 2 * 86_400_000, -2 * 86_400_000]
 const BATCH_SIZES = [1, 3, 10, 500];
 /** A restart takes seconds, so only some seeds have one. */
 const SEEDS_PER_RESTART = 3;
+const SEEDS_PER_RESTORE = 5;
+const BACKUP_STEP = 30;
+const RESTORE_STEP = 90;
 
 export interface SimulationCounts {
   documents: number;
   failedSyncs: number;
   discardedChanges: number;
   restarts: number;
+  restores: number;
 }
 
 /** Runs one seed and throws unless every device ends with the books that the server holds. */
@@ -52,6 +56,7 @@ export async function simulateShop(
     failedSyncs: 0,
     discardedChanges: 0,
     restarts: 0,
+    restores: 0,
   };
 
   // Both of the owner's devices start offline, so each creates the default records.
@@ -74,6 +79,9 @@ export async function simulateShop(
       ? await editMasterData(ledger, random)
       : await runTradeStep({ ...tradingShop, ledger }, { ...step, businessDate });
     if (document) postedDocumentIds.add(document.id);
+    // Correcting a document also posts its returns again.
+    const entries = await ledger.database.selectFrom('outbox').select('documentId').execute();
+    for (const { documentId } of entries) if (documentId) postedDocumentIds.add(documentId);
   }
 
   async function syncWithFaults(device: SimulatedDevice): Promise<void> {
@@ -115,6 +123,9 @@ export async function simulateShop(
   }
 
   const restartStep = seed % SEEDS_PER_RESTART === 0 ? random.getInteger(1, STEP_COUNT) : null;
+  const hasRestore = seed % SEEDS_PER_RESTORE === 0;
+  let restoredDocumentIds: string[] = [];
+  let restoreBackup: (() => Promise<void>) | undefined;
   for (let stepNumber = 1; stepNumber <= STEP_COUNT; stepNumber++) {
     await changeLedger(random.pickItem(devices));
     if (random.hasChance(0.2)) await syncWithFaults(random.pickItem(devices));
@@ -123,6 +134,14 @@ export async function simulateShop(
     if (random.hasChance(0.02)) await retryRejectedChanges(staff.ledger, 'all');
     if (random.hasChance(0.02)) await discardRejectedChanges(staff);
     if (stepNumber === restartStep) await restartDuringSync();
+    if (stepNumber === BACKUP_STEP && hasRestore) restoreBackup = await server.backUp();
+    if (stepNumber === RESTORE_STEP && restoreBackup) {
+      // A clerk may not be allowed to send everything again, so an owner's device must hold it.
+      await firstOwner.sync();
+      restoredDocumentIds = await listDocumentIds(firstOwner.ledger);
+      await restoreBackup();
+      counts.restores += 1;
+    }
   }
 
   await staff.refreshActor();
@@ -133,6 +152,8 @@ export async function simulateShop(
   const newStaff = await SimulatedDevice.open(clients.staff);
   await newOwner.sync();
   await newStaff.sync();
+  // The clerk's Discard does not remove what the owner's device sends again.
+  for (const id of restoredDocumentIds) postedDocumentIds.add(id);
   await assertDocumentIds(newOwner.ledger, postedDocumentIds);
   await assertSameLedger('the first owner device', firstOwner.ledger, newOwner.ledger);
   await assertSameLedger('the second owner device', secondOwner.ledger, newOwner.ledger);

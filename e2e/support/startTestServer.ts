@@ -14,6 +14,8 @@ export interface TestServer {
   url: string;
   /** Kills the API process, as a crash would, and resolves when a new one answers. */
   restart(): Promise<void>;
+  /** Copies the database, and resolves the function that puts the copy back. */
+  backUp(): Promise<() => Promise<void>>;
   stop(): Promise<void>;
 }
 
@@ -60,9 +62,13 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
       stdio: ['ignore', 'ignore', 'inherit'],
     });
 
-  const [exitCode] = await once(startCommand('reset'), 'exit');
-  if (exitCode !== 0) throw new Error(`Resetting the database exited with code ${exitCode}`);
-  const worker = startCommand('worker');
+  async function runCommand(command: string): Promise<void> {
+    const [exitCode] = await once(startCommand(command), 'exit');
+    if (exitCode !== 0) throw new Error(`The command "${command}" exited with code ${exitCode}`);
+  }
+
+  await runCommand('reset');
+  let worker = startCommand('worker');
   let api = startCommand('api');
   process.once('exit', () => [api, worker].forEach(child => child.kill('SIGKILL')));
 
@@ -73,15 +79,29 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
     });
   await waitUntilHealthy();
 
+  async function stop(): Promise<void> {
+    await Promise.all([killProcess(api), killProcess(worker)]);
+  }
+
+  async function runWhileStopped(command: string): Promise<void> {
+    await stop();
+    await runCommand(command);
+    worker = startCommand('worker');
+    api = startCommand('api');
+    await waitUntilHealthy();
+  }
+
   return {
     url,
+    stop,
     async restart() {
       await killProcess(api);
       api = startCommand('api');
       await waitUntilHealthy();
     },
-    async stop() {
-      await Promise.all([killProcess(api), killProcess(worker)]);
+    async backUp() {
+      await runWhileStopped('back-up');
+      return () => runWhileStopped('restore');
     },
   };
 }

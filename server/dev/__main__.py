@@ -11,7 +11,13 @@ import psycopg
 from alembic import command
 
 from dev.app import create_development_app, create_development_worker_context
-from dev.databases import create_missing_database, create_temporary_database, drop_database
+from dev.databases import (
+    copy_database,
+    create_missing_database,
+    create_temporary_database,
+    drop_database,
+    get_backup_url,
+)
 from dev.settings import DATA_DIRECTORY, create_development_settings, get_database_url
 from tillbook.catalog.loading import load_catalog
 from tillbook.database import create_database_engine, create_session_factory, parse_database_url
@@ -43,6 +49,16 @@ def reset_database(settings: Settings) -> None:
     prepare_database(settings)
 
 
+def back_up_database(settings: Settings) -> None:
+    copy_database(settings.database_url, get_backup_url(settings.database_url))
+
+
+def restore_database(settings: Settings) -> None:
+    backup_url = get_backup_url(settings.database_url)
+    copy_database(backup_url, settings.database_url)
+    drop_database(backup_url)
+
+
 def check_migrations(_settings: Settings) -> None:
     with create_temporary_database() as database_url:
         command.check(create_alembic_config(database_url))
@@ -64,6 +80,8 @@ def start_scheduler(settings: Settings) -> None:
 COMMANDS = {
     "prepare": prepare_database,
     "reset": reset_database,
+    "back-up": back_up_database,
+    "restore": restore_database,
     "check-migrations": check_migrations,
     "api": start_api,
     "worker": start_worker,

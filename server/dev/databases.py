@@ -35,6 +35,20 @@ def drop_database(database_url: str) -> None:
         connection.execute(statement.format(sql.Identifier(name)))
 
 
+def get_backup_url(database_url: str) -> str:
+    name = parse_database_url(database_url).database
+    return replace_database_name(database_url, f"{name}_backup")
+
+
+def copy_database(source_url: str, target_url: str) -> None:
+    """Replace the target with a copy of the source, to which nothing may be connected."""
+    drop_database(target_url)
+    names = (str(parse_database_url(url).database) for url in (target_url, source_url))
+    with connect_to_server(source_url) as connection:
+        statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}")
+        connection.execute(statement.format(*map(sql.Identifier, names)))
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a migrated database with a unique name, on DATABASE_URL's server."""

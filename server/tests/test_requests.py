@@ -10,6 +10,7 @@ from dev.databases import replace_database_name
 from dev.ledger_factories import (
     build_document,
     build_document_change,
+    build_line,
     build_record_change,
     create_id,
 )
@@ -106,9 +107,7 @@ def test_unexpected_error_has_a_code_and_no_detail(server: Server) -> None:
 
 
 UNENCODABLE_CHANGES = {
-    "surrogate in a value": build_record_change("categories", create_id(), {"name": "\ud800"}),
     "surrogate in a key": build_record_change("categories", create_id(), {"\ud800": 1}),
-    "surrogate in a note": build_document_change(build_document(note="\ud800")),
     "surrogate in the id and kind": {"id": "\ud800", "kind": "\ud800"},
     "NaN": build_document_change(build_document(total=float("nan"))),
     "integer above 64 bits": build_document_change(build_document(ledgerTime=2**70)),
@@ -126,3 +125,21 @@ def test_value_that_postgresql_cannot_store_rejects_only_its_change(
     )
 
     assert [result["code"] for result in response.json()["results"]] == ["invalid_change", None]
+
+
+@pytest.mark.parametrize("character", ["\x00", "\ud800"], ids=["NUL", "surrogate"])
+def test_text_that_postgresql_cannot_store_is_repaired(
+    paid_owner: ApiClient, character: str
+) -> None:
+    name = f"Bolt{character}"
+    changes = [
+        build_record_change("categories", create_id(), {"name": name, "isDeleted": False}),
+        build_document_change(build_document(lines=[build_line(name=name)])),
+    ]
+    body = json.dumps({"changes": changes})
+
+    paid_owner.http.post("/sync/push", content=body, headers=paid_owner.headers | JSON_HEADERS)
+
+    page = paid_owner.pull()
+    assert page["records"]["categories"][0]["name"] == "Bolt\ufffd"
+    assert page["documents"][0]["lines"][0]["name"] == "Bolt\ufffd"

@@ -18,8 +18,8 @@ export interface CsvExport {
 export function useShareCsv(): UseMutationResult<ShareResult, Error, CsvExport> {
   const { files, share } = usePlatform();
   const ledger = useLedger();
-  return useMutation({
-    async mutationFn({ title, baseName, readRows }: CsvExport) {
+  return useMutation<ShareResult, Error, CsvExport>({
+    async mutationFn({ title, baseName, readRows }) {
       const path = files.getCachePath(`${baseName}.csv`);
       await files.writeText(path, formatCsv(await readRows(ledger)));
       return share.shareFiles({ paths: [path], mimeType: 'text/csv', title });

@@ -40,6 +40,11 @@ async function listUnsyncedImages({
   return rows.map(row => row.imageFileName);
 }
 
+/** Makes the next run upload again every picture that this device holds. */
+export async function clearSyncedImages({ database }: Ledger): Promise<void> {
+  await database.deleteFrom('localValues').where('key', 'like', `${SYNCED_KEY_PREFIX}%`).execute();
+}
+
 async function transferImage(
   { ledger, api, files, shopId, signal }: ImageSyncOptions,
   fileName: string,

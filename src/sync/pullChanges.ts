@@ -1,10 +1,11 @@
 import type { Schemas } from '../api/operationTypes';
 import { storeDocuments } from '../services/documents/storeDocuments';
 import { type Ledger, runInTransaction } from '../services/ledger';
+import { clearObsoleteRejections } from './clearObsoleteRejections';
 import { deleteWithheldDocuments } from './deleteWithheldDocuments';
 import { findReadyShopSettings, setInitialSyncPending } from './initialSync';
-import { getPullPosition, updatePullPosition } from './pullPosition';
-import { restoreReferencedRecords } from './restoreReferencedRecords';
+import { getPullPosition, type PullPosition, updatePullPosition } from './pullPosition';
+import { restoreReferencedRecords } from './referencedRecords';
 import { storeReceivedRecords } from './storeReceivedRecords';
 import type { SyncContext } from './syncContext';
 
@@ -19,8 +20,11 @@ interface PageOutcome {
   isRestarted: boolean;
 }
 
-function fetchPage({ api, batchSizer, signal }: SyncContext, since: number): Promise<Page> {
-  const query = { since, limit: batchSizer.getSize() * PAGE_SIZE_FACTOR };
+function fetchPage(
+  { api, batchSizer, signal }: SyncContext,
+  { cursor, revisionId }: PullPosition,
+): Promise<Page> {
+  const query = { since: cursor, revisionId, limit: batchSizer.getSize() * PAGE_SIZE_FACTOR };
   return batchSizer.sendRequest(timeout => api.get('/sync/pull', { query, signal, timeout }));
 }
 
@@ -30,8 +34,10 @@ async function storeContent(transaction: Ledger, page: Page): Promise<boolean> {
 
   const changedRecordCount = await storeReceivedRecords(transaction, page.records);
   const { documents, events } = await storeDocuments(transaction, page);
+  const clearedCount = await clearObsoleteRejections(transaction, page);
   const restoredCount = page.hasMore ? 0 : await restoreReferencedRecords(transaction);
-  return isInitialSync || changedRecordCount + documents.length + events.length + restoredCount > 0;
+  const storedCount = changedRecordCount + documents.length + events.length;
+  return isInitialSync || storedCount + clearedCount + restoredCount > 0;
 }
 
 /** Stores a page and its cursor in one transaction, so that an interrupted pull resumes. */
@@ -50,7 +56,11 @@ function storePage(ledger: Ledger, since: number, page: Page): Promise<PageOutco
 
     const hasChanges = await storeContent(transaction, page);
     if (isAccessChanged || page.cursor !== cursor)
-      await updatePullPosition(transaction, { cursor: page.cursor, accessKey: page.accessKey });
+      await updatePullPosition(transaction, {
+        cursor: page.cursor,
+        accessKey: page.accessKey,
+        revisionId: page.revisionId,
+      });
     return { hasChanges: hasChanges || isAccessChanged, isRestarted: false };
   });
 }
@@ -59,9 +69,9 @@ function storePage(ledger: Ledger, since: number, page: Page): Promise<PageOutco
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { ledger, onBatchStored } = context;
   while (true) {
-    const { cursor } = await getPullPosition(ledger);
-    const page = await fetchPage(context, cursor);
-    const { hasChanges, isRestarted } = await storePage(ledger, cursor, page);
+    const position = await getPullPosition(ledger);
+    const page = await fetchPage(context, position);
+    const { hasChanges, isRestarted } = await storePage(ledger, position.cursor, page);
     onBatchStored?.({
       progress: {
         direction: 'pull',

@@ -8,15 +8,14 @@ export interface PullPosition {
   cursor: number;
   /** The permissions under which that is true; null before the first pull. */
   accessKey: string | null;
+  /** The latest state of the server that this ledger has seen. Every sync request names it. */
+  revisionId: string | null;
 }
 
+const INITIAL_POSITION: PullPosition = { cursor: 0, accessKey: null, revisionId: null };
+
 export async function getPullPosition(ledger: Ledger): Promise<PullPosition> {
-  return (
-    (await getLocalValue<PullPosition>(ledger.database, POSITION_KEY)) ?? {
-      cursor: 0,
-      accessKey: null,
-    }
-  );
+  return (await getLocalValue<PullPosition>(ledger.database, POSITION_KEY)) ?? INITIAL_POSITION;
 }
 
 /** `transaction` must be the one that stores the changes up to the new cursor. */

@@ -4,7 +4,7 @@ import { type Ledger, runInTransaction } from '../services/ledger';
 import { getOutboxSummary } from './outboxSummary';
 import { getPullPosition, updatePullPosition } from './pullPosition';
 import { type PendingChange, readPendingChanges } from './readPendingChanges';
-import { storeReceivedRecords } from './storeReceivedRecords';
+import { hasFields, storeReceivedRecords } from './storeReceivedRecords';
 import type { SyncContext } from './syncContext';
 
 /** With these the server refuses a request as a whole, without naming the change at fault. */
@@ -22,6 +22,25 @@ async function rejectChange(
     .execute();
 }
 
+/**
+ * Keeps only the fields that differ from the server's record. An entry that still holds every field
+ * is therefore a creation, of which the server has nothing.
+ */
+async function trimRejectedFields(
+  { database }: Ledger,
+  { sequence, change }: PendingChange,
+  records: Schemas['RecordsByTable'],
+): Promise<void> {
+  if (change.kind !== 'record') return;
+  const record = records[change.table].find(({ id }) => id === change.recordId);
+  const differences = Object.entries(change.fields).filter(
+    ([name, value]) => !hasFields(record, { [name]: value }),
+  );
+  if (differences.length === 0) return;
+  const fields = JSON.stringify(Object.fromEntries(differences));
+  await database.updateTable('outbox').set({ fields }).where('sequence', '=', sequence).execute();
+}
+
 function storeResponse(
   ledger: Ledger,
   batch: readonly PendingChange[],
@@ -33,13 +52,16 @@ function storeResponse(
       const result = response.results[index];
       if (result?.id !== change.id)
         throw new Error(`The push response has no result at index=${index}`);
-      if (result.status !== 'rejected') acknowledgedSequences.push(sequence);
-      else
+      if (result.status === 'rejected') {
         await rejectChange(
           transaction,
           sequence,
           convertErrorCode(result.code ?? 'invalid_change'),
         );
+        await trimRejectedFields(transaction, { sequence, change }, response.records);
+      } else {
+        acknowledgedSequences.push(sequence);
+      }
     }
     await transaction.database
       .deleteFrom('outbox')
@@ -49,15 +71,18 @@ function storeResponse(
 
     // A device that was up to date has no need to pull back what it has just pushed.
     const { cursor } = await getPullPosition(transaction);
-    if (cursor === response.previousCursor)
-      await updatePullPosition(transaction, { cursor: response.cursor });
+    await updatePullPosition(transaction, {
+      cursor: cursor === response.previousCursor ? response.cursor : cursor,
+      revisionId: response.revisionId,
+    });
   });
 }
 
 /** Returns false when the batch must be sent again in smaller parts. */
 async function pushBatch(context: SyncContext, batch: readonly PendingChange[]): Promise<boolean> {
   const { ledger, api, batchSizer, signal } = context;
-  const body = { changes: batch.map(({ change }) => change) };
+  const { revisionId } = await getPullPosition(ledger);
+  const body = { changes: batch.map(({ change }) => change), revisionId };
   try {
     const response = await batchSizer.sendRequest(timeout =>
       api.post('/sync/push', { body, signal, timeout }),

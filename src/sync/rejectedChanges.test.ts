@@ -1,4 +1,5 @@
 import { getSyncSwitches } from '../../dev/api/routes/syncRoutes';
+import { appendToOutbox } from '../database/outbox';
 import { createId } from '../domain/ids';
 import { postDocument } from '../services/documents/postDocument';
 import { voidDocument } from '../services/documents/voidDocument';
@@ -107,4 +108,25 @@ test('a retried edit applies once the server accepts it', async () => {
   await push();
 
   expect(await getRecord(ledger, 'products', product.id)).toMatchObject({ retailPrice: 1 });
+});
+
+test('a rejected product that a sale uses cannot be discarded', async () => {
+  const { ledger, pushAndDiscard } = await createRejectedDevice();
+  const product = await createProduct(ledger, { name: 'Nut' });
+  await postTrade(ledger, [buildLine(product, 1000, 100)]);
+
+  await expect(pushAndDiscard()).rejects.toMatchObject({ code: 'sync.recordInUse' });
+
+  expect(await getRecords(ledger, 'products', [product.id])).toHaveLength(1);
+});
+
+test('discarding a whole record that the server holds keeps the record', async () => {
+  const { ledger, product, pushAndDiscard } = await createRejectedDevice();
+  const { id: recordId, ...fields } = { ...product, retailPrice: 1 };
+  const change = { kind: 'record', tableName: 'products', recordId, fields, editedAt: 1 } as const;
+  await appendToOutbox(ledger.database, [change], 1);
+
+  await pushAndDiscard();
+
+  expect(await getRecord(ledger, 'products', product.id)).toMatchObject({ retailPrice: 1000 });
 });

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { OutboxTable } from '../database/tables';
 import type { DocumentEvent, DocumentType } from '../domain/documents';
+import { DomainError } from '../domain/errors';
 import type { MasterTableName } from '../domain/masterRecords';
 import type { Timestamp } from '../domain/units';
 import { deleteDocuments } from '../services/documents/storeDocuments';
@@ -8,6 +9,7 @@ import { type Ledger, runInTransaction } from '../services/ledger';
 import { getRecords } from '../services/records/getRecords';
 import { deleteRecords } from '../services/records/storeRecords';
 import { updatePullPosition } from './pullPosition';
+import { isRecordReferenced } from './referencedRecords';
 
 type OutboxEntry = Selectable<OutboxTable>;
 
@@ -113,13 +115,15 @@ async function undoRecordChange(
     Object.keys(record).every(
       name => name === 'id' || name === 'updatedAt' || name in changedFields,
     );
+  // The documents have synced, and would be left with no product, contact, account or store.
+  if (isCreation && (await isRecordReferenced(transaction, tableName, recordId)))
+    throw new DomainError('sync.recordInUse');
   // A tombstone would turn the next save of this id into an edit of a record that the server lacks.
   if (isCreation) await deleteRecords(transaction, tableName, [recordId]);
 
-  // Another device can create a price with the same derived id, and the answer to an invalid
+  // Another device can have sent a record with the same id since, and the answer to an invalid
   // change may hold no record. In both cases only a full pull shows what the server has.
-  const mayDifferFromServer =
-    (isCreation && tableName === 'productPrices') || rejectionCode === 'invalidChange';
+  const mayDifferFromServer = isCreation || rejectionCode === 'invalidChange';
   if (mayDifferFromServer) await updatePullPosition(transaction, { cursor: 0 });
 }
 

@@ -5,9 +5,8 @@ import type { Ledger } from '../services/ledger';
 import { createBatchSizer } from './createBatchSizer';
 import { createImageSync } from './createImageSync';
 import { createScheduler } from './createScheduler';
-import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
 import type { SyncContext, SyncProgress } from './syncContext';
+import { syncLedger } from './syncLedger';
 
 export interface SyncActivity {
   isRunning: boolean;
@@ -94,8 +93,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     async runTask() {
       onActivityChange({ isRunning: true });
       if (!isShopVerified) await verifyShop();
-      await pushChanges(context);
-      await pullChanges(context);
+      await syncLedger(context);
       onActivityChange({ isRunning: false });
       options.onCompletion();
     },

@@ -38,9 +38,9 @@ async function applyPendingFields<Table extends MasterTableName>(
   return [...recordsById.values()];
 }
 
-function isSameRecord(record: object, storedRecord: object | undefined): boolean {
-  const storedFields = new Map(Object.entries(storedRecord ?? {}));
-  return Object.entries(record).every(([name, value]) => storedFields.get(name) === value);
+export function hasFields(record: object | undefined, fields: object): boolean {
+  const recordValues = new Map(Object.entries(record ?? {}));
+  return Object.entries(fields).every(([name, value]) => recordValues.get(name) === value);
 }
 
 async function storeTable<Table extends MasterTableName>(
@@ -58,9 +58,7 @@ async function storeTable<Table extends MasterTableName>(
     ),
     ({ id }) => id,
   );
-  const changedRecords = records.filter(
-    record => !isSameRecord(record, storedRecords.get(record.id)),
-  );
+  const changedRecords = records.filter(record => !hasFields(storedRecords.get(record.id), record));
   await storeRecords(transaction, table, changedRecords);
   return changedRecords.length;
 }

@@ -12,6 +12,7 @@ import type { Ledger } from '../services/ledger';
 import { createBatchSizer } from '../sync/createBatchSizer';
 import { pullChanges } from '../sync/pullChanges';
 import { pushChanges } from '../sync/pushChanges';
+import { syncLedger } from '../sync/syncLedger';
 import { createTestLedger } from './createTestLedger';
 
 export const SYNC_EMAIL = 'sam@example.com';
@@ -33,6 +34,7 @@ export async function connectDevice(server: FakeApiServer, ledger: Ledger, addre
     api,
     httpAdapter,
     files: createFakeFileService(new Map()),
+    sync: () => syncLedger(context),
     push: () => pushChanges(context),
     pull: (batchSize?: number) =>
       pullChanges({ ...context, batchSizer: createBatchSizer(batchSize) }),

@@ -1,5 +1,7 @@
+import { createId } from '../../../src/domain/ids';
+import { DEFAULT_STORE_ID } from '../../../src/domain/masterRecords';
 import { createShop } from '../fakeAccounts';
-import { defineRoute } from '../fakeRoute';
+import { defineRoute, FakeHttpError } from '../fakeRoute';
 
 export const shopRoutes = [
   defineRoute('get', '/account', ({ getAccount }) => getAccount()),
@@ -7,6 +9,27 @@ export const shopRoutes = [
   defineRoute('patch', '/account', ({ body, getAccount }) => {
     getAccount().user.displayName = body.displayName;
     return getAccount();
+  }),
+
+  defineRoute('post', '/account/invitations/{invitation_id}/accept', request => {
+    const account = request.getAccount();
+    const invitation = account.invitations.find(({ id }) => id === request.path.invitation_id);
+    const shop = Object.values(request.server.state.accountsByAddress).find(
+      other => other.shop?.name === invitation?.shopName,
+    )?.shop;
+    if (!invitation || !shop) throw new FakeHttpError(404, 'not_found');
+
+    const { role } = invitation;
+    account.shop = shop;
+    account.membership = {
+      role,
+      isPrimaryOwner: false,
+      storeId: DEFAULT_STORE_ID,
+      permissions: [],
+    };
+    account.device = { id: createId(), seriesCode: 'B' };
+    account.invitations = [];
+    return account;
   }),
 
   defineRoute('post', '/shop', ({ body, getAccount }) => {

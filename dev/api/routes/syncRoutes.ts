@@ -31,6 +31,16 @@ function getLedger({ server, getShop }: FakeRequestContext): FakeLedger {
   });
 }
 
+/** The id of the latest change names the revision. */
+function getRevisionId(ledger: FakeLedger): string | null {
+  return ledger.changes.at(-1)?.id ?? null;
+}
+
+function checkRevision(ledger: FakeLedger, revisionId: string | null | undefined): void {
+  if (revisionId && !ledger.changes.some(({ id }) => id === revisionId))
+    throw new FakeHttpError(409, 'unknown_revision');
+}
+
 function getImages({ server, getShop }: FakeRequestContext): Record<string, string> {
   return server.getAreaState(`images:${getShop().id}`, {});
 }
@@ -75,7 +85,8 @@ function storeChange(ledger: FakeLedger, change: Change): void {
 export const syncRoutes = [
   defineRoute('post', '/sync/push', request => {
     const ledger = getLedger(request);
-    const { changes } = request.body;
+    const { changes, revisionId } = request.body;
+    checkRevision(ledger, revisionId);
     const previousCursor = ledger.changes.length;
     const { rejectionCode: code } = getSyncSwitches(request.server);
     if (code === null) changes.forEach(change => storeChange(ledger, change));
@@ -90,12 +101,14 @@ export const syncRoutes = [
       records: listRecords(ledger, changes),
       previousCursor,
       cursor: ledger.changes.length,
+      revisionId: getRevisionId(ledger),
     };
   }),
 
   defineRoute('get', '/sync/pull', request => {
     const ledger = getLedger(request);
-    const since = request.query.since;
+    const { since, revisionId } = request.query;
+    checkRevision(ledger, revisionId);
     const limit = Math.min(request.query.limit ?? MAX_PAGE_SIZE, MAX_PAGE_SIZE);
     const changes = ledger.changes.slice(since, since + limit);
     const cursor = since + changes.length;
@@ -105,6 +118,7 @@ export const syncRoutes = [
       events: changes.flatMap(change => ('event' in change ? [change.event] : [])),
       cursor,
       latestCursor: ledger.changes.length,
+      revisionId: getRevisionId(ledger),
       hasMore: cursor < ledger.changes.length,
       accessKey: 'all',
       isFundsWithheld: false,

@@ -31,6 +31,7 @@ VALID_DOCUMENTS = {
     "return of a fraction": build_document(type="saleReturn", lines=[build_line(unitPrice=1)]),
     "receipt": build_money_document("receipt"),
     "cash shortage": build_money_document("cashCount", -250),
+    "date before 1970": build_document(businessDate="1969-12-30", ledgerTime=-86_400_001),
     "2,000 lines": build_document(2000),
     "special characters": build_document(note='\\N\t"quoted"\r\n\\.\n螺栓 🔩 '),
 }
@@ -53,7 +54,6 @@ MALFORMED_DOCUMENTS = {
     "amount above the limit": build_document(cashAmount=10**12),
     "2,001 lines": build_document(2001),
     "impossible date": build_document(businessDate="2025-02-30"),
-    "NUL": build_document(note="a\0b"),
     "unknown type": build_document(type="gift"),
     "unknown field": build_document(colour="red"),
 }

@@ -149,3 +149,15 @@ def test_permission_change_changes_the_access_key(server: Server, paid_owner: Ap
     paid_owner.put(f"/staff/members/{staff.user_id}", access)
 
     assert staff.pull()["accessKey"] != previous_key
+
+
+def test_repeating_a_stored_record_needs_no_permission(
+    server: Server, paid_owner: ApiClient
+) -> None:
+    level_id = create_id()
+    paid_owner.push(build_record_change("priceLevels", level_id, LEVEL_FIELDS, 1))
+    paid_owner.push(build_record_change("priceLevels", level_id, {"name": "VIP"}, 2))
+
+    change = build_record_change("priceLevels", level_id, LEVEL_FIELDS, 2)
+
+    assert push_outcomes(server.add_staff(paid_owner), change) == ["accepted"]

@@ -28,6 +28,8 @@ class Shop(Model):
     registered_device_count: Mapped[int] = mapped_column(default=0)
     # The sync cursor. Every writer advances it while holding this row's lock.
     change_counter: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The LedgerRevision of the latest write.
+    revision_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
 
     @property

@@ -10,6 +10,7 @@ from tillbook.sync.fields import (
     CodeText,
     Id,
     LedgerSchema,
+    LedgerTime,
     NameText,
     NoteText,
     PhoneText,
@@ -60,7 +61,7 @@ class LedgerDocument(Authorship):
     source: Literal["app", "pos", "online"]
     store_id: Id
     business_date: BusinessDate
-    ledger_time: Timestamp
+    ledger_time: LedgerTime
     party_id: Id | None
     party_kind: Literal["customer", "supplier"] | None
     member_id: Id | None

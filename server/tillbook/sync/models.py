@@ -6,6 +6,7 @@ links these tables, since a document can arrive before its product and a void be
 
 from datetime import date
 from typing import Annotated, Any
+from uuid import UUID
 
 from sqlalchemy import JSON, BigInteger, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import JSONB
@@ -47,6 +48,15 @@ class AppliedRecordChange(Model):
 
     shop_id: Mapped[ShopIdPrimaryKey]
     id: Mapped[ClientId] = mapped_column(primary_key=True)
+
+
+class LedgerRevision(Model):
+    """One row for each transaction that changed the ledger. See revisions.py."""
+
+    __tablename__ = "ledger_revisions"
+
+    shop_id: Mapped[ShopIdPrimaryKey]
+    id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class Document(Model):

@@ -20,8 +20,7 @@ def render_page(session: Session, actor: Actor, since: int, limit: int) -> str:
     """Return a PullResponse as JSON. Payloads were validated on push, and are passed through."""
     # Every row up to this counter had committed when the shop was read.
     latest_cursor = actor.shop.change_counter
-    # A cursor is ahead only after the database was restored from a backup.
-    start = since if since <= latest_cursor else 0
+    start = min(since, latest_cursor)
     # Counters are unique in a shop, so this range holds at most `limit` rows.
     end = find_page_end(session, actor, start, min(start + limit, latest_cursor))
 
@@ -41,6 +40,7 @@ def render_page(session: Session, actor: Actor, since: int, limit: int) -> str:
             "events": join_array(payloads["events"]),
             "cursor": json.dumps(end),
             "latestCursor": json.dumps(latest_cursor),
+            "revisionId": json.dumps(actor.shop.revision_id, default=str),
             "hasMore": json.dumps(end < latest_cursor),
             "accessKey": json.dumps(get_access_key(actor.membership)),
             "isFundsWithheld": json.dumps(not actor.membership.has_permission("funds")),

@@ -9,6 +9,7 @@ from tillbook.signals.publishing import publish_signal
 from tillbook.sync.document_batch import DocumentBatch, InsertChange
 from tillbook.sync.record_batch import RecordBatch
 from tillbook.sync.rejection import ChangeRejectedError
+from tillbook.sync.revisions import add_revision
 from tillbook.sync.schemas import (
     ChangeResult,
     InvalidChange,
@@ -39,12 +40,14 @@ def push_changes(
     documents.write_rows(counters)
     shop.change_counter = next(counters) - 1
     if shop.change_counter > previous_cursor:
+        add_revision(session, shop)
         publish_signal(session, shop.id, "changes")
     return PushResponse(
         results=results,
         records=records.get_current_records(),
         previous_cursor=previous_cursor,
         cursor=shop.change_counter,
+        revision_id=shop.revision_id,
     )
 
 

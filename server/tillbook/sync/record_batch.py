@@ -52,7 +52,8 @@ class RecordBatch:
         key = (change.table, change.record_id)
         state = self._states.get(key, EMPTY_STATE)
         merged_state = merge_change(state, change, self._now)
-        if merged_state != state:
+        # Repeating what the server holds needs no permission, and gives no device a row to pull.
+        if merged_state.payload != state.payload:
             self._check_change(change, state, merged_state)
             self._states[key] = self._changed_states[key] = merged_state
         self._new_change_ids.add(change.id)

@@ -1,12 +1,21 @@
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Annotated, Any, Literal, Self
+from uuid import UUID
 
-from pydantic import Field, PlainValidator, TypeAdapter, ValidationError, model_validator
+from pydantic import (
+    BeforeValidator,
+    Field,
+    PlainValidator,
+    TypeAdapter,
+    ValidationError,
+    model_validator,
+)
 
 from tillbook.errors import describe_validation_errors
 from tillbook.schemas import Schema, Timestamp
 from tillbook.sync.document_schemas import DocumentEvent, LedgerDocument
-from tillbook.sync.fields import Id
+from tillbook.sync.fields import Id, replace_unstorable_characters
 from tillbook.sync.record_schemas import RecordsByTable, TableName
 
 MAX_CHANGE_COUNT = 500
@@ -23,7 +32,11 @@ class RecordChange(Schema):
     kind: Literal["record"]
     table: TableName
     record_id: Id
-    fields: Annotated[dict[str, Any], Field(min_length=1, max_length=50)]
+    fields: Annotated[
+        dict[str, Any],
+        Field(min_length=1, max_length=50),
+        BeforeValidator(replace_unstorable_characters),
+    ]
     edited_at: Timestamp
 
 
@@ -69,8 +82,11 @@ CHANGE_ADAPTER: TypeAdapter[Change] = TypeAdapter(Change)
 
 def parse_change(value: object) -> Change | InvalidChange:
     """Keep a validation failure as a value, so that it does not fail the whole request."""
-    try:
+    with suppress(ValidationError):
         return CHANGE_ADAPTER.validate_python(value)
+    try:
+        # Copying every change would slow a push, so only one that failed is repaired.
+        return CHANGE_ADAPTER.validate_python(replace_unstorable_characters(value))
     except ValidationError as error:
         change_id = value.get("id") if isinstance(value, dict) else None
         return InvalidChange(
@@ -85,7 +101,10 @@ PushedChange = Annotated[
 
 
 class PushRequest(Schema):
+    """`revisionId` is the last one that the device received from a push or a pull."""
+
     changes: Annotated[list[PushedChange], Field(max_length=MAX_CHANGE_COUNT)]
+    revision_id: UUID | None = None
 
 
 class ChangeResult(Schema):
@@ -111,6 +130,7 @@ class PushResponse(Schema):
     records: RecordsByTable
     previous_cursor: int
     cursor: int
+    revision_id: UUID | None
 
 
 class PullResponse(Schema):
@@ -121,6 +141,7 @@ class PullResponse(Schema):
     events: list[DocumentEvent]
     cursor: int
     latest_cursor: int
+    revision_id: UUID | None
     has_more: bool
     access_key: str
     is_funds_withheld: bool

@@ -90,6 +90,7 @@ export const sync = {
     permissionDenied: "You don't have access to this. Ask the owner, then retry.",
     planRequired: "The shop's plan has no room for another store.",
     recordNotFound: 'This edits something that never synced. Retry the earlier change first.',
+    recordInUse: "Documents use this, so it can't be discarded. Ask the owner, then retry.",
     amountsMismatch: "Its amounts don't add up. Discard it and enter it again.",
     invalidChange: "The server couldn't read it. Update Tillbook and retry, or discard it.",
     shopMismatch: 'Sign out and in again to sync this shop.',

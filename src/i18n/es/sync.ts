@@ -96,6 +96,8 @@ export const sync = {
     planRequired: 'El plan del negocio no admite otra sucursal.',
     recordNotFound:
       'Esto edita algo que nunca se sincronizó. Reintenta primero el cambio anterior.',
+    recordInUse:
+      'Hay documentos que lo usan, así que no se puede descartar. Consulta al dueño y reintenta.',
     amountsMismatch: 'Sus importes no cuadran. Descártalo y regístralo de nuevo.',
     invalidChange: 'El servidor no pudo leerlo. Actualiza Tillbook y reintenta, o descártalo.',
     shopMismatch: 'Cierra sesión y vuelve a iniciarla para sincronizar este negocio.',

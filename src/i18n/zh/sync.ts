@@ -77,6 +77,7 @@ export const sync = {
     permissionDenied: '你没有这项权限，请联系店主后重试。',
     planRequired: '当前套餐不能再添加门店。',
     recordNotFound: '它修改的内容从未同步，请先重试更早的那项更改。',
+    recordInUse: '已有单据用到它，不能放弃。请联系店主后重试。',
     amountsMismatch: '金额对不上，请放弃后重新录入。',
     invalidChange: '服务器无法读取，请更新 Tillbook 后重试，或放弃这项更改。',
     shopMismatch: '请退出后重新登录，以同步这家店铺。',

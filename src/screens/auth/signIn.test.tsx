@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createShop, findOrCreateAccount } from '../../../dev/api/fakeAccounts';
+import { connectDevice, createPaidShop } from '../../testing/createSyncedDevices';
+import { createTestLedger } from '../../testing/createTestLedger';
 import { renderSignedOutApp } from '../../testing/renderApp';
 import { enterSentCode, requestEmailCode, signInByEmail } from '../../testing/signInSteps';
 
@@ -102,6 +104,21 @@ test('an invitation is offered before shop set-up', async () => {
 
   expect(await screen.findByRole('button', { name: 'Join Corner Hardware' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Shop name')).toBeNull();
+});
+
+test("joining a shop opens that shop's books", async () => {
+  const app = await renderSignedOutApp();
+  createPaidShop(app.apiServer);
+  await (await connectDevice(app.apiServer, await createTestLedger())).push();
+  findOrCreateAccount(app.apiServer, 'kim@example.com').invitations = [
+    { id: 'invitation', shopName: 'Test Shop', role: 'staff' },
+  ];
+  await signInByEmail(app, 'kim@example.com');
+
+  await app.user.press(await screen.findByRole('button', { name: 'Join Test Shop' }));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByRole('heading', { name: 'Test Shop' })).toBeOnTheScreen();
 });
 
 test('a second phone on the free plan says where the books are', async () => {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { MasterTableName } from '../domain/masterRecords';
 import { hasPermission } from '../domain/permissions';
 import type { Ledger } from '../services/ledger';
 import { updateRecord } from '../services/records/saveRecords';
@@ -9,6 +10,27 @@ const REFERENCES = [
   { table: 'members', referringTable: 'documents', column: 'memberId' },
   { table: 'fundAccounts', referringTable: 'fundEntries', column: 'fundAccountId' },
 ] as const;
+
+/** A store is never deleted, so it needs no restoration. */
+const STORE_REFERENCES = [
+  { table: 'stores', referringTable: 'documents', column: 'storeId' },
+  { table: 'stores', referringTable: 'documents', column: 'destinationId' },
+] as const;
+
+export async function isRecordReferenced(
+  { database }: Ledger,
+  tableName: MasterTableName,
+  recordId: string,
+): Promise<boolean> {
+  for (const { table, referringTable, column } of [...REFERENCES, ...STORE_REFERENCES]) {
+    if (table !== tableName) continue;
+    const { rows } = await sql`
+      SELECT 1 FROM ${sql.table(referringTable)} WHERE ${sql.ref(column)} = ${recordId} LIMIT 1
+    `.execute(database);
+    if (rows.length > 0) return true;
+  }
+  return false;
+}
 
 /**
  * One device can delete an unused record while another, offline, uses it on a document. Such a
