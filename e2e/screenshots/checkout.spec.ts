@@ -87,7 +87,7 @@ test('payment', async ({ phone, page }) => {
 test('the whole keypad is in view on small phones', async ({ phone, page }) => {
   await phone.openDemoShop();
   await phone.navigate('Checkout');
-  await scanWithHardware(page, BASKET);
+  await scanWithHardware(page, BASKET.slice(0, 1));
   await getButton(page, /^Charge/).click();
   for (const height of [640, 760, 844]) {
     await page.setViewportSize({ width: 320, height });

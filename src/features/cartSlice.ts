@@ -28,6 +28,8 @@ interface CartState {
   inputQueue: QueuedInput[];
   lastSale: CompletedSale | null;
   isCameraShown: boolean;
+  /** The hardware scanner's latest code ended with Enter or Tab, and not with a pause. */
+  hasScannerTerminator: boolean;
   /** The drawer at this device. */
   cashAccountId: string;
 }
@@ -39,6 +41,7 @@ function createInitialState(): CartState {
     inputQueue: [],
     lastSale: null,
     isCameraShown: true,
+    hasScannerTerminator: false,
     cashAccountId: CASH_ACCOUNT_ID,
   };
 }
@@ -117,6 +120,9 @@ export const cartSlice = createSlice({
     cameraToggled(state) {
       state.isCameraShown = !state.isCameraShown;
     },
+    scannerTerminatorObserved(state, action: PayloadAction<boolean>) {
+      state.hasScannerTerminator = action.payload;
+    },
     cashAccountSelected(state, action: PayloadAction<string>) {
       state.cashAccountId = action.payload;
     },
@@ -136,5 +142,6 @@ export const {
   saleCompleted,
   lastSaleDismissed,
   cameraToggled,
+  scannerTerminatorObserved,
   cashAccountSelected,
 } = cartSlice.actions;

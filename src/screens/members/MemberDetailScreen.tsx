@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CardList, Notice, QueryState, Screen, SectionTitle } from '../../components';
+import { Button, CardList, Notice, PendingScreen, Screen, SectionTitle } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useLedgerList } from '../../hooks/useLedgerList';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
@@ -25,11 +25,7 @@ export function MemberDetailScreen({ navigation, route }: RootScreenProps<'Membe
   const member = memberQuery.data;
 
   if (!member) {
-    return (
-      <Screen title={t('member')} onBack={navigation.goBack}>
-        <QueryState query={memberQuery}>{() => null}</QueryState>
-      </Screen>
-    );
+    return <PendingScreen title={t('member')} onBack={navigation.goBack} query={memberQuery} />;
   }
 
   const isOverdrawn = member.storedValue < 0;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '../../components';
+import { PendingScreen } from '../../components';
 import { createId } from '../../domain/ids';
 import { toDiscountRate } from '../../domain/memberDiscount';
 import { memberChanged } from '../../features/cartSlice';
@@ -43,11 +43,7 @@ export function MemberFormScreen({ navigation, route }: RootScreenProps<'MemberF
   }
 
   if (!query.data) {
-    return (
-      <Screen title={title} onClose={navigation.goBack}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
+    return <PendingScreen title={title} onClose={navigation.goBack} query={query} />;
   }
   return (
     <MemberForm

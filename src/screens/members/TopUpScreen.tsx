@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '../../components';
+import { PendingScreen } from '../../components';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import { getDocument } from '../../services/documents/getDocuments';
@@ -15,9 +15,5 @@ export function TopUpScreen({ navigation, route }: RootScreenProps<'TopUp'>) {
   }));
 
   if (query.data) return <TopUpForm {...query.data} />;
-  return (
-    <Screen title={t('topUp.title')} onClose={navigation.goBack}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PendingScreen title={t('topUp.title')} onClose={navigation.goBack} query={query} />;
 }

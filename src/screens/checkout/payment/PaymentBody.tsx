@@ -36,7 +36,7 @@ export function PaymentBody({ payment, density, onFindMember }: PaymentBodyProps
           value={entry.method}
           onChange={entry.selectMethod}
         />
-        {isAmountEditable && <TenderAmountCard payment={payment} />}
+        {isAmountEditable && !payment.isBalanceRefused && <TenderAmountCard payment={payment} />}
         <TenderSource payment={payment} onFindMember={onFindMember} />
         {density === 'full' && payment.canSplit && (
           <Button

@@ -32,6 +32,20 @@ describe('a hardware scanner', () => {
     expect(await findButton('Quantity of Bread: 10')).toBeOnTheScreen();
   });
 
+  it('does not split a code at a 300 ms stall, once it has sent Enter', async () => {
+    await renderCheckout();
+    await scanWithHardware([OIL_BARCODE]);
+    await findButton('Quantity of Oil: 1');
+
+    jest.useFakeTimers();
+    await scanWithHardware([BREAD_BARCODE.slice(0, 8)], 'nothing');
+    act(() => jest.advanceTimersByTime(300));
+    jest.useRealTimers();
+    await scanWithHardware([BREAD_BARCODE.slice(8)]);
+
+    expect(await screen.findByText('Bread added')).toBeOnTheScreen();
+  });
+
   it('listens without raising the keyboard', async () => {
     await renderCheckout();
     const input = await screen.findByLabelText('Scanner gun input');

@@ -2,9 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { createHardwareScannerReader } from '../../../domain/hardwareScannerReader';
+import { scannerTerminatorObserved } from '../../../features/cartSlice';
+import { useAppStore } from '../../../features/store';
 
 /** Longer than the gap between two keys of a Bluetooth scanner. */
 const PAUSE_DURATION_MS = 120;
+/** For a scanner known to send a terminator, so that a stalled connection does not split a code. */
+const LONG_PAUSE_DURATION_MS = 1000;
 /** After this long the field is emptied, so that a stray key does not join the next code. */
 const RESET_DELAY_MS = 3000;
 
@@ -23,13 +27,15 @@ export function HardwareScannerInput({
   shouldKeepFocus = true,
 }: HardwareScannerInputProps) {
   const { t } = useTranslation('checkout');
+  const store = useAppStore();
   const inputRef = useRef<TextInput>(null);
   const timers = useRef<ReturnType<typeof setTimeout>[]>([]);
   const [reader] = useState(createHardwareScannerReader);
 
   useEffect(() => () => timers.current.forEach(clearTimeout), []);
 
-  function reportCodes(barcodes: string[]) {
+  function reportCodes(barcodes: string[], { isTerminated = true } = {}) {
+    if (barcodes.length > 0) store.dispatch(scannerTerminatorObserved(isTerminated));
     barcodes.forEach(barcode => onScan(barcode));
   }
 
@@ -39,9 +45,13 @@ export function HardwareScannerInput({
   }
 
   function handleChange(fieldText: string) {
+    const { hasScannerTerminator } = store.getState().cart;
     timers.current.forEach(clearTimeout);
     timers.current = [
-      setTimeout(() => reportCodes(reader.readPause()), PAUSE_DURATION_MS),
+      setTimeout(
+        () => reportCodes(reader.readPause(), { isTerminated: false }),
+        hasScannerTerminator ? LONG_PAUSE_DURATION_MS : PAUSE_DURATION_MS,
+      ),
       setTimeout(resetField, RESET_DELAY_MS),
     ];
     reportCodes(reader.readChange(fieldText));
