@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import UPNG from 'upng-js';
+import { fetchSession, grantPaidPlan, signInThroughApi } from '../support/apiSignIn';
+import { API_URL } from '../support/environment';
 import { StorefrontCustomer } from '../support/StorefrontCustomer';
 import { expectAccessible } from '../support/webPages';
-import { expect, test } from './fixtures';
+import { createEmailAddress, expect, test } from './fixtures';
 import type { JourneyPhone } from './JourneyPhone';
 
 const PICTURE_SIDE = 16;
@@ -85,4 +87,37 @@ test('a customer orders, the owner fulfils it, stock falls and the customer sees
   expect((await phone.getDeviceState()).notifications).toMatchObject([
     { title: 'New online order', body: 'Maria Santos · $45.00' },
   ]);
+});
+
+test('two synced devices hold one identical copy of an order', async ({
+  phone,
+  secondPhone,
+  browser,
+}) => {
+  const emailAddress = createEmailAddress();
+  await phone.openNewShop(emailAddress);
+  await addProductWithPicture(phone);
+  const url = await publishAndOpen(phone);
+  const { api } = await signInThroughApi(API_URL, emailAddress);
+  await grantPaidPlan(API_URL, (await fetchSession(api)).shop.id);
+  await expect.poll(() => phone.executeSql('SELECT id FROM outbox')).toEqual([]);
+  await secondPhone.signIn(emailAddress);
+  await secondPhone.waitUntilShopIsOpen();
+  const customer = new StorefrontCustomer(await (await browser.newContext()).newPage());
+  await customer.page.goto(url);
+
+  await customer.addProduct('Hex bolt M8');
+  await customer.openCart();
+  await customer.fillDetails();
+  await customer.placeOrder();
+
+  for (const device of [phone, secondPhone]) {
+    await expect.poll(async () => (await device.getDeviceState()).notifications).toHaveLength(1);
+    await expect.poll(() => device.executeSql('SELECT id FROM outbox')).toEqual([]);
+  }
+  const selectLines = 'SELECT * FROM documents JOIN documentLines ON documentId = id';
+  const lines = await phone.executeSql(selectLines);
+  expect(lines).toMatchObject([{ source: 'online', total: 1500 }]);
+  expect(await secondPhone.executeSql(selectLines)).toEqual(lines);
+  expect((await api.get('/sync/pull', { query: { since: 0 } })).documents).toHaveLength(1);
 });

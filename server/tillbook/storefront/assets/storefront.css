@@ -34,6 +34,7 @@ body:has(.listing) { --container-width: 1040px; }
 .product h2 { margin-top: 4px; line-height: 1.3; }
 .product-price { margin-block: auto 4px; }
 .product-price .amount { font-size: 1rem; font-weight: 800; white-space: normal; }
+.product-price .long { font-size: 0.8125rem; letter-spacing: -0.03em; }
 .product-unit { display: inline-block; }
 .product .button { width: 100%; gap: 4px; }
 .picture { width: 100%; height: auto; aspect-ratio: 1; border-radius: var(--radius-tile); }

@@ -32,11 +32,12 @@
 {% if tax_note %}<p class="caption muted">{{ t('listing.tax.' ~ tax_note) }}</p>{% endif %}
 <ul id="products" class="products">
   {% for product in page.products %}
+  {% set price = format_money(product.price, currency) %}
   {% set line = cart.lines_by_product_id.get(product.id) %}
   <li id="product-{{ product.id }}" class="card product{{ ' sold-out' if product.is_sold_out }}">
     {{ picture(product) }}
     <h2 class="strong">{{ product.name }}</h2>
-    <p id="price-{{ product.id }}" class="product-price" data-region><span class="amount">{{ format_money(product.price, currency) }}</span> <span class="caption muted product-unit">/ {{ format_unit(product.unit) }}</span></p>
+    <p id="price-{{ product.id }}" class="product-price" data-region><span class="amount{{ ' long' if price | length > 12 }}">{{ price }}</span> <span class="caption muted product-unit">/ {{ format_unit(product.unit) }}</span></p>
     <div id="control-{{ product.id }}" data-region>
       {% if product.is_sold_out %}
       <p class="sold-out-label tone-neutral">{{ t('soldOut') }}</p>
