@@ -100,6 +100,34 @@ test('other document types and orders', async ({ phone, page }) => {
   await phone.capture('order');
 });
 
+test('correcting a stocktake', async ({ phone, page }) => {
+  await phone.openDemoShop({ hasOptionalFeatures: true });
+  await openDocument(phone, page, "type = 'stocktake'");
+  await getButton(page, 'More actions').click();
+  await getButton(page, /Correct/).click();
+  await page
+    .getByRole('button', { name: /^Quantity of/ })
+    .nth(1)
+    .click();
+  await getButton(page, 'Remove').click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await phone.capture('correct-stocktake', ['narrow', 'spanish']);
+});
+
+test("a return of another store's sale", async ({ phone, page }) => {
+  await phone.openDemoShop({ hasOptionalFeatures: true });
+  await openDocument(
+    phone,
+    page,
+    "type = 'sale' AND storeId IN (SELECT id FROM stores WHERE NOT isDefault)",
+  );
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Return items').click();
+  await getButton(page, 'Everything').click();
+  await expect(getButton(page, /^Store: /)).toBeVisible();
+  await phone.capture('return-other-store', ['narrow']);
+});
+
 test('a 1,114-line invoice saves, opens and scrolls', async ({ phone, page }) => {
   await phone.openDemoShop({ hasOptionalFeatures: true });
   const products = await phone.executeSql('SELECT id FROM products WHERE retailPrice IS NOT NULL');

@@ -26,18 +26,18 @@ export interface DocumentPage {
   nextCursor: DocumentCursor | null;
 }
 
-/** Returns, as a JSON array, the `rowid`s of the first condition that has few matches. */
+/** Finds the first condition that has few matches, with their `rowid`s as a JSON array. */
 async function findCandidates(
   ledger: Ledger,
   conditions: readonly DocumentCondition[],
-): Promise<string | null> {
-  for (const { candidates } of conditions) {
-    if (!candidates) continue;
+): Promise<{ condition: DocumentCondition; rowIds: string } | null> {
+  for (const condition of conditions) {
+    if (!condition.candidates) continue;
     const { rows } = await sql<{ rowIds: string }>`
-      WITH candidates (id) AS (${candidates} LIMIT ${MAX_CANDIDATE_COUNT})
+      WITH candidates (id) AS (${condition.candidates} LIMIT ${MAX_CANDIDATE_COUNT})
       SELECT json_group_array(id) AS rowIds FROM candidates HAVING count(*) < ${MAX_CANDIDATE_COUNT}
     `.execute(ledger.database);
-    if (rows[0]) return rows[0].rowIds;
+    if (rows[0]) return { condition, rowIds: rows[0].rowIds };
   }
   return null;
 }
@@ -57,9 +57,13 @@ export async function listDocuments(
   pageSize = DOCUMENT_PAGE_SIZE,
 ): Promise<DocumentPage> {
   const conditions = listFilterConditions(filter);
-  const predicates = [isVisibleToActor(ledger), ...conditions.map(({ predicate }) => predicate)];
   const candidates = await findCandidates(ledger, conditions);
-  if (candidates) predicates.push(sql`rowid IN (SELECT value FROM json_each(${candidates}))`);
+  const predicates = conditions.map(condition =>
+    condition === candidates?.condition
+      ? sql`rowid IN (SELECT value FROM json_each(${candidates.rowIds}))`
+      : condition.predicate,
+  );
+  predicates.push(isVisibleToActor(ledger));
   if (cursor) {
     const { businessDate, ledgerTime, rowId } = cursor;
     predicates.push(

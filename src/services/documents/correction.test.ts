@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { createTestLedger } from '../../testing/createTestLedger';
@@ -60,6 +61,32 @@ test('a receipt that names a sale settles its latest correction, not an older sa
 
   expect(await getOutstanding(ledger, olderSale.id)).toBe(10_000);
   expect(await getOutstanding(ledger, correction.id)).toBe(1000);
+});
+
+test('a named receipt settles the latest correction in any arrival order', async () => {
+  const olderSale = await postSale(1000, 10_000, { partyId });
+  const sale = await postSale(1000, 5000, { partyId });
+  const fields = { type: 'receipt', amount: 5000, partyId, referenceDocumentId: sale.id };
+  const receipt = await postMoney(ledger, fields);
+  const firstCorrection = await correctSale(sale, 1000, 5500);
+  const correction = await correctSale(firstCorrection, 1000, 6000);
+  const events = await ledger.database.selectFrom('documentEvents').selectAll().execute();
+  const batches = [
+    ...[olderSale, sale, receipt, firstCorrection, correction].map(document => ({
+      documents: [document],
+      events: [],
+    })),
+    ...events.map(event => ({ documents: [], events: [event] })),
+  ];
+
+  const arrivalOrders = fc.shuffledSubarray(batches, { minLength: batches.length });
+  const property = fc.asyncProperty(arrivalOrders, async shuffledBatches => {
+    const device = await createTestLedger();
+    for (const batch of shuffledBatches) await storeDocuments(device, batch);
+    expect(await getOutstanding(device, correction.id)).toBe(1000);
+    await device.database.destroy();
+  });
+  await fc.assert(property, { seed: 20250314, numRuns: 25 });
 });
 
 describe('for a customer who is past the credit limit today', () => {
