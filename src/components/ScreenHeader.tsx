@@ -76,7 +76,7 @@ export function ScreenHeader({
                 <AppText
                   variant="footnote"
                   color="onAccentMuted"
-                  numberOfLines={1}
+                  numberOfLines={2}
                   style={styles.titles}
                 >
                   {subtitle}

@@ -130,7 +130,7 @@ test("markup in a customer's name stays text in the PDF", async () => {
   await pressButton(user, 'Share as PDF');
 
   await waitFor(() => expect(controls.getState().pdfs).toHaveLength(1));
-  expect(controls.getState().pdfs[0]?.html).toContain('&lt;b&gt;Ana&lt;/b&gt;');
+  expect(controls.getState().pdfs[0]?.html).toContain('&#60;b&#62;Ana&#60;/b&#62;');
 });
 
 test('in the A4 format, Print sends the statement to the system dialog', async () => {

@@ -26,9 +26,13 @@ export async function findSearchCandidates(
 ): Promise<string[] | null> {
   const terms = splitSearchTerms(query).filter(isIndexedTerm);
   if (terms.length === 0) return null;
-  const { rows } = await sql<{ productId: string }>`
-    SELECT productId FROM productSearchIndex(${terms.map(quoteTerm).join(' ')})
-    LIMIT ${MAX_CANDIDATE_COUNT + 1}
+  // One JSON value crosses into JavaScript faster than hundreds of rows.
+  const { rows } = await sql<{ json: string }>`
+    SELECT json_group_array(productId) AS json FROM (
+      SELECT productId FROM productSearchIndex(${terms.map(quoteTerm).join(' ')})
+      LIMIT ${MAX_CANDIDATE_COUNT + 1}
+    )
   `.execute(database);
-  return rows.length > MAX_CANDIDATE_COUNT ? null : rows.map(row => row.productId);
+  const productIds: string[] = JSON.parse(rows[0]?.json ?? '[]');
+  return productIds.length > MAX_CANDIDATE_COUNT ? null : productIds;
 }
