@@ -1,3 +1,6 @@
+// A zone behind UTC, so that a test fails if code confuses the local date with the UTC date.
+process.env.TZ = 'America/Regina';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
