@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { nativeBluetoothPrinter } from './nativeBluetoothPrinter';
 
 // The library's real JavaScript runs over a mock of its native module.
@@ -22,6 +22,8 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function printBytes(bytes = Uint8Array.of(0x1b, 0xff)): Promise<unknown> {
   const outcome = nativeBluetoothPrinter.print(ADDRESS, bytes).then(
     () => 'sent',
@@ -31,15 +33,19 @@ async function printBytes(bytes = Uint8Array.of(0x1b, 0xff)): Promise<unknown> {
   return outcome;
 }
 
-test('print sends a long job unchanged and stays connected', async () => {
-  const bytes = Uint8Array.from({ length: 10_000 }, (_, index) => index);
-  await printBytes(bytes);
-  const chunks = nativeModule.writeToDevice.mock.calls.map(([, base64]: [string, string]) =>
-    Buffer.from(base64, 'base64'),
-  );
-  expect(new Uint8Array(Buffer.concat(chunks))).toEqual(bytes);
-  expect(nativeModule.disconnectFromDevice).not.toHaveBeenCalled();
-});
+test.each(['android', 'ios'] as const)(
+  'on %s print sends a long job unchanged and stays connected',
+  async platform => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const bytes = Uint8Array.from({ length: 10_000 }, (_, index) => index);
+    await printBytes(bytes);
+    const chunks = nativeModule.writeToDevice.mock.calls.map(([, base64]: [string, string]) =>
+      Buffer.from(base64, 'base64'),
+    );
+    expect(new Uint8Array(Buffer.concat(chunks))).toEqual(bytes);
+    expect(nativeModule.disconnectFromDevice).not.toHaveBeenCalled();
+  },
+);
 
 test('print fails when the connection never completes', async () => {
   nativeModule.connectToDevice.mockReturnValue(new Promise(() => {}));
@@ -71,4 +77,9 @@ test('getPairedPrinters omits unnamed and low-energy devices', async () => {
   expect(await nativeBluetoothPrinter.getPairedPrinters()).toEqual([
     { address: ADDRESS, name: 'MTP-II' },
   ]);
+});
+
+test('on iOS a long job is one write', async () => {
+  await printBytes(new Uint8Array(10_000));
+  expect(nativeModule.writeToDevice).toHaveBeenCalledTimes(1);
 });

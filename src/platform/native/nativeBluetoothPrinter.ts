@@ -10,7 +10,7 @@ const ADAPTER_STARTUP_MS = 500;
 const CONNECT_TIMEOUT_MS = 20_000;
 const WRITE_TIMEOUT_MS = 20_000;
 /** Small enough that a slow printer takes each chunk well within the write timeout. */
-const CHUNK_SIZE = 4096;
+const ANDROID_CHUNK_SIZE = 4096;
 
 async function assertBluetoothOn(): Promise<void> {
   if (await Bluetooth.isBluetoothEnabled()) return;
@@ -30,9 +30,11 @@ async function sendBytes(address: string, bytes: Uint8Array): Promise<void> {
   if (!(await Bluetooth.isDeviceConnected(address))) {
     await withTimeout(Bluetooth.connectToDevice(address), CONNECT_TIMEOUT_MS);
   }
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
+  // On iOS each call writes to the stream even when it is full, and drops what does not fit.
+  const chunkSize = Platform.OS === 'ios' ? bytes.length : ANDROID_CHUNK_SIZE;
+  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
     // A string would be re-encoded as UTF-8.
-    const chunk = Buffer.from(bytes.subarray(offset, offset + CHUNK_SIZE));
+    const chunk = Buffer.from(bytes.subarray(offset, offset + chunkSize));
     const isSent = await withTimeout(Bluetooth.writeToDevice(address, chunk), WRITE_TIMEOUT_MS);
     if (!isSent) throw new Error(`writeToDevice resolved false, offset=${offset}`);
   }
