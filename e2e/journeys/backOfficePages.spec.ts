@@ -142,14 +142,18 @@ test('editing products', async ({ computer }) => {
 test('in Spanish', async ({ browser, computer }) => {
   await computer.signIn(DEMO_ADDRESS);
   const storageState = await computer.page.context().storageState();
-  const page = await browser.newPage({ locale: 'es-ES', viewport: DESKTOP_VIEWPORT, storageState });
-  const spanishComputer = new BackOfficeBrowser(page);
+  const context = await browser.newContext({
+    locale: 'es-ES',
+    viewport: DESKTOP_VIEWPORT,
+    storageState,
+  });
+  const spanishComputer = new BackOfficeBrowser(await context.newPage());
 
   await spanishComputer.open('/documents?status=void');
   await spanishComputer.capture('documents-spanish', 'En vivo');
   await spanishComputer.open('/products?query=ml');
   await spanishComputer.capture('products-spanish', 'Edita cualquier nombre');
-  await page.close();
+  await context.close();
 });
 
 test('leaving unsaved edits asks first', async ({ computer }) => {
