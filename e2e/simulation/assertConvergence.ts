@@ -6,14 +6,16 @@ import { getDatabaseSnapshot, getProjectionSnapshot } from '../../src/testing/le
 const UNSYNCED_TABLE_NAMES: readonly string[] = [
   'localValues',
   'alertNotifications',
-  'productSearchIndex',
   ...PROJECTION_TABLE_NAMES,
 ];
+
+/** The search index and its shadow tables also hold each name that the device once saw. */
+const SEARCH_INDEX_PREFIX = 'productSearchIndex';
 
 /** Every record, document, outbox entry and derived figure, whatever order they were stored in. */
 async function getComparableRows(ledger: Ledger): Promise<Map<string, string[]>> {
   const storedTables = Object.entries(await getDatabaseSnapshot(ledger)).filter(
-    ([name]) => !UNSYNCED_TABLE_NAMES.includes(name),
+    ([name]) => !UNSYNCED_TABLE_NAMES.includes(name) && !name.startsWith(SEARCH_INDEX_PREFIX),
   );
   const tables = [...storedTables, ...Object.entries(await getProjectionSnapshot(ledger))];
   return new Map(tables.map(([name, rows]) => [name, rows.map(row => JSON.stringify(row)).sort()]));

@@ -13,6 +13,7 @@ import { useSessionActions } from '../../../hooks/useSessionActions';
 import { useShopSettings } from '../../../hooks/useShopSettings';
 import { useShowError } from '../../../hooks/useShowError';
 import { getOutboxSummary } from '../../../sync/outboxSummary';
+import { deleteAccount } from '../deleteAccount';
 
 export function ConfirmDeletionSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
@@ -31,7 +32,7 @@ export function ConfirmDeletionSheet({ onClose }: { onClose: () => void }) {
     // Signing out unmounts this component, so every step belongs here and none in a callback.
     async mutationFn() {
       const { pendingCount, rejectedCount } = await getOutboxSummary(ledger);
-      await api.delete('/account');
+      await deleteAccount(api);
       await signOut();
       // Unsent changes belong to the shop, so a member who leaves must not destroy them.
       if (isPrimaryOwner || pendingCount + rejectedCount === 0) await eraseShop();
