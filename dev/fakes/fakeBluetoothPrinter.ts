@@ -2,8 +2,8 @@ import { DomainError } from '../../src/domain/errors';
 import type { BluetoothPrinterService } from '../../src/platform/bluetoothPrinterService';
 import type { FakeDevice } from './fakeDevice';
 
-export const FAKE_RECEIPT_PRINTER = { address: '66:22:B3:1A:0C:58', name: 'MTP-II Receipt' };
-export const FAKE_LABEL_PRINTER = { address: 'DC:0D:30:7E:41:90', name: 'XP-365B Label' };
+const FAKE_RECEIPT_PRINTER = { address: '66:22:B3:1A:0C:58', name: 'MTP-II Receipt' };
+const FAKE_LABEL_PRINTER = { address: 'DC:0D:30:7E:41:90', name: 'XP-365B Label' };
 
 export function createFakeBluetoothPrinter(device: FakeDevice): BluetoothPrinterService {
   function assertAvailable() {

@@ -4,7 +4,7 @@ import { MONEY_SCALE, QUANTITY_SCALE, type Money, type Quantity } from './units'
 // A layout has one letter per digit of an EAN-13: P prefix, I item code, C check digit, and the
 // value as W grams, M money in hundredths or U money in whole units.
 
-export const SCALE_VALUE_LETTERS = { weight: 'W', price: 'M', wholePrice: 'U' } as const;
+const SCALE_VALUE_LETTERS = { weight: 'W', price: 'M', wholePrice: 'U' } as const;
 
 export type ScaleValueKind = keyof typeof SCALE_VALUE_LETTERS;
 
