@@ -18,17 +18,6 @@ async function openSharedShop(phone: JourneyPhone, secondPhone: JourneyPhone): P
   await expect(secondPhone.page.getByText(/Synced$/)).toBeVisible();
 }
 
-async function sellNewItem(phone: JourneyPhone, name: string, price: string): Promise<void> {
-  await phone.pressButton('New Sale');
-  await phone.page.getByRole('searchbox').fill(name);
-  await phone.pressButton(new RegExp(`Add "${name}"`));
-  await phone.fillField('Price', price);
-  await phone.pressButton('Add item');
-  await phone.pressButton('Save sale');
-  await expect(phone.page.getByText('Sale saved')).toBeVisible();
-  await phone.pressButton('Close');
-}
-
 function expectTodaysSales({ page }: JourneyPhone, amount: string): Promise<void> {
   return expect(page.getByRole('button', { name: /Today's sales/i })).toContainText(amount);
 }
@@ -36,7 +25,7 @@ function expectTodaysSales({ page }: JourneyPhone, amount: string): Promise<void
 test('a sale on one device appears on the other', async ({ phone, secondPhone }) => {
   await openSharedShop(phone, secondPhone);
 
-  await sellNewItem(secondPhone, 'Hex bolt M8', '15');
+  await secondPhone.sellNewItem('Hex bolt M8', '15');
 
   await expectTodaysSales(phone, '$15.00');
   await expect(phone.page.getByRole('button', { name: /SO-\d{8}-B001/ })).toBeVisible();
@@ -45,8 +34,8 @@ test('a sale on one device appears on the other', async ({ phone, secondPhone })
 test('sales made while one device is cut off reach both', async ({ phone, secondPhone }) => {
   await openSharedShop(phone, secondPhone);
   await secondPhone.disconnectApi();
-  await sellNewItem(secondPhone, 'Hex bolt M8', '15');
-  await sellNewItem(phone, 'Wing nut', '4');
+  await secondPhone.sellNewItem('Hex bolt M8', '15');
+  await phone.sellNewItem('Wing nut', '4');
   await expect(secondPhone.page.getByText(/Offline · 2 waiting$/)).toBeVisible();
 
   await secondPhone.reconnectApi();
