@@ -58,7 +58,10 @@ export function buildSheetXml(rows: Cell[][]): string {
 }
 
 /** Builds a minimal workbook from each sheet's `<row>` elements. */
-export function buildXlsx(rowsXmlByName: Record<string, string>): Uint8Array {
+export function buildXlsx(
+  rowsXmlByName: Record<string, string>,
+  sharedStrings: string[] = [],
+): Uint8Array {
   const sheets = Object.entries(rowsXmlByName);
   const namespace = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const sheetList = sheets.map(([name], index) => `<sheet name="${name}" r:id="s${index}"/>`);
@@ -72,6 +75,10 @@ export function buildXlsx(rowsXmlByName: Record<string, string>): Uint8Array {
       `<workbook xmlns:r="${namespace}"><sheets>${sheetList.join('')}</sheets></workbook>`,
     ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
+    [
+      'xl/sharedStrings.xml',
+      `<sst>${sharedStrings.map(text => `<si><t>${text}</t></si>`).join('')}</sst>`,
+    ],
     ...sheets.map(([, rowsXml], index) => [
       `xl/worksheets/${index}.xml`,
       `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`,

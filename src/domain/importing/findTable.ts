@@ -42,6 +42,11 @@ export function findHeader(
   return { index: scores.indexOf(score), score };
 }
 
+function getMedianCellCount(rows: readonly SheetRow[]): number {
+  const cellCounts = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
+  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+}
+
 /** Splits non-blank `rows` at the header. Rows above it are a title. */
 export function findTable(rows: readonly SheetRow[], kind: ImportKind): Table {
   const { index } = findHeader(rows, kind);
@@ -52,6 +57,7 @@ export function findTable(rows: readonly SheetRow[], kind: ImportKind): Table {
   return {
     headerRowNumber: header.rowNumber,
     headers: listHeaders(header),
+    cellCount: Math.max(header.cells.length, getMedianCellCount(dataRows)),
     rows: dataRows,
   };
 }

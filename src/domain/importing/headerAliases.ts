@@ -15,7 +15,7 @@ export const PRODUCT_ALIASES: HeaderAliases = {
     nombre del producto|nombre del articulo|nombre|producto|articulo|titulo|
     商品名称|产品名称|货品名称|名称|品名|商品|商品名|description|descripcion`,
   barcode: `variant barcode|variant barcodes|barcode|barcodes|bar code|gtin|gtin upc ean or isbn|
-    ean|ean13|ean 13|upc|isbn|codigo de barras|codigo barras|gtin upc ean o isbn|
+    ean|ean13|ean 13|upc|upc ean|ean upc|upc code|ean code|barcode number|isbn|codigo de barras|codigo barras|gtin upc ean o isbn|
     条码|条形码|商品条码|條碼`,
   sku: `variant sku|sku|item code|product code|stock code|code|ref|reference|referencia|codigo|
     clave|货号|商品编码|商品编号|编码|编号`,
@@ -30,12 +30,13 @@ export const PRODUCT_ALIASES: HeaderAliases = {
   wholesalePrice: `wholesale price|price wholesale|wholesale|trade price|precio mayorista|
     precio mayoreo|批发价`,
   purchasePrice: `purchase price|cost|cost price|price cost|cost per item|default unit cost|
-    unit cost|buying price|buy price|purchase cost|cost of goods|precio de compra|precio compra|
+    unit cost|buying price|buy price|purchase cost|purchase rate|cost of goods|precio de compra|precio compra|
     costo|coste|precio de costo|precio costo|costo unitario|costo de compra|
     进货价|进价|采购价|成本价|成本`,
   stock: `stock|opening stock|current stock quantity|opening stock quantity|variant inventory qty|
     inventory quantity|in stock|current quantity|current stock|stock quantity|quantity|qty|
-    on hand|quantity on hand|inventory|existencias|existencias iniciales|existencia|en inventario|
+    on hand|quantity on hand|qty on hand|stock on hand|quantity in stock|stock qty|opening quantity|
+    available quantity|closing stock|stock level|inventory|stock actual|stock inicial|en stock|existencias|existencias iniciales|existencia|en inventario|
     inventario|cantidad|库存|期初库存|库存数量|当前库存|数量`,
   openingUnitCost: 'opening unit cost|costo unitario inicial|期初单位成本',
   safeMin: `safe minimum|low stock|low stock amount|stock alert count|minimum stock quantity|
@@ -47,7 +48,7 @@ export const PRODUCT_ALIASES: HeaderAliases = {
   isPublishedOnline: 'in mini shop|en la minitienda|微店上架',
   handle: 'handle|url handle',
   isSoldByWeight: 'sold by weight|vendido por peso',
-  variant: 'variation name|variant|variation|variante|nombre de la variante|规格',
+  variant: 'variation name|variant name|variant|variation|variante|nombre de la variante|规格',
 };
 
 export const WOOCOMMERCE_ALIASES: HeaderAliases = {

@@ -5,6 +5,8 @@ import { normalizeText } from '../text';
 const BRACKETED_STORE_PATTERN = /\[(.*)\]$/;
 /** Square's `Current Quantity Main store`. */
 const SUFFIXED_STORE_PATTERN = /^(current quantity|stock alert count) ./;
+/** Shopify's `Name (product.metafields.custom.name)`, which the shop defined itself. */
+const CUSTOM_FIELD_PATTERN = /\.metafields\./;
 const MAX_HEADER_LENGTH = 200;
 
 /** Drops case, accents and punctuation. `?` stays: WooCommerce's `In stock?` is not a quantity. */
@@ -39,7 +41,9 @@ export interface HeaderIndex {
 }
 
 export function indexHeaders(headers: readonly string[]): HeaderIndex {
-  const columns = headers.map(describeColumn);
+  const columns = headers.flatMap((header, index) =>
+    CUSTOM_FIELD_PATTERN.test(header) ? [] : describeColumn(header, index),
+  );
   const columnsByKey = groupBy(columns, column => column.key);
   const columnsByBaseKey = groupBy(columns, column => column.baseKey);
 

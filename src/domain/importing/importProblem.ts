@@ -22,6 +22,8 @@ export type CellProblemCode =
   | 'rounded'
   | 'variablePrice'
   | 'scientificNotation'
+  | 'extraBarcodes'
+  | 'extraBlankCells'
   | 'tooLong'
   | 'shortened'
   | 'invalidFlag'

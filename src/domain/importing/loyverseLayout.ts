@@ -6,6 +6,12 @@ import type { ColumnMapping } from './importFields';
 const OPTION_DIGITS = '112233';
 
 /**
+ * The columns between the options and the first store number 5, or 8 with advanced inventory. A
+ * default price before the cost adds one.
+ */
+const COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE = [5, 8];
+
+/**
  * Loyverse translates its headers into some thirty languages but keeps their order, so a file in
  * any of them is recognized by its six option columns and its `[store]` columns.
  */
@@ -21,8 +27,12 @@ export function matchLoyverseLayout(headers: readonly string[]): ColumnMapping {
   // Each store has: available for sale, price, in stock, low stock.
   const listStoreColumns = (offset: number) =>
     [...columnsByStore.values()].flatMap(columns => columns[offset] ?? []);
-  // With several stores, a default price precedes the cost.
-  const costIndex = optionIndex + OPTION_DIGITS.length + (columnsByStore.size > 1 ? 1 : 0);
+  const optionEndIndex = optionIndex + OPTION_DIGITS.length;
+  const columnCount = Math.min(...listStoreColumns(0)) - optionEndIndex;
+  const hasDefaultPrice = COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE.includes(columnCount - 1);
+  if (!hasDefaultPrice && !COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE.includes(columnCount)) return {};
+
+  const costIndex = optionEndIndex + (hasDefaultPrice ? 1 : 0);
   return {
     handle: [0],
     sku: [1],
@@ -32,7 +42,7 @@ export function matchLoyverseLayout(headers: readonly string[]): ColumnMapping {
     variant: [optionIndex + 1, optionIndex + 3, optionIndex + 5],
     purchasePrice: [costIndex],
     barcode: [costIndex + 1],
-    retailPrice: listStoreColumns(1),
+    retailPrice: [...listStoreColumns(1), ...(hasDefaultPrice ? [optionEndIndex] : [])],
     stock: listStoreColumns(2),
     safeMin: listStoreColumns(3),
   };

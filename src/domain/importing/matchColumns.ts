@@ -15,6 +15,7 @@ import { matchLoyverseLayout } from './loyverseLayout';
 
 const OPTION_PATTERN =
   /^(option ?\d value|option value \d|attribute \d+ value s|opcion \d valor|valor es del atributo \d+)$/;
+const VYAPAR_HEADERS = 'current stock quantity|opening stock quantity|minimum stock quantity|hsn';
 const LEVEL_PRICE_PATTERN = /^(level price|precio de nivel|等级价) ./;
 
 function omitUnmatched(mapping: ColumnMapping): ColumnMapping {
@@ -44,22 +45,23 @@ function matchProductColumns(headers: readonly string[]): ColumnMapping {
   mapping.variant ??= index.findByPattern(OPTION_PATTERN);
   mapping.levelPrice = index.findByPattern(LEVEL_PRICE_PATTERN);
 
-  const loyverseMapping = matchLoyverseLayout(headers);
-  const isLoyverse = loyverseMapping.name !== undefined;
-  const isRecognized = mapping.barcode && mapping.purchasePrice && mapping.retailPrice;
-  if (isLoyverse && !(isRecognized && mapping.variant.length > 0)) return loyverseMapping;
+  // English headers are all known, and so survive a column that was moved or deleted.
+  const isEnglish = index.findAll('option 1 value').length > 0;
+  const loyverseMapping = isEnglish ? {} : matchLoyverseLayout(headers);
+  if (loyverseMapping.name) return loyverseMapping;
 
   const fallbackPrices = [...index.findAll('default price'), ...findSquareStorePrices(headers)];
   mapping.retailPrice = [...new Set([...(mapping.retailPrice ?? []), ...fallbackPrices])];
 
   const wooCommerceMapping = matchAliases(index, WOOCOMMERCE_ALIASES);
-  if (wooCommerceMapping.rowType && wooCommerceMapping.parentReference) {
+  const hasAttributes = index.findAll('attribute 1 value s').length > 0;
+  if (wooCommerceMapping.rowType && (wooCommerceMapping.parentReference || hasAttributes)) {
     return { ...mapping, ...wooCommerceMapping };
   }
   // Shopify's "Type" is the shop's own grouping; "Product category" is Shopify's taxonomy.
   if (mapping.handle) mapping.category = [...index.findAll('type'), ...(mapping.category ?? [])];
 
-  const isVyapar = index.findAll('current stock quantity|opening stock quantity|hsn').length > 0;
+  const isVyapar = index.findAll(VYAPAR_HEADERS).length > 0;
   const itemCode = index.findAll('item code');
   if (isVyapar && !mapping.barcode && itemCode.length > 0) {
     return { ...mapping, barcode: itemCode, sku: index.findAll('sku') };

@@ -41,7 +41,7 @@ export type NumberField = keyof typeof FORMATS_BY_FIELD;
 
 const MAX_NUMBER_LENGTH = 40;
 const CURRENCY =
-  '(?:[A-Z]{0,3}[$¢£¥฿₠-₿﷼＄￥]|[A-Z]{3}|Rs\\.?|Rp\\.?|RM|[KTU][Ss]hs?\\.?|S/\\.?|Bs\\.?|kr\\.?|zł|Kč|lei|[元円圆đ৳])';
+  '(?:[A-Z]{0,3}[$¢£¥฿₠-₿﷼＄￥]|[A-Z]{3}|Rs\\.?|Rp\\.?|RM|[KTU][Ss]hs?\\.?|S/\\.?|Bs\\.?|kr\\.?|Fr\\.?|Php|zł|Kč|Ft|lei|руб\\.?|บาท|[元円圆đ৳])';
 const CURRENCY_PATTERN = new RegExp(`^([-−]?)\\s*${CURRENCY}\\s*|\\s*(?:${CURRENCY}|/-)$`, 'g');
 /** `1,500` and `1.500` are either one and a half or fifteen hundred. */
 const AMBIGUOUS_PATTERN = /^[-+−]?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -54,8 +54,10 @@ function isAmountField(field: NumberField): boolean {
 /** Removes currency signs, and rewrites the accountant's `(5)` and `5-` as `-5`. */
 function cleanNumberText(text: string, field: NumberField): string {
   if (PLAIN_NUMBER_PATTERN.test(text) || text.length > MAX_NUMBER_LENGTH) return text;
-  // Vyapar writes a rate as `GST@18%`.
-  if (field === 'taxRate') return text.replace(/^\w*\s*@\s*|\s*%$/g, '');
+  // Vyapar writes a rate as `GST@18%`, `Exempt` or `None`.
+  if (field === 'taxRate') {
+    return /^exempt(ed)?$/i.test(text) ? '0' : text.replace(/^\w*\s*@\s*|\s*%$|^none$/gi, '');
+  }
   const signedText = unescapeCode(text).replace(/^\((.*)\)$/, '-$1');
   // A quantity keeps its suffix and is refused: `2 DOZ` is not 2.
   const digits = isAmountField(field) ? signedText.replace(CURRENCY_PATTERN, '$1') : signedText;
@@ -73,18 +75,23 @@ function inferSeparator(text: string): DecimalSeparator | undefined {
   return (mark === '.') === isGroupMark ? ',' : '.';
 }
 
+/**
+ * An amount rarely has three decimals. Where no cell proves a separator, the mark in `1,500` groups
+ * thousands, and so does the mark in `1.500` if other amounts, such as `900`, have no decimals.
+ */
+function guessAmountSeparator(texts: readonly string[]): DecimalSeparator | undefined {
+  const hasText = (pattern: RegExp) => texts.some(text => pattern.test(text));
+  if (!hasText(/\./)) return hasText(/,/) ? '.' : undefined;
+  return !hasText(/,/) && hasText(/^[1-9]\d*$/) ? ',' : undefined;
+}
+
 function inspectColumn(rows: readonly SheetRow[], columnIndex: number, field: NumberField) {
-  const separators = new Set<DecimalSeparator>();
-  const seenCells = new Set<string>();
-  for (const { cells } of rows) {
-    const cell = cells[columnIndex];
-    if (typeof cell !== 'string' || seenCells.has(cell)) continue;
-    seenCells.add(cell);
-    const separator = inferSeparator(cleanNumberText(cell.trim(), field));
-    if (separator) separators.add(separator);
-  }
-  const hasComma = [...seenCells].some(cell => cell.includes(','));
-  return { columnIndex, separators: [...separators], isAmount: isAmountField(field), hasComma };
+  const cells = listDistinct(rows.map(row => row.cells[columnIndex]));
+  const texts = cells.flatMap(cell =>
+    typeof cell === 'string' ? cleanNumberText(cell.trim(), field) : [],
+  );
+  const separators = listDistinct(texts.flatMap(text => inferSeparator(text) ?? []));
+  return { columnIndex, texts, separators, isAmount: isAmountField(field) };
 }
 
 /**
@@ -98,19 +105,23 @@ export function detectSeparators(
   const columns = (Object.keys(FORMATS_BY_FIELD) as NumberField[]).flatMap(field =>
     (mapping[field] ?? []).map(columnIndex => inspectColumn(rows, columnIndex, field)),
   );
-  // Tillbook's own export has a decimal point and no group marks.
-  const isOwnFormat = mapping.id !== undefined && !columns.some(column => column.hasComma);
-  return new Map(
-    columns.map(column => {
-      const similarColumns = columns.filter(({ isAmount }) => isAmount === column.isAmount);
-      const [separator, otherSeparator] =
-        [[column], similarColumns, columns]
-          .map(group => listDistinct(group.flatMap(({ separators }) => separators)))
-          .find(separators => separators.length > 0) ?? [];
-      if (isOwnFormat) return [column.columnIndex, '.'];
-      return [column.columnIndex, otherSeparator ? undefined : separator];
-    }),
-  );
+  const hasComma = columns.some(({ texts }) => texts.some(text => text.includes(',')));
+  const amountTexts = columns.flatMap(({ isAmount, texts }) => (isAmount ? texts : []));
+  const guessedSeparator = guessAmountSeparator(amountTexts);
+
+  function chooseSeparator(column: (typeof columns)[number]): DecimalSeparator | undefined {
+    // Tillbook's own export has a decimal point and no group marks.
+    if (mapping.id && !hasComma) return '.';
+    const similarColumns = columns.filter(({ isAmount }) => isAmount === column.isAmount);
+    const provenSeparators = [[column], similarColumns, columns]
+      .map(group => listDistinct(group.flatMap(({ separators }) => separators)))
+      .find(separators => separators.length > 0);
+    if (provenSeparators) return provenSeparators.length === 1 ? provenSeparators[0] : undefined;
+    if (column.isAmount) return guessedSeparator;
+    // Loyverse writes a stock of 12 as `12.000`, also in a currency that has no decimals.
+    return mapping.handle && !hasComma ? '.' : undefined;
+  }
+  return new Map(columns.map(column => [column.columnIndex, chooseSeparator(column)]));
 }
 
 export interface NumberReading {

@@ -8,9 +8,13 @@ import {
   isScientificNotation,
   parseFlag,
   shortenText,
+  splitCodes,
   unescapeCode,
   unescapeText,
 } from './textCells';
+
+/** A spreadsheet keeps 15 digits of a number. */
+const MAX_EXACT_CELL_NUMBER = 1e15;
 
 export interface MappedTable extends Table {
   mapping: ColumnMapping;
@@ -49,7 +53,10 @@ export interface RowReader {
 }
 
 export function createRowReader(table: MappedTable, row: SheetRow, name: string): RowReader {
-  const problems: ImportProblem[] = [];
+  const isTooWide = row.cells.length > table.cellCount;
+  const problems: ImportProblem[] = isTooWide
+    ? [{ rowNumber: row.rowNumber, code: 'extraBlankCells', name }]
+    : [];
   const findColumn = (field: ImportField) => findFilledColumn(row, table.mapping[field]) ?? -1;
   const getText = (field: ImportField) => getCellText(row.cells[findColumn(field)]);
 
@@ -72,9 +79,13 @@ export function createRowReader(table: MappedTable, row: SheetRow, name: string)
       return shortText || undefined;
     },
     readCode(field, maxLength) {
-      // Google Contacts puts ` ::: ` between several numbers in one cell.
-      const [code = ''] = unescapeCode(getText(field)).split(' ::: ');
-      if (isScientificNotation(code)) report('scientificNotation', field);
+      const cell = row.cells[findColumn(field)];
+      // Tillbook's own export holds codes exactly as they were typed.
+      const text = unescapeCode(getCellText(cell));
+      const [code = '', ...otherCodes] = table.mapping.id ? [text] : splitCodes(text, field);
+      if (field === 'barcode' && otherCodes.length > 0) report('extraBarcodes', field);
+      const hasLostDigits = typeof cell === 'number' && cell >= MAX_EXACT_CELL_NUMBER;
+      if (hasLostDigits || isScientificNotation(code)) report('scientificNotation', field);
       else if (shortenText(code, maxLength) !== code) report('tooLong', field);
       else return code || undefined;
       return undefined;

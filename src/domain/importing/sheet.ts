@@ -19,6 +19,8 @@ export interface SheetRow {
 export interface Table {
   headerRowNumber: number;
   headers: string[];
+  /** The usual number of cells in a row, blank ones included. */
+  cellCount: number;
   rows: SheetRow[];
 }
 

@@ -3,8 +3,13 @@ import { quoteCell, type SkipCode } from './importProblem';
 import { getFirstText, type MappedTable, type RowReading } from './rowReader';
 import { getCellText, hasContent, type SheetRow } from './sheet';
 
-const TOTAL_PATTERN =
-  /^((grand |sub ?-?)?total(s|es)?( general)?|sum|suma|合计|总计|小计)( ?[:：])?( ?\(.*\))?$/;
+const TOTAL_WORD = '(grand |sub ?-?)?total(s|es)?|sum|suma|合计|总计|小计';
+/** What may follow the word, as in `Total stock value` and `Total: 12 items`. */
+const TOTAL_QUALIFIER =
+  'general|of|de|all|stock|inventory|value|amount|quantity|qty|balance|due|items?|products?|rows|productos|articulos';
+const TOTAL_PATTERN = new RegExp(
+  `^(${TOTAL_WORD})(( ?:)?( \\d+)? (${TOTAL_QUALIFIER}))*( ?:( ?[\\d.,]+)?)?( ?\\(.*\\))?$`,
+);
 const MAX_TOTAL_LABEL_LENGTH = 40;
 
 function isTotalLabel(text: string): boolean {

@@ -1,7 +1,13 @@
 import { normalizeText } from '../text';
+import type { ImportField } from './importFields';
 
 // eslint-disable-next-line no-control-regex -- The pattern exists to remove control characters.
 const INVISIBLE_PATTERN = /[\u0000-\u0008\u000B-\u001F\u007F\u200E\u200F\u202A-\u202E\uFEFF]/g;
+
+const PLACEHOLDER_PATTERN = /^(#?n\/a|none|null|nan|[-–—]+)$/i;
+/** A comma separates only whole barcodes, since it is also the decimal mark of `3,65E+11`. */
+const BARCODE_SEPARATOR_PATTERN = /\s*[;\n]\s*|,\s*(?=\d{8,14}(?:,|$))/;
+const BARCODE_TYPE_PATTERN = /^(ean|upc|gtin|isbn|jan|asin)\s*:/i;
 
 const TRUE_WORDS = ['y', 'yes', 'true', '1', 'x', 's', 'si', 'verdadero', '是'];
 const FALSE_WORDS = ['n', 'no', 'false', '0', 'falso', '否'];
@@ -25,6 +31,19 @@ export function unescapeCode(text: string): string {
   return removeInvisible(text)
     .replace(/^="(.*)"$|^'/, '$1')
     .trim();
+}
+
+/**
+ * Returns the codes in a cell. Google Contacts lists numbers as `1 ::: 2`, and Shopify lists
+ * barcodes as `ean:1; upc:2`. A placeholder such as `N/A` is no code.
+ */
+export function splitCodes(text: string, field: ImportField): string[] {
+  if (PLACEHOLDER_PATTERN.test(text)) return [];
+  if (field !== 'barcode') return text.split(' ::: ');
+  return text
+    .split(BARCODE_SEPARATOR_PATTERN)
+    .map(code => unescapeCode(code.replace(BARCODE_TYPE_PATTERN, '')))
+    .filter(Boolean);
 }
 
 /** A spreadsheet's `3.65275E+11` has lost the code's last digits. */

@@ -21,7 +21,7 @@ export interface VariantInfo {
 type VariantResolver = (row: SheetRow) => VariantInfo;
 
 function joinOptions({ mapping }: MappedTable, row: SheetRow): string {
-  const options = listTexts(row, mapping.variant).filter(text => !/^default title$/i.test(text));
+  const options = listTexts(row, mapping.variant).filter(text => !/^default( title)?$/i.test(text));
   return cleanName(options.join(' / '));
 }
 

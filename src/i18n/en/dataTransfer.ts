@@ -152,6 +152,9 @@ export const dataTransfer = {
     variablePrice: '{{column}} is “{{value}}”, so no price is set.',
     scientificNotation:
       '{{column}}: a spreadsheet cut the code down to “{{value}}”, so it is left out. Export the file again without opening it.',
+    extraBarcodes: '{{column}}: “{{value}}” holds several barcodes, so only the first is kept.',
+    extraBlankCells:
+      'It has more cells than the other rows. Check that a comma has not moved its details into the wrong columns.',
     tooLong: '{{column}}: “{{value}}” is too long, so it is left out.',
     shortened: '{{column}} is too long and is shortened.',
     invalidFlag: '{{column}}: “{{value}}” is neither yes nor no, so it is left out.',

@@ -153,6 +153,10 @@ export const dataTransfer = {
     variablePrice: '{{column}} es «{{value}}», así que queda sin precio.',
     scientificNotation:
       '{{column}}: una hoja de cálculo redujo el código a «{{value}}» y se omite. Exporta el archivo de nuevo sin abrirlo.',
+    extraBarcodes:
+      '{{column}}: «{{value}}» tiene varios códigos de barras, así que solo se guarda el primero.',
+    extraBlankCells:
+      'Tiene más celdas que las demás filas. Comprueba que una coma no haya movido sus datos a otras columnas.',
     tooLong: '{{column}}: «{{value}}» es demasiado largo y se omite.',
     shortened: '{{column}} es demasiado largo y se acorta.',
     invalidFlag: '{{column}}: «{{value}}» no es sí ni no y se omite.',

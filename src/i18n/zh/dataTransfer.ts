@@ -141,6 +141,8 @@ export const dataTransfer = {
     variablePrice: '{{column}}为“{{value}}”，因此未设价格。',
     scientificNotation:
       '{{column}}：表格软件把号码缩成了“{{value}}”，已略过。请重新导出且不要打开文件。',
+    extraBarcodes: '{{column}}：“{{value}}”含多个条码，只保留第一个。',
+    extraBlankCells: '本行的单元格比其他行多。请检查是否有逗号使内容错列。',
     tooLong: '{{column}}：“{{value}}”过长，已略过。',
     shortened: '{{column}}过长，已截短。',
     invalidFlag: '{{column}}：“{{value}}”不是“是”或“否”，已略过。',

@@ -26,6 +26,81 @@ test.each([
   expect(await readValues(text.replace(/.*/, header))).toEqual(await readValues(text));
 });
 
+describe('a translated Loyverse file', () => {
+  const START =
+    'Handle,REF,Nom,Catégorie,Description,Au poids,Option 1 nom,Option 1 valeur,Option 2 nom,Option 2 valeur,Option 3 nom,Option 3 valeur';
+  const MIDDLE = 'Coût,Code-barres,REF du composant,Quantité du composant,Suivi';
+  const listStoreHeaders = (store: string) =>
+    ['En vente', 'Prix', 'En stock', 'Stock bas'].map(header => `${header} [${store}]`).join();
+
+  test.each([
+    [
+      'one store and a default price',
+      `Prix par défaut,${MIDDLE},${listStoreHeaders('A')}`,
+      '2.50,1.00,123,,,Y,Y,,7,',
+    ],
+    [
+      'two stores and no default price',
+      `${MIDDLE},${listStoreHeaders('A')},${listStoreHeaders('B')}`,
+      '1.00,123,,,Y,N,,3,,Y,2.50,4,',
+    ],
+    [
+      'advanced inventory',
+      `${MIDDLE},Production,Fournisseur,Coût d'achat,${listStoreHeaders('A')},Stock optimal [A]`,
+      '1.00,123,,,Y,N,Acme,0.90,Y,2.50,7,,20',
+    ],
+  ])('with %s is read by column order', async (_layout, headers, cells) => {
+    const { values } = await readValues(`${START},${headers}\nthe,1,Thé,,,N,,,,,,,${cells}`);
+    expect(values).toMatchObject([
+      { name: 'Thé', barcode: '123', retailPrice: 250, purchasePrice: 100, stock: 7000 },
+    ]);
+  });
+});
+
+test('an English Loyverse file without its barcode column has no barcodes', async () => {
+  const { values } = await readValues(
+    'Handle,SKU,Name,Category,Description,Sold by weight,Option 1 name,Option 1 value,Option 2 name,Option 2 value,Option 3 name,Option 3 value,Default price,Cost,SKU of included item,Quantity of included item,Track stock,Available for sale [A],Price [A]\n' +
+      'tea,1,Tea,,,N,,,,,,,2.50,1.00,,,N,Y,2.50',
+  );
+  expect(values).toMatchObject([{ barcode: undefined, purchasePrice: 100 }]);
+});
+
+test("Loyverse's stock of 12.000 is twelve beside prices with no decimals", async () => {
+  const { values } = await readValues('Handle,Name,Price [A],In stock [A]\ntea,Tea,1500,12.000');
+  expect(values).toMatchObject([{ retailPrice: 150_000, stock: 12_000 }]);
+});
+
+test.each([
+  ['ean:4006381333931', '4006381333931', []],
+  ['ean:4006381333931; upc:036000291452', '4006381333931', ['2:extraBarcodes']],
+  ['4006381333931, 036000291452', '4006381333931', ['2:extraBarcodes']],
+  ['3,65275E+11', undefined, ['2:scientificNotation']],
+  ['N/A', undefined, []],
+])('the barcode %s is read as %s', async (text, barcode, problems) => {
+  expect(await readValues(`Title,Variant Barcodes\nTea,"${text}"`)).toMatchObject({
+    values: [{ barcode }],
+    problems,
+  });
+});
+
+test('a barcode that a workbook holds as a number of over 15 digits is reported', async () => {
+  const sheetXml = buildSheetXml([
+    ['Name', 'Barcode'],
+    ['Tea', 1234567890123450],
+  ]);
+  expect((await readValues(buildXlsx({ A: sheetXml }))).problems).toEqual(['2:scientificNotation']);
+});
+
+test('a Shopify metafield does not replace a standard column', async () => {
+  const { values } = await readValues('Title,Name (product.metafields.custom.name)\nTea,Other');
+  expect(values).toMatchObject([{ name: 'Tea' }]);
+});
+
+test('the attributes of a simple WooCommerce product stay out of its name', async () => {
+  const { values } = await readValues('Type,Name,Attribute 1 value(s)\nsimple,Cap,"Red, Blue"');
+  expect(values).toMatchObject([{ name: 'Cap' }]);
+});
+
 test('the stock of several stores is summed, and the first price is taken', async () => {
   const { values } = await readValues(
     'Name,Default price,Price [A],In stock [A],Price [B],In stock [B]\nTea,1.00,,2,3.00,5\nJam,4.00,,,,',

@@ -15,6 +15,8 @@ test.each([
   ['empty rows', '\nName,Price,Stock\n,,\nTea,1250.50,3\n\nJam,0.99,2.5\n,,'],
   ['a title', `Products\nHarbour Street, March\n\n${PLAIN_TEXT}`],
   ['a total row', `${PLAIN_TEXT}Total,1251.49,5.5`],
+  ['a total row with a longer label', `${PLAIN_TEXT}Total stock value:,1251.49,`],
+  ['a row that counts the products', `${PLAIN_TEXT}Total: 2 items,,`],
   ['a repeated header', PLAIN_TEXT.replace('Jam', 'Name,Price,Stock\nJam')],
 ])('a file with %s gives the same products', async (_variation, text) => {
   expect((await readValues(text)).values).toMatchObject([
@@ -36,6 +38,20 @@ test('a row that an unquoted comma has shifted is listed, not misread', async ()
   expect(await readValues('Name,Price,Stock\nTea,1,250,3')).toEqual({
     values: [],
     problems: ['2:extraCells'],
+  });
+});
+
+test('a row that is wider than the others by a blank cell is imported with a warning', async () => {
+  const { problems } = await readValues('Name,Price,Stock\nTea,1,250,\nJam,2,\nOil,3,');
+  expect(problems).toEqual(['2:extraBlankCells']);
+});
+
+test.each([
+  ['1,500 alone', 'Tea;1,500'],
+  ['1.500 beside a price with no decimals', 'Tea;1.500\nJam;900'],
+])('the price %s is fifteen hundred', async (_description, rows) => {
+  expect((await readValues(`Name;Price\n${rows}`)).values[0]).toMatchObject({
+    retailPrice: 150_000,
   });
 });
 
@@ -96,6 +112,21 @@ test('the sheet whose header matches best is read', async () => {
   expect(await readImportFile(bytes, 'products')).toMatchObject({ sheetName: 'Items' });
 });
 
+test('a workbook of several batches keeps each shared string and row number', async () => {
+  const names = ['Name', ...Array.from({ length: 6000 }, (_, index) => `Tea ${index}`)];
+  const rows = names.map(
+    (_, index) =>
+      `<row r="${index + 3}"><c r="A${index + 3}" t="s"><v>${names.length - 1 - index}</v></c></row>`,
+  );
+  const bytes = buildXlsx({ A: rows.join('') }, [...names].reverse());
+
+  const { table } = await readImportFile(bytes, 'products');
+
+  expect(table.rows).toEqual(
+    names.slice(1).map((name, index) => ({ rowNumber: index + 4, cells: [name] })),
+  );
+});
+
 function buildRows(rowCount: number): string[][] {
   return [['Name'], ...Array.from({ length: rowCount }, () => ['Tea'])];
 }
@@ -130,7 +161,7 @@ test.each<[string, string, () => Uint8Array]>([
   [
     'a row past the last',
     'dataTransfer.workbookTooLarge',
-    () => buildXlsx({ A: '<row r="4000000000"></row>' }),
+    () => buildXlsx({ A: '<row r="4000000000"><c r="A1"><v>1</v></c></row>' }),
   ],
   [
     'an entry that unpacks to 101 MB',

@@ -3,9 +3,10 @@ import { findTable } from '../../domain/importing/findTable';
 import type { ColumnMapping, ImportKind } from '../../domain/importing/importFields';
 import { matchColumns } from '../../domain/importing/matchColumns';
 import { parseCsv } from '../../domain/importing/parseCsv';
-import { isZipFile, parseXlsx } from '../../domain/importing/parseXlsx';
 import { MAX_FILE_SIZE, type Table } from '../../domain/importing/sheet';
+import { isZipFile } from '../../domain/importing/workbookArchive';
 import type { DecimalSeparator } from '../../domain/numberInput';
+import { parseXlsx } from './parseXlsx';
 
 /** A parsed file and the choices about how to read it. */
 export interface ImportSource {
