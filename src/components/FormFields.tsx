@@ -1,6 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useFormatters } from '../context/FormatContext';
 import { getErrorMessage } from '../i18n/getErrorMessage';
+import { BarcodeField, type BarcodeFieldProps } from './BarcodeField';
 import { DateField, type DateFieldProps } from './DateField';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { SelectField, type SelectFieldProps } from './SelectField';
@@ -19,9 +20,14 @@ type BoundProps<Props, Values extends FieldValues, Output> = Binding<Values, Out
 function useBoundField<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
   const formatters = useFormatters();
   const { field, fieldState } = useController(binding);
+  const { ref, value, onChange, onBlur } = field;
   const { type, message } = fieldState.error ?? {};
   const error = message && type !== 'translated' ? getErrorMessage(message, formatters) : message;
-  return { ...field, error };
+  return {
+    ref,
+    pickerProps: { value, onChange, error },
+    inputProps: { ref, value, onChangeText: onChange, onBlur, error },
+  };
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
@@ -29,17 +35,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<TextFieldProps, Values, Output>) {
-  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error}
-    />
-  );
+  const { inputProps } = useBoundField({ control, name });
+  return <TextField {...props} {...inputProps} />;
 }
 
 export function FormNumberField<Values extends FieldValues, Output>({
@@ -47,17 +44,17 @@ export function FormNumberField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<NumberFieldProps, Values, Output>) {
-  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
-  return (
-    <NumberField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error}
-    />
-  );
+  const { inputProps } = useBoundField({ control, name });
+  return <NumberField {...props} {...inputProps} />;
+}
+
+export function FormBarcodeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: BoundProps<BarcodeFieldProps, Values, Output>) {
+  const { inputProps } = useBoundField({ control, name });
+  return <BarcodeField {...props} {...inputProps} />;
 }
 
 export function FormSelectField<Values extends FieldValues, Output>({
@@ -65,8 +62,8 @@ export function FormSelectField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<SelectFieldProps<string>, Values, Output>) {
-  const { value, onChange, error } = useBoundField({ control, name });
-  return <SelectField {...props} value={value} onChange={onChange} error={error} />;
+  const { pickerProps } = useBoundField({ control, name });
+  return <SelectField {...props} {...pickerProps} />;
 }
 
 export function FormDateField<Values extends FieldValues, Output>({
@@ -74,8 +71,8 @@ export function FormDateField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<DateFieldProps, Values, Output>) {
-  const { value, onChange, error } = useBoundField({ control, name });
-  return <DateField {...props} value={value} onChange={onChange} error={error} />;
+  const { pickerProps } = useBoundField({ control, name });
+  return <DateField {...props} {...pickerProps} />;
 }
 
 export function FormUnitField<Values extends FieldValues, Output>({
@@ -83,6 +80,6 @@ export function FormUnitField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<UnitFieldProps, Values, Output>) {
-  const { ref, value, onChange, error } = useBoundField({ control, name });
-  return <UnitField {...props} ref={ref} value={value} onChange={onChange} error={error} />;
+  const { ref, pickerProps } = useBoundField({ control, name });
+  return <UnitField {...props} {...pickerProps} ref={ref} />;
 }

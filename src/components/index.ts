@@ -10,7 +10,6 @@ export type { ListSection } from './cardListEntries';
 export { Chip, ChipGroup, ChipRow, type Option } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
-export { DateField } from './DateField';
 export { DateRangeChip } from './DateRangeChip';
 export { DateRangeSheet } from './DateRangeSheet';
 export { Divider } from './Divider';
@@ -18,6 +17,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldFrame } from './FieldFrame';
 export {
+  FormBarcodeField,
   FormDateField,
   FormNumberField,
   FormSelectField,
@@ -39,10 +39,11 @@ export { PendingScreen } from './PendingScreen';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';
+export { RemovalSheet, type Removal } from './RemovalSheet';
 export { ScannerSheet } from './ScannerSheet';
 export { ScannerView, type ScanFeedback } from './ScannerView';
 export { Screen } from './Screen';
-export { ScreenHeader, type HeaderAction } from './ScreenHeader';
+export type { HeaderAction } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
@@ -56,9 +57,8 @@ export { SummaryRow } from './SummaryRow';
 export { SwipeableRow } from './SwipeableRow';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
-export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
-export { UnitField } from './UnitField';
 export { useFieldSchemas } from './useFieldSchemas';
-export { NumberSheet, TextSheet } from './ValueSheet';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
+export { useScannerSheet } from './useScannerSheet';
+export { NumberSheet, TextSheet } from './ValueSheet';

@@ -1,9 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { CardList, ChipGroup, OptionSheet, ScannerSheet, Screen } from '../../components';
+import {
+  Button,
+  CardList,
+  ChipGroup,
+  OptionSheet,
+  Screen,
+  useScannerSheet,
+} from '../../components';
 import { useToast } from '../../context/ToastContext';
 import { isNumericBarcode } from '../../domain/isNumericBarcode';
+import { usePermission } from '../../hooks/usePermission';
 import { useProductList } from '../../hooks/useProductList';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PRODUCT_SORTS, type ProductSort } from '../../services/products/listProducts';
@@ -13,12 +21,13 @@ import { useBarcodeLookup } from './components/useBarcodeLookup';
 import { useGoodsFilter } from './components/useGoodsFilter';
 
 export function GoodsScreen() {
-  const { t } = useTranslation(['goods', 'common']);
+  const { t } = useTranslation(['goods', 'dataTransfer', 'common']);
   const navigation = useRootNavigation();
   const { showToast } = useToast();
+  const canImport = usePermission('settings');
   const [searchText, setSearchText] = useState('');
   const [sort, setSort] = useState<ProductSort>('name');
-  const [openSheet, setOpenSheet] = useState<'sort' | 'menu' | 'scanner' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'sort' | 'menu' | null>(null);
   const { chips, selectedChip, selectChip, isShopEmpty } = useGoodsFilter();
   const { items: products, query } = useProductList({
     ...selectedChip.filter,
@@ -36,6 +45,7 @@ export function GoodsScreen() {
       navigation.navigate('ProductForm', { barcode });
     },
   });
+  const { openScanner, scannerSheet } = useScannerSheet(lookUpBarcode);
 
   function submitSearch(text: string) {
     if (!isNumericBarcode(text)) return Keyboard.dismiss();
@@ -61,7 +71,7 @@ export function GoodsScreen() {
         onChangeText: setSearchText,
         onSubmit: submitSearch,
         placeholder: t('list.searchPlaceholder'),
-        onScanPress: () => setOpenSheet('scanner'),
+        onScanPress: openScanner,
       }}
       fab={products?.length === 0 && searchText === '' ? undefined : addProduct}
     >
@@ -84,6 +94,13 @@ export function GoodsScreen() {
           title: t('list.emptyTitle'),
           message: t('list.emptyMessage'),
           action: addProduct,
+          children: canImport && (
+            <Button
+              variant="secondary"
+              label={t('dataTransfer:import.fromFile')}
+              onPress={() => navigation.navigate('Import', { kind: 'products' })}
+            />
+          ),
         }}
       />
       <OptionSheet
@@ -94,14 +111,7 @@ export function GoodsScreen() {
         onChange={setSort}
         onClose={closeSheet}
       />
-      <ScannerSheet
-        isVisible={openSheet === 'scanner'}
-        onClose={closeSheet}
-        onScan={barcode => {
-          closeSheet();
-          lookUpBarcode(barcode);
-        }}
-      />
+      {scannerSheet}
       <GoodsMenu isVisible={openSheet === 'menu'} onClose={closeSheet} />
       {matchSheet}
     </Screen>

@@ -1,13 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Row } from '../../../components';
+import { Button, RemovalSheet, Row, type Removal } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
-import { useToast } from '../../../context/ToastContext';
-import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import type { PartySummary } from '../../../services/parties/partyQueries';
 import { archiveParty, deleteParty } from '../../../services/parties/saveParty';
-
-type Removal = 'archive' | 'delete';
 
 interface PartyRemovalProps {
   party: PartySummary;
@@ -15,7 +11,7 @@ interface PartyRemovalProps {
   onRemoved: () => void;
 }
 
-function RemovalSheet({
+function PartyRemovalSheet({
   removal,
   party,
   hasDocuments,
@@ -23,29 +19,22 @@ function RemovalSheet({
   onClose,
 }: PartyRemovalProps & { removal: Removal; onClose: () => void }) {
   const { id, name, balance } = party;
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation('contacts');
   const { formatMoney } = useFormatters();
-  const { showToast } = useToast();
-  const mutation = useLedgerMutation(removal === 'delete' ? deleteParty : archiveParty, {
-    onSuccess: () => {
-      onClose();
-      showToast({ message: t(`${removal}.done`, { name }) });
-      onRemoved();
-    },
-  });
+  const removeParty = removal === 'delete' ? deleteParty : archiveParty;
   const effects: string[] = [t(`${removal}.effect`)];
   if (balance !== 0) {
     effects.push(t(`${removal}.balanceEffect`, { amount: formatMoney(Math.abs(balance)) }));
   }
   return (
-    <ConfirmSheet
+    <RemovalSheet
+      removal={removal}
       title={t(`${removal}.title`, { name })}
       message={hasDocuments ? t('errors.hasDocuments', { name }) : undefined}
       effects={effects}
-      confirmLabel={t(`common:${removal}`)}
-      isDestructive={removal === 'delete'}
-      isLoading={mutation.isPending}
-      onConfirm={() => mutation.mutate(id)}
+      successMessage={t(`${removal}.done`, { name })}
+      removeRecord={ledger => removeParty(ledger, id)}
+      onRemoved={onRemoved}
       onClose={onClose}
     />
   );
@@ -75,7 +64,9 @@ export function PartyRemoval(props: PartyRemovalProps) {
           onPress={() => setRemoval('delete')}
         />
       )}
-      {removal && <RemovalSheet {...props} removal={removal} onClose={() => setRemoval(null)} />}
+      {removal && (
+        <PartyRemovalSheet {...props} removal={removal} onClose={() => setRemoval(null)} />
+      )}
     </Row>
   );
 }

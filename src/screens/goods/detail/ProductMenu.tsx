@@ -1,35 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, ConfirmSheet } from '../../../components';
+import { ActionSheet, RemovalSheet, type Removal } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
-import { useToast } from '../../../context/ToastContext';
-import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { ProductDetail } from '../../../services/products/getProductDetail';
 import { archiveProduct, deleteProduct } from '../../../services/products/removeProduct';
 import { LabelSheet } from '../../printing';
 
-type Removal = 'delete' | 'archive';
-
-interface RemovalSheetProps {
+interface ProductRemovalSheetProps {
   removal: Removal;
   detail: ProductDetail;
   onClose: () => void;
 }
 
-function RemovalSheet({ removal, detail, onClose }: RemovalSheetProps) {
+function ProductRemovalSheet({ removal, detail, onClose }: ProductRemovalSheetProps) {
   const { id, name, unit } = detail.product;
-  const { t } = useTranslation(['goods', 'common']);
+  const { t } = useTranslation('goods');
   const { formatQuantity } = useFormatters();
-  const { showToast } = useToast();
   const navigation = useRootNavigation();
-  const mutation = useLedgerMutation(removal === 'delete' ? deleteProduct : archiveProduct, {
-    onSuccess: () => {
-      onClose();
-      showToast({ message: t(`removal.${removal}Done`, { name }) });
-      navigation.goBack();
-    },
-  });
+  const removeProduct = removal === 'delete' ? deleteProduct : archiveProduct;
   const effects: string[] = [t(`removal.${removal}Effect`)];
   if (detail.totalQuantity !== 0)
     effects.push(
@@ -37,14 +26,14 @@ function RemovalSheet({ removal, detail, onClose }: RemovalSheetProps) {
     );
 
   return (
-    <ConfirmSheet
+    <RemovalSheet
+      removal={removal}
       title={t(`removal.${removal}Title`, { name })}
       message={detail.hasDocuments ? t('removal.archiveOnly') : undefined}
       effects={effects}
-      confirmLabel={t(`common:${removal}`)}
-      isDestructive={removal === 'delete'}
-      isLoading={mutation.isPending}
-      onConfirm={() => mutation.mutate(id)}
+      successMessage={t(`removal.${removal}Done`, { name })}
+      removeRecord={ledger => removeProduct(ledger, id)}
+      onRemoved={navigation.goBack}
       onClose={onClose}
     />
   );
@@ -96,7 +85,7 @@ export function ProductMenu({ detail, isVisible, onClose }: ProductMenuProps) {
         <LabelSheet source={{ productId: product.id }} onClose={() => setIsLabelOpen(false)} />
       )}
       {removal && (
-        <RemovalSheet removal={removal} detail={detail} onClose={() => setRemoval(null)} />
+        <ProductRemovalSheet removal={removal} detail={detail} onClose={() => setRemoval(null)} />
       )}
     </>
   );

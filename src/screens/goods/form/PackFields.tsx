@@ -4,6 +4,7 @@ import {
   AppText,
   Button,
   Card,
+  FormBarcodeField,
   FormNumberField,
   FormTextField,
   SectionTitle,
@@ -11,7 +12,6 @@ import {
 import { useFormatters } from '../../../context/FormatContext';
 import { createId } from '../../../domain/ids';
 import { usePermission } from '../../../hooks/usePermission';
-import { BarcodeField } from './BarcodeField';
 import type { ProductFormControl } from './productFormValues';
 
 const BLANK_PACK = {
@@ -38,7 +38,6 @@ function PackPriceFields({ control, index }: { control: ProductFormControl; inde
         name={`packs.${index}.wholesalePrice`}
         label={t('packs.wholesalePrice')}
       />
-
       {isCostVisible && (
         <FormNumberField
           control={control}
@@ -52,7 +51,7 @@ function PackPriceFields({ control, index }: { control: ProductFormControl; inde
 }
 
 export function PackFields({ control }: { control: ProductFormControl }) {
-  const { t } = useTranslation('goods');
+  const { t } = useTranslation(['goods', 'common']);
   const { formatUnit } = useFormatters();
   const { fields: packs, append, remove } = useFieldArray({ control, name: 'packs' });
   const unit = useWatch({ control, name: 'unit' });
@@ -80,11 +79,11 @@ export function PackFields({ control }: { control: ProductFormControl }) {
             label={t('packs.factor')}
             suffix={formatUnit(unit, 0)}
           />
-
-          <BarcodeField
+          <FormBarcodeField
             control={control}
             name={`packs.${index}.barcode`}
             label={t('packs.barcode')}
+            placeholder={t('common:optional')}
           />
           {canEditPrices && <PackPriceFields control={control} index={index} />}
           <Button

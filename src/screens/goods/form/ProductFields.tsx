@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Card, FormTextField, FormUnitField, Row, SectionTitle } from '../../../components';
+import {
+  Card,
+  FormBarcodeField,
+  FormTextField,
+  FormUnitField,
+  Row,
+  SectionTitle,
+} from '../../../components';
 import { useShopSettings } from '../../../hooks/useShopSettings';
-import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
 import { PackFields } from './PackFields';
 import { PictureField } from './PictureField';
@@ -19,7 +25,12 @@ export function ProductFields({ control, data }: Pick<ProductForm, 'control' | '
           <PictureField control={control} />
           <FormTextField isFlexible control={control} name="name" label={t('common:fields.name')} />
         </Row>
-        <BarcodeField control={control} name="barcode" label={t('common:fields.barcode')} />
+        <FormBarcodeField
+          control={control}
+          name="barcode"
+          label={t('common:fields.barcode')}
+          placeholder={t('common:optional')}
+        />
         <FormUnitField control={control} name="unit" label={t('common:fields.unit')} />
       </Card>
       <PriceFields control={control} data={data} />
