@@ -12,12 +12,13 @@ import {
 
 /** The latest time that a `Date` can hold. */
 const MAX_TIMESTAMP = 8.64e15;
+const timestampSchema = z.int().nonnegative().max(MAX_TIMESTAMP);
 
 const manifestSchema = z.object({
   type: z.literal('manifest'),
   shopId: z.string(),
   shopName: z.string(),
-  createdAt: z.int().nonnegative().max(MAX_TIMESTAMP),
+  createdAt: timestampSchema,
 });
 
 const recordsEntrySchema = z
@@ -25,6 +26,7 @@ const recordsEntrySchema = z
     type: z.literal('records'),
     table: z.enum(MASTER_TABLE_NAMES),
     rows: z.array(z.unknown()),
+    editTimes: z.record(z.guid(), z.record(z.string(), timestampSchema)).default({}),
   })
   .transform(entry => ({ ...entry, rows: entry.rows.map(row => parseRecord(entry.table, row)) }));
 

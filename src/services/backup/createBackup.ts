@@ -5,6 +5,7 @@ import { type BackupInput, requireOwner } from './backupAccess';
 import type { BackupEntry, BackupManifest } from './backupEntries';
 import { appendFrame, writeFileHeader } from './backupFrames';
 import { type BackupMark, getOutboxSequence } from './backupStatus';
+import { getFieldEditTimes } from './fieldEditTimes';
 import { type MasterRow, readDocumentPage, readEventPage, readRecordPage } from './readLedgerPages';
 import { MASTER_TABLE_NAMES } from './rowSchemas';
 
@@ -57,7 +58,8 @@ async function writeEntries(transaction: Ledger, input: BackupInput): Promise<nu
     await visitPages<MasterRow>(
       previousPage => readRecordPage(transaction, table, previousPage),
       async rows => {
-        await writeEntry({ type: 'records', table, rows });
+        const editTimes = await getFieldEditTimes(transaction, table, rows);
+        await writeEntry({ type: 'records', table, rows, editTimes });
         for (const row of rows) {
           if ('imageFileName' in row && row.imageFileName && !row.isDeleted)
             await writeImage(row.imageFileName);

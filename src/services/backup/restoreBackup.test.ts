@@ -68,6 +68,21 @@ test('restoreBackup queues each record, event and document that it added', async
   ]);
 });
 
+test('a restored record is queued with the time at which each field was edited', async () => {
+  const { ledger, product } = await createSourceShop();
+  const creationTime = ledger.getCurrentTime();
+  ledger.setCurrentTime('2025-03-15T09:00');
+  await updateRecord(ledger, 'products', product.id, { name: 'Bolt M8' });
+  const target = await createTestLedger();
+
+  await copyLedger(ledger, target);
+
+  expect((await listOutbox(target)).filter(row => row.recordId === product.id)).toMatchObject([
+    { editedAt: creationTime, fields: expect.stringContaining('"retailPrice":1500') },
+    { editedAt: ledger.getCurrentTime(), fields: '{"name":"Bolt M8"}' },
+  ]);
+});
+
 test('restoring a second time changes nothing', async () => {
   const { ledger } = await createSourceShop();
   const target = await createTestLedger();
@@ -109,6 +124,20 @@ describe('a stored record', () => {
     expect(await getRecord(target, 'products', id)).toMatchObject({
       name: 'Bolt M8',
       retailPrice: 1600,
+    });
+  });
+
+  test('keeps its edit when the backup has a later edit of another field', async () => {
+    const { source, target, id } = await createSharedProduct();
+    await updateRecord(target, 'products', id, { retailPrice: 1700 });
+    source.setCurrentTime('2025-03-15T11:00');
+    await updateRecord(source, 'products', id, { name: 'Bolt M8' });
+
+    await copyLedger(source, target);
+
+    expect(await getRecord(target, 'products', id)).toMatchObject({
+      name: 'Bolt M8',
+      retailPrice: 1700,
     });
   });
 

@@ -44,7 +44,7 @@ export async function restoreBackup(
     await visitEntries((entry, attachment) => {
       switch (entry.type) {
         case 'records':
-          return restoreRecords(transaction, entry.table, entry.rows, { shouldReplace });
+          return restoreRecords(transaction, entry, { shouldReplace });
         case 'events':
           return restoreDocuments(transaction, { documents: [], events: entry.rows });
         case 'documents':

@@ -1,52 +1,69 @@
-import { toSqlList } from '../../database/expressions';
 import { appendToOutbox, type OutboxChange } from '../../database/outbox';
-import { indexBy } from '../../domain/collections';
+import { groupBy, indexBy } from '../../domain/collections';
 import type { MasterTableName } from '../../domain/masterRecords';
 import type { Timestamp } from '../../domain/units';
 import type { Ledger } from '../ledger';
 import { getRecords } from '../records/getRecords';
 import { storeRecords } from '../records/storeRecords';
+import { type FieldEditTimes, getFieldEditTime, getFieldEditTimes } from './fieldEditTimes';
 import type { MasterRow } from './readLedgerPages';
 
 /** Time 0 marks a default value, which the server never lets replace another. */
 const EARLIEST_EDIT_TIME = 1;
 
-/** The time of each field's latest unsent edit, by `<record id>.<field name>`. */
-async function getUnsentEditTimes(
-  { database }: Ledger,
-  table: MasterTableName,
-  recordIds: readonly string[],
-): Promise<Map<string, Timestamp>> {
-  const edits = await database
-    .selectFrom('outbox')
-    .select(['recordId', 'fields', 'editedAt'])
-    .where('recordId', 'in', toSqlList(recordIds))
-    .where('tableName', '=', table)
-    .orderBy('sequence')
-    .$narrowType<{ fields: string; editedAt: number }>()
-    .execute();
-  const editTimes = new Map<string, Timestamp>();
-  for (const { recordId, fields, editedAt } of edits) {
-    for (const name of Object.keys(JSON.parse(fields)))
-      editTimes.set(`${recordId}.${name}`, editedAt);
-  }
-  return editTimes;
+interface RecordsEntry {
+  table: MasterTableName;
+  rows: readonly MasterRow[];
+  editTimes: FieldEditTimes;
 }
 
-/** The fields that differ from `storedRecord` and were edited there before `editedAt`. */
-function pickNewerFields(
-  fields: object,
-  editedAt: Timestamp,
+interface FieldEdit {
+  name: string;
+  value: unknown;
+  editedAt: Timestamp;
+}
+
+function listFieldEdits(
+  record: MasterRow,
+  editTimes: FieldEditTimes,
+  earliestTime: Timestamp,
+): FieldEdit[] {
+  const { id, updatedAt, ...fields } = record;
+  return Object.entries(fields).map(([name, value]) => ({
+    name,
+    value,
+    editedAt: Math.max(getFieldEditTime(editTimes, record, name), earliestTime),
+  }));
+}
+
+function isNewerEdit(
+  { name, value, editedAt }: FieldEdit,
   storedRecord: MasterRow,
-  unsentEditTimes: ReadonlyMap<string, Timestamp>,
-): object {
-  const storedValues = new Map(Object.entries(storedRecord));
-  const newerFields = Object.entries(fields).filter(([name, value]) => {
-    const isRemoval = name === 'isDeleted' && value === true;
-    const editTime = unsentEditTimes.get(`${storedRecord.id}.${name}`) ?? storedRecord.updatedAt;
-    return !isRemoval && value !== storedValues.get(name) && editTime < editedAt;
-  });
-  return Object.fromEntries(newerFields);
+  storedEditTimes: FieldEditTimes,
+): boolean {
+  const isRemoval = name === 'isDeleted' && value === true;
+  return (
+    !isRemoval &&
+    value !== storedRecord[name as keyof MasterRow] &&
+    getFieldEditTime(storedEditTimes, storedRecord, name) < editedAt
+  );
+}
+
+function toFields(edits: readonly FieldEdit[]): object {
+  return Object.fromEntries(edits.map(({ name, value }) => [name, value]));
+}
+
+/** One change for each edit time, oldest first, so that no field is queued as later than it is. */
+function groupByEditTime(edits: readonly FieldEdit[], isCreation: boolean) {
+  return (
+    [...groupBy(edits, edit => edit.editedAt)]
+      .sort(([firstTime], [secondTime]) => firstTime - secondTime)
+      // The server creates a record only from a change that has all its fields.
+      .map(([editedAt, group], index) => ({
+        editedAt,
+        fields: toFields(isCreation && index === 0 ? edits : group),
+      }))
+  );
 }
 
 /**
@@ -55,29 +72,30 @@ function pickNewerFields(
  */
 export async function restoreRecords(
   transaction: Ledger,
-  table: MasterTableName,
-  records: readonly MasterRow[],
+  { table, rows, editTimes }: RecordsEntry,
   { shouldReplace }: { shouldReplace: boolean },
 ): Promise<void> {
-  const recordIds = records.map(record => record.id);
-  const storedRecords = indexBy(await getRecords(transaction, table, recordIds), ({ id }) => id);
-  const unsentEditTimes = await getUnsentEditTimes(transaction, table, [...storedRecords.keys()]);
+  const recordIds = rows.map(record => record.id);
+  const storedRows = await getRecords(transaction, table, recordIds);
+  const storedRecords = indexBy(storedRows, ({ id }) => id);
+  const storedEditTimes = await getFieldEditTimes(transaction, table, storedRows);
   const changedRecords: MasterRow[] = [];
   const changes: OutboxChange[] = [];
 
-  for (const record of records) {
-    const { id, updatedAt, ...allFields } = record;
-    const storedRecord = storedRecords.get(id);
+  for (const record of rows) {
+    const storedRecord = storedRecords.get(record.id);
     const storedTime = storedRecord?.updatedAt ?? 0;
-    const editedAt = Math.max(updatedAt, shouldReplace ? storedTime + 1 : EARLIEST_EDIT_TIME);
-    const fields = storedRecord
-      ? pickNewerFields(allFields, editedAt, storedRecord, unsentEditTimes)
-      : allFields;
-    if (Object.keys(fields).length === 0) continue;
+    const earliestTime = shouldReplace ? storedTime + 1 : EARLIEST_EDIT_TIME;
+    const edits = listFieldEdits(record, editTimes, earliestTime).filter(
+      edit => !storedRecord || isNewerEdit(edit, storedRecord, storedEditTimes),
+    );
+    if (edits.length === 0) continue;
 
-    const version = { updatedAt: Math.max(storedTime, editedAt) };
-    changedRecords.push({ ...(storedRecord ?? record), ...fields, ...version });
-    changes.push({ kind: 'record', tableName: table, recordId: id, fields, editedAt });
+    const updatedAt = Math.max(storedTime, ...edits.map(edit => edit.editedAt));
+    changedRecords.push({ ...(storedRecord ?? record), ...toFields(edits), updatedAt });
+    for (const change of groupByEditTime(edits, !storedRecord)) {
+      changes.push({ kind: 'record', tableName: table, recordId: record.id, ...change });
+    }
   }
   await storeRecords(transaction, table, changedRecords);
   await appendToOutbox(transaction.database, changes, transaction.getCurrentTime());
