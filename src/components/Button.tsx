@@ -4,6 +4,7 @@ import { radii, sizes, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onAccent', background: 'buttonBackground' },
@@ -40,6 +41,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
+  const isGuarded = useDoubleTapGuard(label);
   const isSmall = size === 'small';
   const regularTextVariant = variant === 'text' ? 'bodyStrong' : 'button';
   return (
@@ -47,7 +49,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => !isGuarded && onPress()}
       style={[
         styles.button,
         isSmall && styles.small,

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { opacities } from '../theme';
+import { recordTap } from './useDoubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -11,6 +12,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
+      onTouchEnd={recordTap}
       {...pressableProps}
       style={({ pressed }) => [
         style,
