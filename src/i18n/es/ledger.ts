@@ -32,7 +32,7 @@ export const ledger = {
     orderFulfilled: 'Este pedido ya se entregó.',
     orderCancelled: 'Este pedido está cancelado.',
     futureDate: 'Elige hoy o una fecha anterior.',
-    sameStore: 'Elige otra tienda de destino.',
+    sameStore: 'Elige otra sucursal de destino.',
     sameAccount: 'Elige otra cuenta de destino.',
     reasonRequired: 'Indica un motivo.',
     permissionDenied: 'Solo el dueño puede hacerlo, salvo que te dé permiso.',

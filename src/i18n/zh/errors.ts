@@ -23,7 +23,7 @@ export const errors = {
   fileTooLarge: '文件超过{{megabytes}} MB。',
   serverUnreachable: '无法连接 Tillbook 服务器，请检查网络后重试。',
   requestRefused: '服务器拒绝了请求，请稍后重试。',
-  sessionExpired: '请重新登录。账目仍保存在本机。',
+  sessionExpired: '请重新登录。账本仍保存在本机。',
   planRequired: '此功能需要付费套餐。',
   rateLimited: '请求过于频繁，请稍后再试。',
   tooManyAttempts: '验证码错误次数过多，请稍后再试。',
