@@ -3,21 +3,24 @@ import type { ColorName, TextVariant } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
+type StatCardVariant = 'amount' | 'count' | 'wide';
+
 interface StatCardProps {
   label: string;
   value: string;
   valueColor?: ColorName;
   caption?: string;
-  /** `count` centres a large figure above its label. */
-  variant?: 'amount' | 'count';
+  /** `count` centres a large figure above its label. `wide` is for a card alone in its row. */
+  variant?: StatCardVariant;
   onPress?: () => void;
 }
 
 /** Long figures step down in size, so that no digit is cut off on a narrow phone. */
-function getValueVariant(value: string, isCount: boolean): TextVariant {
+function getValueVariant(value: string, variant: StatCardVariant): TextVariant {
+  if (variant === 'wide') return 'title';
   if (value.length > 12) return 'badge';
   if (value.length > 10) return 'amount';
-  return isCount && value.length <= 4 ? 'figure' : 'title';
+  return variant === 'count' && value.length <= 4 ? 'figure' : 'title';
 }
 
 /** Shares a `<Row align="stretch">` equally with its neighbours. */
@@ -36,7 +39,7 @@ export function StatCard({
         {label}
       </AppText>
       <AppText
-        variant={getValueVariant(value, isCount)}
+        variant={getValueVariant(value, variant)}
         color={valueColor}
         numberOfLines={value.length > 12 ? 2 : 1}
         adjustsFontSizeToFit

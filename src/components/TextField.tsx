@@ -13,6 +13,8 @@ export interface TextFieldProps
   /** An IconButton at the end of the field. */
   trailing?: ReactNode;
   isDisabled?: boolean;
+  /** Large type, for the main figure of a form. */
+  isProminent?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -25,6 +27,7 @@ export function TextField({
   suffix,
   trailing,
   isDisabled = false,
+  isProminent = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -59,6 +62,7 @@ export function TextField({
           }}
           style={[
             styles.input,
+            isProminent && styles.prominent,
             inputProps.multiline && styles.multiline,
             { color: isDisabled ? colors.textMuted : colors.text },
           ]}
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  prominent: { ...typography.prominentInput, minHeight: 62 },
   multiline: { minHeight: 84, paddingVertical: spacing.md, textAlignVertical: 'top' },
   suffix: { maxWidth: '50%' },
   trailing: { marginRight: -spacing.sm },

@@ -20,6 +20,7 @@ export const typography = {
   button: { fontFamily: bold, fontSize: 16, lineHeight: 21 },
   key: { fontFamily: semiBold, fontSize: 22, lineHeight: 28 },
   input: { fontFamily: medium, fontSize: 16 },
+  prominentInput: { fontFamily: extraBold, fontSize: 26, ...tabular },
   amount: { fontFamily: bold, fontSize: 15, lineHeight: 20, letterSpacing: -0.2, ...tabular },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: medium, fontSize: 15, lineHeight: 20 },

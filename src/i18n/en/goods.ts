@@ -78,6 +78,7 @@ export const goods = {
     openingLocked: 'This product has documents. Use a stocktake to correct its stock.',
     safeMin: 'Safe minimum',
     safeMax: 'Safe maximum',
+    optionsHint: 'Sell by the carton or charge tax? Turn them on here.',
     safeRangeHint: 'You get an alert when stock leaves this range.',
   },
   picture: {

@@ -78,6 +78,7 @@ export const goods = {
     openingLocked: 'Este producto tiene documentos. Corrige sus existencias con un recuento.',
     safeMin: 'Mínimo seguro',
     safeMax: 'Máximo seguro',
+    optionsHint: '¿Vendes por caja o cobras impuesto? Actívalo aquí.',
     safeRangeHint: 'Recibes una alerta si las existencias salen de este rango.',
   },
   picture: {

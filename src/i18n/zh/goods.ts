@@ -78,6 +78,7 @@ export const goods = {
     openingLocked: '此商品已有单据，请通过盘点调整库存。',
     safeMin: '库存下限',
     safeMax: '库存上限',
+    optionsHint: '按箱销售或需要计税？在这里开启。',
     safeRangeHint: '库存超出此范围时会收到预警。',
   },
   picture: {

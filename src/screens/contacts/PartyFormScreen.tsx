@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormTextField, PendingScreen, Screen } from '../../components';
+import { Button, Card, FormTextField, PendingScreen, Screen } from '../../components';
 import type { PartyKind } from '../../domain/masterRecords';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -33,33 +33,35 @@ function PartyForm({ kind, title, party, hasDocuments, priceLevels }: PartyFormP
       onClose={navigation.goBack}
       footer={<Button label={t(`${kind}.save`)} isLoading={form.isSaving} onPress={form.save} />}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('common:fields.name')}
-        autoFocus={party === null}
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t('common:fields.phone')}
-        placeholder={t('common:optional')}
-        keyboardType="phone-pad"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('address')}
-      />
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('common:fields.address')}
-        placeholder={t('common:optional')}
-        returnKeyType="done"
-      />
+      <Card gap="lg">
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('common:fields.name')}
+          autoFocus={party === null}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('phone')}
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('common:fields.phone')}
+          placeholder={t('common:optional')}
+          keyboardType="phone-pad"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('address')}
+        />
+        <FormTextField
+          control={control}
+          name="address"
+          label={t('common:fields.address')}
+          placeholder={t('common:optional')}
+          returnKeyType="done"
+        />
+      </Card>
       {kind === 'customer' && (
         <PriceLevelFields
           control={control}
@@ -79,9 +81,7 @@ export function PartyFormScreen({ route, navigation }: RootScreenProps<'PartyFor
   const query = useLedgerQuery(
     ['partyForm', partyId],
     ledger => getPartyFormData(ledger, partyId),
-    {
-      shouldKeepPreviousData: true,
-    },
+    { shouldKeepPreviousData: true },
   );
   const title = t(partyId ? `${kind}.edit` : `${kind}.new`);
   if (!query.data) return <PendingScreen title={title} query={query} onClose={navigation.goBack} />;

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormNumberField,
-  PendingScreen,
-  Screen,
-  SegmentedControl,
-  SummaryRow,
-} from '../../components';
+import { Button, PendingScreen, Screen, SegmentedControl, SummaryRow } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../navigation/types';
 import { getPaymentBasis, type PaymentBasis } from '../../services/parties/getPaymentBasis';
 import { FormFundAccountField } from '../funds/components/FundAccountPicker';
-import { CorrectionNotice, DateAndNoteFields } from '../funds/components/MoneyFormParts';
+import {
+  AmountField,
+  CorrectionNotice,
+  DateAndNoteFields,
+} from '../funds/components/MoneyFormParts';
 import { getBalanceStatus } from './getBalanceStatus';
 import { PaymentParty } from './payment/PaymentParty';
 import { PaymentTargetField } from './payment/PaymentTargetField';
@@ -29,7 +26,7 @@ interface PaymentFormProps {
 function PaymentForm({ basis, onPartyChange }: PaymentFormProps) {
   const { party, replaced } = basis;
   const { kind } = party;
-  const { t } = useTranslation(['contacts', 'common', 'funds']);
+  const { t } = useTranslation(['contacts', 'funds']);
   const { formatMoney } = useFormatters();
   const navigation = useRootNavigation();
   const form = usePaymentForm(basis);
@@ -68,12 +65,7 @@ function PaymentForm({ basis, onPartyChange }: PaymentFormProps) {
           onChange={form.setDirection}
         />
       )}
-      <FormNumberField
-        control={control}
-        name="amount"
-        label={t('common:fields.amount')}
-        autoFocus
-      />
+      <AmountField control={control} name="amount" />
       <FormFundAccountField
         control={control}
         name="fundAccountId"
@@ -92,9 +84,7 @@ export function RecordPaymentScreen({ route, navigation }: RootScreenProps<'Reco
   const query = useLedgerQuery(
     ['paymentBasis', route.params],
     ledger => getPaymentBasis(ledger, route.params),
-    {
-      shouldKeepPreviousData: true,
-    },
+    { shouldKeepPreviousData: true },
   );
   if (query.data)
     return (

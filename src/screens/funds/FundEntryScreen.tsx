@@ -1,12 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormNumberField,
-  FormTextField,
-  Notice,
-  PendingScreen,
-  Screen,
-} from '../../components';
+import { Button, FormTextField, Notice, PendingScreen, Screen } from '../../components';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../navigation/types';
@@ -14,7 +7,7 @@ import { getDocument } from '../../services/documents/getDocuments';
 import { CategorySuggestions } from './components/CategorySuggestions';
 import { FormFundAccountField } from './components/FundAccountPicker';
 import { FundsGate } from './components/FundsGate';
-import { CorrectionNotice, DateAndNoteFields } from './components/MoneyFormParts';
+import { AmountField, CorrectionNotice, DateAndNoteFields } from './components/MoneyFormParts';
 import { useFundAccounts } from './useFundAccounts';
 import { useFundEntryForm, type FundEntryOptions } from './useFundEntryForm';
 
@@ -32,7 +25,7 @@ function SecondAccountNotice() {
 
 function FundEntryForm({ title, ...options }: FundEntryOptions & { title: string }) {
   const { type, replaced } = options;
-  const { t } = useTranslation(['funds', 'common']);
+  const { t } = useTranslation('funds');
   const navigation = useRootNavigation();
   const form = useFundEntryForm(options);
   const { control } = form;
@@ -46,12 +39,7 @@ function FundEntryForm({ title, ...options }: FundEntryOptions & { title: string
     >
       {replaced && <CorrectionNotice replaced={replaced} />}
       {type === 'transfer' && <SecondAccountNotice />}
-      <FormNumberField
-        control={control}
-        name="amount"
-        label={t('common:fields.amount')}
-        autoFocus
-      />
+      <AmountField control={control} name="amount" />
       {type === 'transfer' ? (
         <>
           <FormFundAccountField control={control} name="fundAccountId" label={t('entry.from')} />

@@ -32,7 +32,6 @@ function AccountRow({ account }: { account: FundAccountSummary }) {
       subtitle={caption === account.name ? undefined : caption}
       value={formatMoney(balance)}
       valueColor={balance < 0 ? 'danger' : 'text'}
-      hasChevron
       onPress={() => navigation.navigate('FundAccount', { fundAccountId: account.id })}
     />
   );

@@ -120,3 +120,12 @@ test("a product's stock opens the documents behind it, with a running total", as
 
   expect(await screen.findByRole('button', { name: /SO-/ })).toHaveTextContent(/−2Stock −2/);
 });
+
+test('an empty shop offers to import products', async () => {
+  const { user, navigate } = await renderApp();
+  await navigate('Tabs', { screen: 'Goods' });
+
+  await user.press(await screen.findByRole('button', { name: 'Import from a file' }));
+
+  expect(await screen.findByRole('heading', { name: 'Import products' })).toBeOnTheScreen();
+});

@@ -133,3 +133,14 @@ test('asks before discarding typed text', async () => {
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
+
+test('packs can be enabled from the form without losing its text', async () => {
+  const { user, press } = await renderNewProductForm();
+
+  await press(/Packs and tax/);
+  await user.press(await screen.findByRole('switch', { name: /Sell and buy in packs/ }));
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: 'Add a pack' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cola');
+});

@@ -7,6 +7,7 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '../../navigation/types';
 import { getProductFormData } from '../../services/products/getProductFormData';
 import { ProductFields } from './form/ProductFields';
+import { ShopOptionsLink } from './form/ShopOptionsLink';
 import { useProductForm, type ProductFormOptions } from './form/useProductForm';
 
 function LoadedProductForm({
@@ -33,6 +34,7 @@ function LoadedProductForm({
       footer={<Button label={t('form.save')} isLoading={isSaving} onPress={submit} />}
     >
       <ProductFields control={control} data={data} />
+      <ShopOptionsLink />
     </Screen>
   );
 }

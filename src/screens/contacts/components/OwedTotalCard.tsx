@@ -16,6 +16,7 @@ export function OwedTotalCard({ kind, onPress }: { kind: PartyKind; onPress?: ()
   return (
     <Row>
       <StatCard
+        variant="wide"
         label={`${t(`${kind}.owedTotal`)} · ${t(`${kind}.count`, { count: data.partyCount })}`}
         value={formatMoney(data.total)}
         onPress={onPress}

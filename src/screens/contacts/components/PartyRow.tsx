@@ -17,7 +17,9 @@ export function PartyRow({ party, ...rowProps }: PartyRowProps) {
   const { name, balance } = party;
   const isArchived = party.isArchived || party.isDeleted;
   const levelName = party.isOwnQuote ? t('ownQuote') : party.priceLevelName;
-  const details = [isArchived && t('common:archived'), levelName, party.phone].filter(Boolean);
+  // No-break spaces keep the number on one line.
+  const phone = party.phone?.replace(/ /g, '\u00A0');
+  const details = [isArchived && t('common:archived'), levelName, phone].filter(Boolean);
   const tone = party.kind === 'customer' ? 'primary' : 'info';
 
   return (

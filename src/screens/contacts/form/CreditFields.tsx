@@ -1,6 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Card,
   FormDateField,
   FormNumberField,
   Notice,
@@ -53,28 +54,30 @@ export function CreditFields(props: CreditFieldsProps) {
   return (
     <>
       <SectionTitle title={t('form.account')} />
-      {!canEdit && (
-        <Notice tone="neutral" icon="lock-closed-outline" message={t('form.creditLocked')} />
-      )}
-      <FormNumberField
-        control={control}
-        name="openingAmount"
-        label={t('openingBalance')}
-        placeholder={t('common:optional')}
-        hint={t('form.openingHint')}
-        isDisabled={!canEdit}
-      />
-      {canEdit && openingText.trim() !== '' && <OpeningDetails {...props} />}
-      {kind === 'customer' && (
+      <Card gap="lg">
+        {!canEdit && (
+          <Notice tone="neutral" icon="lock-closed-outline" message={t('form.creditLocked')} />
+        )}
         <FormNumberField
           control={control}
-          name="creditLimit"
-          label={t('creditLimit')}
-          placeholder={t('form.noLimit')}
-          hint={t('form.creditLimitHint')}
+          name="openingAmount"
+          label={t('openingBalance')}
+          placeholder={t('common:optional')}
+          hint={t('form.openingHint')}
           isDisabled={!canEdit}
         />
-      )}
+        {canEdit && openingText.trim() !== '' && <OpeningDetails {...props} />}
+        {kind === 'customer' && (
+          <FormNumberField
+            control={control}
+            name="creditLimit"
+            label={t('creditLimit')}
+            placeholder={t('form.noLimit')}
+            hint={t('form.creditLimitHint')}
+            isDisabled={!canEdit}
+          />
+        )}
+      </Card>
     </>
   );
 }

@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FormSelectField, IconTile, ListRow, RowGroup, SectionTitle } from '../../../components';
+import {
+  Card,
+  FormSelectField,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+} from '../../../components';
 import { usePermission } from '../../../hooks/usePermission';
 import type { PriceLevelSummary } from '../../../services/products/priceLevels';
 import type { PartyFormControl } from './partyFormSchema';
@@ -17,15 +24,17 @@ export function PriceLevelFields({ control, priceLevels, onOpenQuote }: PriceLev
   return (
     <>
       <SectionTitle title={t('form.prices')} />
-      <FormSelectField
-        control={control}
-        name="priceLevelId"
-        label={t('form.priceLevel')}
-        options={priceLevels.map(level => ({
-          value: level.id,
-          label: level.partyId === null ? level.name : t('ownQuote'),
-        }))}
-      />
+      <Card>
+        <FormSelectField
+          control={control}
+          name="priceLevelId"
+          label={t('form.priceLevel')}
+          options={priceLevels.map(level => ({
+            value: level.id,
+            label: level.partyId === null ? level.name : t('ownQuote'),
+          }))}
+        />
+      </Card>
       {canEditPrices && (
         <RowGroup>
           <ListRow

@@ -21,16 +21,10 @@ export function FundActions({ fundAccountId }: { fundAccountId?: string }) {
       <Button
         isFlexible
         variant="secondary"
-
         label={t('documentTypes.income')}
         onPress={() => openForm('income')}
       />
-      <Button
-        isFlexible
-
-        label={t('documentTypes.expense')}
-        onPress={() => openForm('expense')}
-      />
+      <Button isFlexible label={t('documentTypes.expense')} onPress={() => openForm('expense')} />
     </Row>
   );
 }
