@@ -98,3 +98,42 @@ test('a deleted shop is gone at the next sign-in, and its staff lose it', async 
   await expect(owner.page.getByRole('button', { name: 'Open my shop' })).toBeVisible();
   await expect(staff.page.getByRole('tab', { name: 'Home' })).toBeHidden();
 });
+
+test("a clerk's offline sale in the second store lowers only that store's stock", async ({
+  phone: owner,
+  secondPhone: staff,
+}) => {
+  const phoneNumber = createPhoneNumber();
+  await owner.openNewShop();
+  await addProduct(owner);
+  await owner.navigate('StaffAndStores', { tab: 'stores' });
+  await owner.pressButton('Add store');
+  await owner.pressButton('Subscribe for $24.99 a month');
+  await owner.pressButton('Done');
+  await owner.pressButton('Add store');
+  await owner.fillField('Store name', 'Depot');
+  await owner.page.getByRole('textbox', { name: 'Store name' }).press('Enter');
+  await owner.page.getByRole('tab', { name: 'Staff' }).click();
+  await owner.pressButton('Invite staff');
+  await owner.fillField('Name', 'Sam Lee');
+  await owner.fillField('Phone number', phoneNumber);
+  await owner.pressButton('Works in: Main store');
+  await owner.page.getByRole('radio', { name: /Depot/ }).click();
+  await owner.pressButton('Send invitation');
+  await expect(owner.page.getByText('Invited', { exact: true })).toBeVisible();
+  await staff.signIn(phoneNumber);
+  await staff.pressButton('Join Bolt & Beam');
+  await expect(staff.page.getByText('Depot · Synced')).toBeVisible();
+
+  await staff.disconnectApi();
+  await sellOneBolt(staff);
+  await staff.reconnectApi();
+  await staff.restart();
+
+  await owner.navigate('Tabs', { screen: 'Home' });
+  await expect(owner.page.getByRole('button', { name: /SO-\d{8}-B001/ })).toBeVisible();
+  await owner.page.getByRole('tab', { name: 'Goods' }).click();
+  await expect(owner.page.getByRole('button', { name: /Hex bolt M8.*6 pieces/ })).toBeVisible();
+  await staff.page.getByRole('tab', { name: 'Goods' }).click();
+  await expect(staff.page.getByRole('button', { name: /Hex bolt M8.*−1 piece/ })).toBeVisible();
+});
