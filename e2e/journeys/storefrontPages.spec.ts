@@ -86,6 +86,25 @@ test('a change that could not be sent is undone and reported', async ({ page, co
   await expect(page.getByLabel('Quantity of Hex bolt M8')).toHaveValue('1');
 });
 
+test('a cart whose order lost its response opens that order at the next change', async ({
+  page,
+  context,
+}) => {
+  const { customer, url } = await visitShop(page);
+  await customer.addProduct('Hex bolt M8');
+  await customer.openCart();
+  await customer.fillDetails();
+  const cookiesBeforeOrder = await context.cookies();
+  await customer.placeOrder();
+  await customer.expectHeading('Order sent');
+  await context.addCookies(cookiesBeforeOrder);
+  await page.goto(url);
+
+  await page.getByRole('button', { name: 'More Hex bolt M8' }).click();
+
+  await customer.expectHeading('Order sent');
+});
+
 test('a product of an appended page can be added', async ({ page }) => {
   const entries = Array.from({ length: 30 }, (_, index) => buildListingEntry(`Bolt ${index + 10}`));
   const { customer } = await visitShop(page, entries);

@@ -30,11 +30,23 @@ def test_file_has_a_byte_order_mark_and_a_row_per_document(
     )
 
 
-@pytest.mark.parametrize("note", ["=1+1", "+1", "-1", "@A1", "\t=1", "\r=1", "=1\n+1"])
+@pytest.mark.parametrize("note", ["=1+1", "+1", "-1", "@A1", "\t=1", " =1", "=1\n1"])
 def test_formula_stays_text(browser: Browser, paid_owner: ApiClient, note: str) -> None:
     push_document(paid_owner, note=note)
 
     assert export_rows(browser)[0]["Note"] == f"'{note}"
+
+
+@pytest.mark.parametrize(
+    ("note", "expected"),
+    [("a;=1", "a;'=1"), ("a\n=1", "a\n'=1"), ("\r=1", "'\r'=1"), ("a; b-c", "a; b-c")],
+)
+def test_formula_stays_text_where_a_semicolon_separates_cells(
+    browser: Browser, paid_owner: ApiClient, note: str, expected: str
+) -> None:
+    push_document(paid_owner, note=note)
+
+    assert export_rows(browser)[0]["Note"] == expected
 
 
 def test_quotes_and_line_breaks_stay_in_their_cell(browser: Browser, paid_owner: ApiClient) -> None:

@@ -53,6 +53,11 @@ def test_voided_sale_reopens_the_order(owner: ApiClient, customer: Customer, ord
 
 
 @pytest.mark.usefixtures("order")
+def test_page_shows_each_unit_and_its_price(customer: Customer) -> None:
+    assert "Hex bolt M8 $30.00 $15.00 / box" in get_text(customer.get("/last-order"))
+
+
+@pytest.mark.usefixtures("order")
 def test_page_keeps_the_ordered_price(owner: ApiClient, customer: Customer, bolt: Json) -> None:
     upload_listing(owner, bolt | {"price": 9900})
 

@@ -3,12 +3,13 @@ from datetime import datetime
 from uuid import UUID
 
 import pytest
+from httpx2 import Cookies
 
 from dev.api_client import ApiClient, read_json
 from dev.ledger_factories import Json
 from dev.storefronts import build_entry, upload_listing
 from tests.storefront.support import Customer, get_text, list_orders
-from tests.support.server import Server
+from tests.support.server import Server, get_error
 from tillbook.storefront import ordering
 
 MARKUP = '"><script>alert(1)</script>'
@@ -102,6 +103,57 @@ def test_late_repeat_keeps_the_next_cart(customer: Customer, bolt: Json) -> None
     customer.submit_order_form(form)
 
     assert "Total $60.00" in get_text(customer.get("/cart"))
+
+
+def place_order_and_lose_response(customer: Customer, entry: Json) -> None:
+    """The server stores the order, and the browser keeps the cookies from before it."""
+    customer.set_unit_count(entry, 1)
+    cookies = Cookies(customer.http.cookies)
+    customer.submit_order_form(customer.read_order_form())
+    customer.http.cookies = cookies
+
+
+def test_cart_page_after_a_lost_response_shows_the_order(customer: Customer, bolt: Json) -> None:
+    place_order_and_lose_response(customer, bolt)
+
+    assert "Order sent" in get_text(customer.get("/cart"))
+
+
+def test_cart_edit_after_a_lost_response_shows_the_order(customer: Customer, bolt: Json) -> None:
+    place_order_and_lose_response(customer, bolt)
+
+    assert "Order sent" in get_text(customer.set_unit_count(bolt, 2))
+
+
+def test_lost_response_does_not_block_the_next_order(
+    owner: ApiClient, customer: Customer, bolt: Json
+) -> None:
+    place_order_and_lose_response(customer, bolt)
+    customer.get("/cart")
+
+    customer.place_order(bolt)
+
+    assert len(list_orders(owner)) == 2
+
+
+def test_outdated_tab_of_an_ordered_cart_shows_the_order(customer: Customer, bolt: Json) -> None:
+    customer.set_unit_count(bolt, 1)
+    outdated_form = customer.read_order_form()
+    order_page = customer.place_order(bolt, 2)
+
+    assert customer.submit_order_form(outdated_form).url == order_page.url
+
+
+@pytest.mark.parametrize("path", ["/cart", "/cart/lines"])
+def test_form_of_another_site_is_refused(customer: Customer, bolt: Json, path: str) -> None:
+    customer.set_unit_count(bolt, 1)
+    form = customer.read_order_form() | {"product_id": bolt["id"], "source": "cart"}
+
+    response = customer.http.post(
+        customer.base_path + path, data=form, headers={"Origin": "https://other.example"}
+    )
+
+    assert get_error(response) == (403, "permission_denied")
 
 
 def test_price_in_the_cookie_is_not_used(owner: ApiClient, customer: Customer, bolt: Json) -> None:

@@ -1,15 +1,14 @@
 import hmac
 from typing import Annotated
-from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
-from fastapi.requests import HTTPConnection
 
 from tillbook.admin.sessions import read_token
 from tillbook.dependencies import AppSettings
 from tillbook.errors import ApiError
 from tillbook.hashing import hash_secret
 from tillbook.settings import Settings
+from tillbook.web.origins import has_foreign_origin
 
 
 class CsrfError(ApiError):
@@ -23,16 +22,9 @@ def derive_csrf_token(settings: Settings, session_token: str) -> str:
     return hash_secret(settings, f"csrf:{session_token}")
 
 
-def is_same_origin(connection: HTTPConnection, settings: Settings) -> bool:
-    """PUBLIC_URL counts too, since a proxy may rewrite the Host header."""
-    public_url = urlsplit(settings.public_url)
-    hosts = (public_url.netloc, connection.headers.get("host"))
-    return connection.headers.get("origin") in [f"{public_url.scheme}://{host}" for host in hosts]
-
-
 async def read_verified_form(request: Request, settings: AppSettings) -> dict[str, str]:
     """Return the form's fields, or raise CsrfError unless one of our pages submitted it."""
-    if "origin" in request.headers and not is_same_origin(request, settings):
+    if has_foreign_origin(request, settings):
         raise CsrfError("The Origin header names another site.")
     async with request.form(max_files=0) as form:
         # PostgreSQL text cannot hold NUL.

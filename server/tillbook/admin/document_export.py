@@ -1,5 +1,6 @@
 import csv
 import io
+import re
 from collections.abc import AsyncIterator, Iterable
 from decimal import Decimal
 from uuid import UUID
@@ -36,7 +37,9 @@ COLUMN_NAMES = (
     "recordedUtc",
     "note",
 )
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+# Where Excel's list separator is a semicolon, it ignores our quotes, and starts a cell after each
+# semicolon and line break in the text.
+FORMULA_START_PATTERN = re.compile(r"""(?:^|(?<=[;\r\n]))(?=[ "]*[=+\-@\t])|^(?=\r)""")
 # Without it, Excel reads UTF-8 as the system code page.
 BYTE_ORDER_MARK = "\ufeff"
 
@@ -95,5 +98,5 @@ def format_rows(rows: Iterable[Iterable[Cell]]) -> str:
 
 
 def escape_formula(cell: Cell) -> Cell:
-    """Text that a spreadsheet would evaluate gets a leading apostrophe. Numbers never do."""
-    return f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell
+    """Text that a spreadsheet would evaluate gets an apostrophe before it. Numbers never do."""
+    return FORMULA_START_PATTERN.sub("'", cell) if isinstance(cell, str) else cell

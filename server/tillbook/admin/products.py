@@ -3,7 +3,6 @@ from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
 from pydantic import Field
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillbook.admin.paging import BLANK_AS_NONE, PAGE_SIZE, Keyset, Page, PageParameters
@@ -11,8 +10,8 @@ from tillbook.admin.product_form import FieldValue
 from tillbook.admin.records import IS_NOT_DELETED, select_record_ids
 from tillbook.clock import get_current_time, to_timestamp
 from tillbook.errors import ConflictError, NotFoundError
-from tillbook.files.models import ShopImage
 from tillbook.shops.models import Membership
+from tillbook.storefront.listing import update_listed_products
 from tillbook.sync.bulk import match_ids
 from tillbook.sync.models import MasterRecord
 from tillbook.sync.push import push_changes
@@ -50,15 +49,6 @@ def load_products(session: Session, shop_id: UUID, ids: Collection[str]) -> list
     return [products[product_id] for product_id in ids]
 
 
-def find_uploaded_file_names(
-    session: Session, shop_id: UUID, products: Collection[ProductRecord]
-) -> set[str]:
-    """A product can sync before its picture is uploaded."""
-    file_names = [product.image_file_name for product in products if product.image_file_name]
-    query = select(ShopImage.file_name).filter_by(shop_id=shop_id)
-    return set(session.scalars(query.where(ShopImage.file_name.in_(file_names))))
-
-
 def save_product_changes(
     session: Session, membership: Membership, changes_by_id: Mapping[str, dict[str, FieldValue]]
 ) -> None:
@@ -79,3 +69,6 @@ def save_product_changes(
     for result in push_changes(session, membership, changes).results:
         if result.code is not None:
             raise ConflictError(result.code, f"Change {result.id} is rejected: {result.message}")
+    # Otherwise customers would order at the old price until a device is next online.
+    saved_products = load_products(session, membership.shop_id, changes_by_id)
+    update_listed_products(session, membership.shop_id, saved_products)

@@ -12,7 +12,6 @@ from tillbook.admin.paths import PRODUCTS_PATH, build_url
 from tillbook.admin.product_form import PRICE_FIELD_NAMES, FormRow, build_form_row, read_form_rows
 from tillbook.admin.products import (
     ProductParameters,
-    find_uploaded_file_names,
     load_product_page,
     load_products,
     save_product_changes,
@@ -22,6 +21,7 @@ from tillbook.dependencies import AppSettings, DatabaseSession
 from tillbook.files.images import create_image_response
 from tillbook.files.router import FileName
 from tillbook.schemas import MAX_AMOUNT, MAX_NAME_LENGTH
+from tillbook.web.images import find_uploaded_images
 
 # A full page of the longest names, percent-encoded, with room to spare.
 MAX_FORM_BYTES = 512 * 1024
@@ -99,7 +99,7 @@ def render_table(
         rows=rows,
         links=links,
         category_names=load_names(session, owner.shop.id, category_ids),
-        uploaded_file_names=find_uploaded_file_names(session, owner.shop.id, products),
+        uploaded_images=find_uploaded_images(session, owner.shop.id, products),
         error_count=error_count,
         form_url=build_url(PRODUCTS_PATH, parameters.model_dump()),
         price_field_names=PRICE_FIELD_NAMES,

@@ -5,12 +5,12 @@ from sqlalchemy.orm import Session
 
 from tillbook.admin import documents_router, products_router, sign_in_router
 from tillbook.admin.access import CurrentOwner, load_owner
-from tillbook.admin.csrf import is_same_origin
 from tillbook.admin.pages import create_redirect, render_page
 from tillbook.admin.paths import DOCUMENTS_PATH, ROOT_PATH
 from tillbook.admin.sessions import read_token
 from tillbook.dependencies import Context
 from tillbook.signals.sockets import serve_signals
+from tillbook.web.origins import is_same_origin
 
 router = APIRouter(prefix=ROOT_PATH, include_in_schema=False)
 router.include_router(sign_in_router.router)

@@ -1,6 +1,6 @@
 """Reads the listing for customers."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated
 from urllib.parse import urlencode
@@ -10,7 +10,6 @@ from pydantic import BaseModel, StringConstraints
 from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session
 
-from tillbook.files.models import ShopImage
 from tillbook.storefront.models import ListedProduct
 from tillbook.sync.fields import NameText
 from tillbook.text import normalize_text
@@ -72,14 +71,3 @@ def get_products_by_id(
         ListedProduct.shop_id == shop_id, ListedProduct.id.in_(product_ids)
     )
     return {product.id: product for product in session.scalars(query)}
-
-
-def find_uploaded_images(
-    session: Session, shop_id: UUID, products: Iterable[ListedProduct]
-) -> set[str]:
-    """An entry can arrive before its picture, and a page must not show a broken one."""
-    file_names = [product.image_file_name for product in products if product.image_file_name]
-    query = select(ShopImage.file_name).where(
-        ShopImage.shop_id == shop_id, ShopImage.file_name.in_(file_names)
-    )
-    return set(session.scalars(query))

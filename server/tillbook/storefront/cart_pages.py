@@ -7,12 +7,13 @@ from pydantic import BaseModel
 from sqlalchemy.orm import Session
 
 from tillbook.dependencies import DatabaseSession
-from tillbook.storefront.browsing import ListingFilter, find_uploaded_images
+from tillbook.storefront.browsing import ListingFilter
 from tillbook.storefront.cart import encode_cart
 from tillbook.storefront.order_form import OrderForm
 from tillbook.storefront.ordering import Refusal
 from tillbook.storefront.quotes import quote_cart, set_unit_count
 from tillbook.storefront.visit import CART_COOKIE, CurrentVisit, Visit
+from tillbook.web.images import find_uploaded_images
 
 STATUSES_BY_REFUSAL: dict[Refusal | None, HTTPStatus] = {
     None: HTTPStatus.OK,
@@ -56,6 +57,8 @@ def render_cart(
 
 @router.get("/cart")
 def show_cart(visit: CurrentVisit, session: DatabaseSession) -> Response:
+    if visit.has_order(session, visit.cart.id):
+        return visit.redirect_to_order(visit.cart.id)
     return render_cart(visit, session, OrderForm())
 
 
@@ -67,6 +70,8 @@ def update_cart_line(
     session: DatabaseSession,
 ) -> Response:
     """Set one product's count, and return to that product on the page that sent the form."""
+    if visit.has_order(session, visit.cart.id):
+        return visit.redirect_to_order(visit.cart.id)
     unit_count = form.unit_count + form.step
     cart = set_unit_count(
         session, visit.storefront.shop_id, visit.cart, form.product_id, unit_count

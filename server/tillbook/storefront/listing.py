@@ -1,5 +1,6 @@
 """Writes the listing. An upload changes only the products that it names."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
@@ -7,9 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tillbook.errors import ConflictError
+from tillbook.storefront.browsing import get_products_by_id
 from tillbook.storefront.models import ListedProduct, Storefront
 from tillbook.storefront.schemas import ListingChanges, ListingEntry
 from tillbook.storefront.service import lock_storefront
+from tillbook.sync.record_schemas import ProductRecord
 from tillbook.text import normalize_text
 
 MAX_LISTED_PRODUCT_COUNT = 50_000
@@ -52,6 +55,29 @@ def update_availability(session: Session, shop_id: UUID, entries: list[ListingEn
     )
 
 
+def update_listed_products(
+    session: Session, shop_id: UUID, products: Sequence[ProductRecord]
+) -> None:
+    """Copy the name and retail price of those `products` that are listed. The shop must be locked.
+
+    Only a device adds a product to the listing, since only it knows the stock.
+    """
+    products_by_id = {UUID(product.id): product for product in products}
+    listed_products = get_products_by_id(session, shop_id, list(products_by_id))
+    for product_id, listed_product in listed_products.items():
+        product = products_by_id[product_id]
+        if product.retail_price is None:
+            session.delete(listed_product)
+            continue
+        listed_product.name = product.name
+        listed_product.price = product.retail_price
+        listed_product.sort_key = build_sort_key(product.name)
+        listed_product.search_text = build_search_text(product.name, listed_product.category_name)
+    if listed_products:
+        session.flush()
+        update_listing_summary(session, session.get_one(Storefront, shop_id))
+
+
 def clear_listing(session: Session, shop_id: UUID) -> None:
     storefront = lock_storefront(session, shop_id)
     session.execute(delete(ListedProduct).where(ListedProduct.shop_id == shop_id))
@@ -61,9 +87,17 @@ def clear_listing(session: Session, shop_id: UUID) -> None:
 def build_product_row(shop_id: UUID, entry: ListingEntry) -> dict[str, object]:
     return entry.model_dump() | {
         "shop_id": shop_id,
-        "sort_key": normalize_text(entry.name)[:MAX_SORT_KEY_LENGTH],
-        "search_text": normalize_text(f"{entry.name} {entry.category_name or ''}"),
+        "sort_key": build_sort_key(entry.name),
+        "search_text": build_search_text(entry.name, entry.category_name),
     }
+
+
+def build_sort_key(name: str) -> str:
+    return normalize_text(name)[:MAX_SORT_KEY_LENGTH]
+
+
+def build_search_text(name: str, category_name: str | None) -> str:
+    return normalize_text(f"{name} {category_name or ''}")
 
 
 def update_listing_summary(session: Session, storefront: Storefront) -> None:

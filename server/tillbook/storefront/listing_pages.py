@@ -7,10 +7,11 @@ from fastapi.concurrency import run_in_threadpool
 from tillbook.dependencies import DatabaseSession
 from tillbook.errors import NotFoundError
 from tillbook.files.images import create_image_response
-from tillbook.storefront.browsing import ListingFilter, find_uploaded_images, list_products
+from tillbook.storefront.browsing import ListingFilter, list_products
 from tillbook.storefront.models import ListedProduct
 from tillbook.storefront.quotes import get_tax_note, quote_cart
 from tillbook.storefront.visit import CurrentVisit
+from tillbook.web.images import find_uploaded_images
 
 # A day, so that a picture leaves shared caches soon after its product leaves the listing.
 IMAGE_CACHE_CONTROL = "public, max-age=86400"

@@ -13,7 +13,7 @@ from tillbook.storefront.order_form import OrderForm
 from tillbook.storefront.quotes import get_tax_note, quote_cart
 from tillbook.storefront.schemas import OnlineOrderLine
 from tillbook.storefront.service import get_base_url, get_time_zone, lock_storefront
-from tillbook.storefront.visit import CART_COOKIE, LAST_ORDER_COOKIE, CurrentVisit
+from tillbook.storefront.visit import LAST_ORDER_COOKIE, CurrentVisit
 
 router = APIRouter()
 
@@ -27,8 +27,7 @@ def submit_order(
 ) -> Response:
     # The lock makes a concurrent repeat wait, and then find the first submission's order.
     storefront = lock_storefront(session, visit.storefront.shop_id)
-    token = ordering.derive_order_token(visit.settings, storefront.shop_id, form)
-    if ordering.find_order(session, storefront.shop_id, token) is None:
+    if not visit.has_order(session, form.cart_id):
         quote = quote_cart(session, storefront, visit.cart)
         if refusal := ordering.find_refusal(storefront, visit.cart.id, quote, form):
             return render_cart(visit, session, form, refusal)
@@ -36,14 +35,9 @@ def submit_order(
             ordering.enforce_order_limits(session, visit.settings, storefront.shop_id, client_host)
         except RateLimitedError:
             return render_cart(visit, session, form, "rateLimited")
+        token = visit.derive_order_token(form.cart_id)
         ordering.create_order(session, storefront, token, quote, form)
-
-    response = visit.redirect_to(f"/orders/{token}")
-    visit.set_cookie(response, LAST_ORDER_COOKIE, token)
-    # A late repeat must not empty the cart that the customer has filled since.
-    if visit.cart.id == form.cart_id:
-        visit.set_cookie(response, CART_COOKIE, "")
-    return response
+    return visit.redirect_to_order(form.cart_id)
 
 
 @router.get("/last-order")

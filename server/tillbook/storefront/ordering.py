@@ -26,10 +26,9 @@ TOKEN_LENGTH = 32
 Refusal = Literal["closed", "cartChanged", "tooLarge", "invalidFields", "rateLimited"]
 
 
-def derive_order_token(settings: Settings, shop_id: UUID, form: OrderForm) -> str:
-    """The secret of the order's link. A repeated submission derives the same one."""
-    submission = f"order:{shop_id}:{form.cart_id}:{form.quote_digest}"
-    return hash_secret(settings, submission)[:TOKEN_LENGTH]
+def derive_order_token(settings: Settings, shop_id: UUID, cart_id: str) -> str:
+    """The secret of the order's link. It depends on no content, so a cart makes one order."""
+    return hash_secret(settings, f"order:{shop_id}:{cart_id}")[:TOKEN_LENGTH]
 
 
 def hash_order_token(token: str) -> str:

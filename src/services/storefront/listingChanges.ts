@@ -31,9 +31,10 @@ async function listChangedEntries(ledger: Ledger): Promise<ListingChanges['chang
     SELECT name FROM categories WHERE id = products.categoryId AND NOT isDeleted
   )`;
   // The server takes only availability from a user without the settings permission.
+  // updatedAt reveals a reverted edit, which the back office may have written to the listing.
   const fingerprint = hasPermission(ledger.actor, 'settings')
     ? sql`json_array(
-        ${IS_SOLD_OUT}, name, unit, retailPrice, ${categoryName}, imageFileName, taxRate,
+        ${IS_SOLD_OUT}, name, unit, retailPrice, ${categoryName}, imageFileName, taxRate, updatedAt,
         ${Number(settings.isTaxEnabled)}, ${settings.defaultTaxRate}
       )`
     : sql`json_array(${IS_SOLD_OUT})`;

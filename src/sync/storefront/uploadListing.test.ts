@@ -57,6 +57,17 @@ test('only the changed product is uploaded', async () => {
   });
 });
 
+test('a product whose price the back office cleared and restored is listed again', async () => {
+  const { storefront, device, product, editProduct } = await createUploadedShop();
+  storefront.entriesById = {};
+
+  await editProduct({ retailPrice: null });
+  await editProduct({ retailPrice: 1500 });
+  await uploadListing(device);
+
+  expect(storefront.entriesById[product.id]).toMatchObject({ price: 1500 });
+});
+
 test('a sale that leaves stock uploads nothing', async () => {
   const { device, ledger, product } = await createUploadedShop();
 

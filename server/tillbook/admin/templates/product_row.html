@@ -14,7 +14,7 @@
 <tr>
   <td>
     <div class="row">
-      {% if product.image_file_name in uploaded_file_names %}
+      {% if product.image_file_name in uploaded_images %}
       <img class="tile" src="/admin/images/{{ product.image_file_name }}" alt="" loading="lazy">
       {% else %}
       <span class="tile tone-primary" aria-hidden="true">{{ product.name.split()[:2] | map('first') | join | upper }}</span>

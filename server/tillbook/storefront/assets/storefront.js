@@ -13,6 +13,8 @@ let pendingPages = [];
 async function fetchPage(url, options) {
   const response = await fetch(url, { ...options, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
   if (!response.ok) throw new Error(`Request failed with status ${response.status}`);
+  // A cart that was already ordered redirects to its order.
+  if (new URL(response.url).pathname !== location.pathname) location.assign(response.url);
   return new DOMParser().parseFromString(await response.text(), 'text/html');
 }
 

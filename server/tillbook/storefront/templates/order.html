@@ -35,9 +35,12 @@
   </div>
   <ul class="stack">
     {% for line in lines %}
-    <li class="total">
-      <span><span class="muted">{{ line.unit_count }} ×</span> {{ line.name }}</span>
-      <span class="amount">{{ format_money(line.line_total, currency) }}</span>
+    <li>
+      <p class="total">
+        <span><span class="muted">{{ line.unit_count }} ×</span> {{ line.name }}</span>
+        <span class="amount">{{ format_money(line.line_total, currency) }}</span>
+      </p>
+      <p class="caption muted">{{ format_money(line.unit_price, currency) }} / {{ format_unit(line.unit) }}</p>
     </li>
     {% endfor %}
   </ul>
