@@ -1,14 +1,29 @@
 import { milliseconds } from 'date-fns';
+import { sql } from 'kysely';
 import type { OrderStatus } from '../../domain/documents';
 import type { Ledger } from '../ledger';
 
-/** How long a closed order is still watched, for the void of its sale. */
+/** How long a closed order is still compared with its reported status. */
 const RETENTION_MS = milliseconds({ days: 60 });
 
 export interface OrderReport {
   documentId: string;
   status: OrderStatus;
   previousStatus: OrderStatus;
+}
+
+/**
+ * Watches the online orders whose sale was voided after their report expired, or that this device
+ * never fetched. An order that is open and has a sale was fulfilled before.
+ */
+export async function watchReopenedOrders(ledger: Ledger): Promise<void> {
+  await sql`
+    INSERT OR IGNORE INTO reportedOrders (documentId, status, reportedAt)
+    SELECT orders.id, 'fulfilled', ${ledger.getCurrentTime()}
+    FROM orderStates CROSS JOIN documents AS orders ON orders.id = orderStates.documentId
+    WHERE orderStates.status IN ('pending', 'accepted') AND orders.source = 'online'
+      AND EXISTS (SELECT 1 FROM documents WHERE referenceDocumentId = orders.id AND type = 'sale')
+  `.execute(ledger.database);
 }
 
 /** Returns the online orders whose status has changed since this device reported it. */

@@ -135,6 +135,29 @@ describe('reportOrderStatuses', () => {
     });
   });
 
+  test('reports a voided sale of an order that this device does not watch', async () => {
+    const { server, device, ledger, order, fulfilOrder } = await createShopWithOrder();
+    await storeDocuments(ledger, { documents: [buildOrderDocument(order)], events: [] });
+    const sale = await fulfilOrder();
+
+    await voidDocument(ledger, { documentId: sale.id });
+    await reportOrderStatuses(device);
+    await reportOrderStatuses(device);
+
+    expect(server.requests.filter(({ method }) => method === 'put')).toMatchObject([
+      { body: { status: 'pending', previousStatus: 'fulfilled' } },
+    ]);
+  });
+
+  test('does not reopen an order that arrived by sync without its sale', async () => {
+    const { device, ledger, order } = await createShopWithOrder({ status: 'fulfilled' });
+    await storeDocuments(ledger, { documents: [buildOrderDocument(order)], events: [] });
+
+    await reportOrderStatuses(device);
+
+    expect(order.status).toBe('fulfilled');
+  });
+
   test('does not undo an acceptance that this device lacks', async () => {
     const { device, order } = await createShopWithStoredOrder({ status: 'accepted' });
 

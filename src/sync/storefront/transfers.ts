@@ -16,6 +16,7 @@ import {
   deleteExpiredOrderReports,
   listDueOrderReports,
   markOrderReported,
+  watchReopenedOrders,
 } from '../../services/storefront/orderReports';
 import { getOrderCursor, storeOnlineOrders } from '../../services/storefront/storeOnlineOrders';
 import type { SyncContext } from '../syncContext';
@@ -44,6 +45,7 @@ export async function reportOrderStatuses({
   api,
   signal,
 }: StorefrontContext): Promise<void> {
+  await watchReopenedOrders(ledger);
   const reports = await listDueOrderReports(ledger);
   for (const report of reports) {
     const { documentId, ...body } = report;
