@@ -44,7 +44,7 @@ export const auth = {
     submit: 'Abrir mi negocio',
   },
   defaults: {
-    store: 'Tienda principal',
+    store: 'Sucursal principal',
     cashAccount: 'Efectivo',
     retailLevel: 'Minorista',
     wholesaleLevel: 'Mayorista',
