@@ -106,6 +106,11 @@ test('new shop with the camera denied', async ({ phone, page }) => {
   await phone.navigate('Checkout');
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await phone.capture('cameraDenied', ['tablet']);
+  await getButton(page, 'Search goods').click();
+  await page.getByRole('searchbox').fill('Bananas');
+  await expect(getButton(page, 'Add "Bananas"')).toBeVisible();
+  await phone.capture('searchNoResults');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await phone.navigate('ScaleLabels');
   await page.getByLabel('Read scale labels').click();
   await page.getByLabel('Try a label').fill('2012345017504');

@@ -21,6 +21,38 @@ test('staff', async ({ phone, page }) => {
   await phone.openDemoShop({ plan: 'pro', role: 'staff', permissions: [] });
   await expect(page.getByText('Needs attention')).toBeVisible();
   await phone.capture('staff');
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await phone.capture('more-staff');
+});
+
+test('two stores, offline', async ({ phone, page }) => {
+  await phone.openDemoShop({
+    plan: 'pro',
+    hasOptionalFeatures: true,
+    deviceState: { isOnline: false },
+  });
+  await expect(page.getByText(/Today's sales · /)).toBeVisible();
+  await phone.capture('offline', ['narrow', 'spanish']);
+});
+
+test('Home while loading and after an error', async ({ phone, page }) => {
+  await phone.openDemoShop();
+  async function remountHome(type: 'fail' | 'block') {
+    await page.evaluate(() => window.phone.navigation.resetRoot({ routes: [{ name: 'Search' }] }));
+    await expect(page.getByText('Find anything')).toBeVisible();
+    await phone.setSqlFault({ type, pattern: 'from "dailyTotals"' });
+    await page.evaluate(() => window.phone.navigation.resetRoot({ routes: [{ name: 'Tabs' }] }));
+  }
+
+  await remountHome('fail');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Checkout' })).toBeVisible();
+  await phone.capture('error');
+
+  await remountHome('block');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await phone.capture('loading');
 });
 
 test('search', async ({ phone, page }) => {
@@ -42,7 +74,7 @@ test('search', async ({ phone, page }) => {
   await phone.capture('search-no-results');
 });
 
-test('loading and error', async ({ phone, page }) => {
+test('search while loading and after an error', async ({ phone, page }) => {
   await phone.openDemoShop();
   await phone.navigate('Search');
   await phone.setSqlFault({ type: 'fail', pattern: 'from "products"' });

@@ -52,7 +52,7 @@ export const checkout = {
     searchPlaceholder: 'Name or barcode',
     noPrice: 'No price',
     emptyTitle: 'No products yet',
-    emptyMessage: 'Scan or type any barcode to add the product as you sell it.',
+    emptyMessage: 'Scan a barcode or search for a name to add the product as you sell it.',
   },
   suspended: {
     title: 'Suspended carts',
@@ -83,7 +83,6 @@ export const checkout = {
     noAccountTitle: 'No other account yet',
     noAccountMessage: 'Add a bank or e-wallet account to take cards and transfers.',
     noAccountStaffMessage: 'Ask the owner to add a bank or e-wallet account.',
-    openFunds: 'Open Funds',
   },
   cashCount: {
     title: 'Cash count',

@@ -1,6 +1,6 @@
 export const more = {
   title: 'More',
-  shopDetails: 'Shop details, tax and packs',
+  shopDetails: 'Shop details',
   signOut: 'Sign out',
   roles: {
     owner: 'Owner',
@@ -24,7 +24,7 @@ export const more = {
     },
     cashCount: {
       title: 'Cash count',
-      detail: 'Check the drawer at the end of the day',
+      detail: 'Check the drawer at closing time',
     },
     debtReminders: {
       title: 'Debt reminders',

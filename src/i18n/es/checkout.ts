@@ -52,7 +52,7 @@ export const checkout = {
     searchPlaceholder: 'Nombre o código de barras',
     noPrice: 'Sin precio',
     emptyTitle: 'Aún no hay productos',
-    emptyMessage: 'Escanea o escribe un código para crear el producto al venderlo.',
+    emptyMessage: 'Escanea un código o busca un nombre para añadir el producto al venderlo.',
   },
   suspended: {
     title: 'Carritos en espera',
@@ -83,7 +83,6 @@ export const checkout = {
     noAccountTitle: 'Aún no hay otra cuenta',
     noAccountMessage: 'Añade un banco o una billetera para cobrar con tarjeta o transferencia.',
     noAccountStaffMessage: 'Pide al dueño que añada un banco o una billetera.',
-    openFunds: 'Abrir Fondos',
   },
   cashCount: {
     title: 'Arqueo de caja',

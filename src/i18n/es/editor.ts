@@ -53,17 +53,17 @@ export const editor = {
   },
   search: {
     placeholder: 'Busca o escribe uno nuevo',
-    shortPlaceholder: 'Buscar o agregar',
+    shortPlaceholder: 'Buscar o añadir',
     goods: 'Tus productos',
     typeForMore: 'Escribe arriba para encontrar los demás productos.',
-    addNamed: 'Agregar "{{name}}"',
+    addNamed: 'Añadir "{{name}}"',
     addHint: 'Se suma a tus productos al guardar',
     emptyTitle: 'Escribe el primer artículo',
     emptyMessage:
       'No hace falta crear productos antes. Escribe un nombre arriba o escanea un código.',
   },
   scan: {
-    added: 'Se agregó {{name}} ({{quantity}})',
+    added: 'Se añadió {{name}} ({{quantity}})',
   },
   lookup: {
     pending: 'Buscando el código…',
@@ -77,7 +77,7 @@ export const editor = {
     new: 'Nuevo',
     noPrice: 'Sin precio',
     newItem: 'Artículo nuevo',
-    add: 'Agregar artículo',
+    add: 'Añadir artículo',
     inStock: 'Existencias: {{quantity}}',
     unknownBarcode: 'El código {{barcode}} aún no está en tus productos',
     pack: '{{name}} de {{quantity}}',

@@ -1,6 +1,6 @@
 export const more = {
   title: 'Más',
-  shopDetails: 'Datos, impuestos y paquetes',
+  shopDetails: 'Datos de la tienda',
   signOut: 'Cerrar sesión',
   roles: {
     owner: 'Dueño',
@@ -9,14 +9,14 @@ export const more = {
   sections: {
     books: 'Contabilidad',
     selling: 'Ventas',
-    stock: 'Inventario',
+    stock: 'Existencias',
     data: 'Tus datos',
     account: 'Ajustes',
   },
   items: {
     reports: {
       title: 'Informes',
-      detail: 'Ventas, beneficio, existencias y deudas',
+      detail: 'Ventas, ganancia, existencias y deudas',
     },
     funds: {
       title: 'Fondos',
@@ -27,7 +27,7 @@ export const more = {
       detail: 'Cuenta la caja al final del día',
     },
     debtReminders: {
-      title: 'Recordatorios de pago',
+      title: 'Recordatorios de cobro',
       detail: 'Quién debe y cuánto',
     },
     orders: {
@@ -39,7 +39,7 @@ export const more = {
       detail: 'Tarjetas, puntos y saldo',
     },
     priceLevels: {
-      title: 'Niveles de precio',
+      title: 'Niveles de precios',
       detail: 'Minorista, mayorista y los tuyos',
     },
     storefront: {
@@ -51,12 +51,12 @@ export const more = {
       detail: 'Qué se acabará y cuándo',
     },
     writeOff: {
-      title: 'Dar de baja',
+      title: 'Registrar merma',
       detail: 'Artículos dañados, caducados o perdidos',
     },
     stockTransfer: {
       title: 'Traspasar existencias',
-      detail: 'Mueve artículos entre tus tiendas',
+      detail: 'Mueve productos entre tus sucursales',
     },
     import: {
       title: 'Importar',
@@ -83,8 +83,8 @@ export const more = {
       detail: 'Lee el peso del código de barras',
     },
     staff: {
-      title: 'Personal y tiendas',
-      detail: 'Invita a personas y añade tiendas',
+      title: 'Personal y sucursales',
+      detail: 'Invita a personas y añade sucursales',
     },
     subscription: {
       title: 'Suscripción',

@@ -70,10 +70,10 @@ export const printing = {
   },
   cloud: {
     title: 'Impresoras en la nube',
-    add: 'Agregar impresora en la nube',
-    addPrinter: 'Agregar impresora',
+    add: 'Añadir impresora en la nube',
+    addPrinter: 'Añadir impresora',
     none: 'Una impresora CloudPRNT imprime por internet desde cualquiera de tus teléfonos.',
-    noneForStaff: 'El dueño puede agregar una impresora en la nube para todos.',
+    noneForStaff: 'El dueño puede añadir una impresora en la nube para todos.',
     paperWidth: 'Ancho del papel',
     deviceCode: 'Código del dispositivo',
     deviceCodeHint: 'Si la impresora es nueva, primero obtén un código. No lo compartas.',
@@ -85,7 +85,7 @@ export const printing = {
     remove: 'Quitar {{name}}',
     removeTitle: '¿Quitar {{name}}?',
     removeMessage:
-      'Ningún teléfono de tu negocio podrá imprimir en ella hasta que se agregue de nuevo.',
+      'Ningún teléfono de tu negocio podrá imprimir en ella hasta que se añada de nuevo.',
     states: {
       ready: 'Lista',
       offline: 'Sin conexión',

@@ -44,7 +44,7 @@ export const checkout = {
     searchPlaceholder: '名称或条码',
     noPrice: '未定价',
     emptyTitle: '还没有商品',
-    emptyMessage: '扫描或输入任意条码，即可边卖边建商品。',
+    emptyMessage: '扫描条码或搜索名称，即可边卖边添加商品。',
   },
   suspended: {
     title: '挂单',
@@ -75,7 +75,6 @@ export const checkout = {
     noAccountTitle: '还没有其他账户',
     noAccountMessage: '添加银行或电子钱包账户，即可收取刷卡和转账。',
     noAccountStaffMessage: '请店主添加银行或电子钱包账户。',
-    openFunds: '打开资金',
   },
   cashCount: {
     title: '现金盘点',

@@ -11,6 +11,7 @@ export const home = {
   sales: {
     title: '今日销售',
     count_other: '{{count}} 笔销售',
+    storeTitle: '今日销售 · {{storeName}}',
     profit: '利润 {{amount}}',
     up: '较上{{weekday}} ↑ {{rate}}',
     down: '较上{{weekday}} ↓ {{rate}}',
@@ -18,7 +19,7 @@ export const home = {
   },
   actions: {
     newSale: '开单',
-    stockIn: '入库',
+    stockIn: '进货',
     checkout: '收银',
     stocktake: '盘点',
   },
@@ -37,6 +38,8 @@ export const home = {
   attention: {
     title: '待处理',
     drafts_other: '{{count}} 张未完成的草稿',
+    carts_other: '{{count}} 个购物车未结账',
+    cartsDetail: '在收银台等待结账',
     draftsDetail: '从上次中断处继续',
     rejectedChanges_other: '{{count}} 项更改未同步',
     rejectedChangesDetail: '查看原因后重试或放弃',

@@ -1,6 +1,6 @@
 export const more = {
   title: '更多',
-  shopDetails: '店铺资料、税和包装',
+  shopDetails: '店铺信息',
   signOut: '退出登录',
   roles: {
     owner: '店主',
@@ -79,7 +79,7 @@ export const more = {
       detail: '打印机、格式和内容',
     },
     scaleLabels: {
-      title: '秤码',
+      title: '条码秤标签',
       detail: '从条码读取重量',
     },
     staff: {

@@ -86,7 +86,7 @@ export const printing = {
   queue: {
     title: '打印队列',
     emptyTitle: '没有待打印的任务',
-    emptyMessage: '打印机连不上时，任务会保留在这里等您重试。',
+    emptyMessage: '打印机连不上时，任务会保留在这里等你重试。',
     setUpPrinter: '设置打印机',
     faultyCount_other: '{{count}} 个未打印',
     retryAll: '全部重试（{{count}}）',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { searchProducts } from '../../services/products/searchProducts';
 import {
   BREAD_BARCODE,
   findButton,
@@ -67,4 +68,29 @@ test('a member enrolled at Checkout joins the cart', async () => {
   await user.paste(await screen.findByLabelText('Name'), 'Maria');
   await user.press(await findButton('Save member'));
   expect(await screen.findByText('$0.00 on card · 0 points')).toBeOnTheScreen();
+});
+
+test('a new item with no barcode is sold by its name', async () => {
+  const { user, ledger } = await renderCheckout();
+  await user.press(await findButton('Search goods'));
+  await user.paste(await screen.findByRole('searchbox'), 'Bananas');
+  await user.press(await findButton('Add "Bananas"'));
+  await user.paste(await screen.findByLabelText('Price'), '1.90');
+  await user.press(await findButton('Add item'));
+  await user.press(await findButton('Charge $1.90'));
+  await user.press(await findButton('Finish sale'));
+  await screen.findByText('Sale saved');
+  expect(await searchProducts(ledger, 'Bananas')).toMatchObject([
+    { retailPrice: 190, quantity: -1000 },
+  ]);
+});
+
+test('Home lists a suspended cart', async () => {
+  const { user } = await renderCheckout();
+  await scanWithHardware([OIL_BARCODE]);
+  await findButton('Charge $7.00');
+  await user.press(await findButton('Suspended carts'));
+  await user.press(await findButton('Suspend this cart'));
+  await user.press(await findButton('Close'));
+  expect(await screen.findByText('1 suspended cart')).toBeOnTheScreen();
 });

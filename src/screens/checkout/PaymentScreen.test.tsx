@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { getFundBalance, getMemberBalance } from '../../services/balances';
 import type { Ledger } from '../../services/ledger';
@@ -23,6 +23,18 @@ function listSales({ database }: Ledger) {
     .select(['total', 'source'])
     .where('type', '=', 'sale')
     .execute();
+}
+
+/** Unlike `user.press`, this sends the touch event that a finger does. */
+function tapButton(button: ReturnType<typeof screen.getByRole>) {
+  fireEvent(button, 'touchEnd');
+  fireEvent.press(button);
+}
+
+async function tapTwice(firstLabel: string, secondLabel: string) {
+  tapButton(await findButton(firstLabel));
+  tapButton(screen.getByRole('button', { name: secondLabel, disabled: false }));
+  await act(() => new Promise(resolve => setTimeout(resolve)));
 }
 
 function seedMember(storedValue: number) {
@@ -184,4 +196,40 @@ test('the next customer does not wait for the receipt to print', async () => {
   await scanWithHardware([BREAD_BARCODE]);
   expect(await findButton('Charge $30.00')).toBeOnTheScreen();
   finishPrinting();
+});
+
+test('a double tap that takes one part of a split does not finish the sale', async () => {
+  const { user, ledger } = await renderCheckout({
+    seed: shop => createFundAccount(shop, { id: BANK_ID }),
+  });
+  await scanWithHardware([OIL_BARCODE]);
+  await user.press(await findButton('Charge $7.00'));
+  await user.press(await findButton('Split payment'));
+  await user.press(await findButton('2'));
+
+  await tapTwice('Take $2.00 and continue', 'Finish sale');
+
+  expect(screen.getByRole('button', { name: 'Finish sale' })).toBeEnabled();
+  expect(await listSales(ledger)).toEqual([]);
+});
+
+test('a double tap on Charge does not finish the sale', async () => {
+  const { ledger } = await renderCheckout({ seed: seedMember(5000) });
+  await scanWithHardware([BREAD_BARCODE, '000128']);
+
+  await tapTwice('Charge $27.00', 'Finish sale');
+
+  expect(screen.getByRole('button', { name: 'Finish sale' })).toBeEnabled();
+  expect(await listSales(ledger)).toEqual([]);
+});
+
+test('Finish works once the double-tap interval after Charge has passed', async () => {
+  const { user } = await renderCheckout();
+  await scanWithHardware([OIL_BARCODE]);
+  tapButton(await findButton('Charge $7.00'));
+
+  await act(() => new Promise(resolve => setTimeout(resolve, 300)));
+  await user.press(await findButton('Finish sale'));
+
+  expect(await screen.findByText('Sale saved')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScannerSheet, Screen } from '../../components';
+import { Screen, useScannerSheet } from '../../components';
 import { selectDrafts } from '../../features/draftsSlice';
 import { useAppSelector } from '../../features/store';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -23,7 +23,7 @@ export function DocumentsScreen() {
   const navigation = useRootNavigation();
   const drafts = useAppSelector(selectDrafts);
   const [selection, setSelection] = useState(EMPTY_SELECTION);
-  const [sheetName, openSheet] = useState<'filter' | 'scanner' | 'new' | null>(null);
+  const [sheetName, openSheet] = useState<'filter' | 'new' | null>(null);
   const closeSheet = () => openSheet(null);
 
   function changeSelection(changes: Partial<DocumentSelection>) {
@@ -35,6 +35,7 @@ export function DocumentsScreen() {
     onMatch: ({ product }) => changeSelection({ product, query: '' }),
     onMiss: query => changeSelection({ query }),
   });
+  const { openScanner, scannerSheet } = useScannerSheet(lookUpBarcode);
 
   const filter = toDocumentFilter(selection);
   const filterCount = countFilters(selection);
@@ -64,7 +65,7 @@ export function DocumentsScreen() {
         value: selection.query,
         onChangeText: query => changeSelection({ query }),
         placeholder: t('list.search'),
-        onScanPress: () => openSheet('scanner'),
+        onScanPress: openScanner,
       }}
       fab={{ label: t('new.title'), onPress: () => openSheet('new') }}
     >
@@ -103,15 +104,7 @@ export function DocumentsScreen() {
         />
       )}
       {sheetName === 'new' && <NewDocumentSheet onClose={closeSheet} />}
-      {sheetName === 'scanner' && (
-        <ScannerSheet
-          onScan={barcode => {
-            closeSheet();
-            lookUpBarcode(barcode);
-          }}
-          onClose={closeSheet}
-        />
-      )}
+      {scannerSheet}
       {matchSheet}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildLine, createParty, createProduct, postTrade } from '../../testing/factories';
+import type { Ledger } from '../../services/ledger';
+import { buildLine, createParty, createProduct, createStore, postTrade } from '../../testing/factories';
 import { renderApp } from '../../testing/renderApp';
 
-async function sellOnCredit(ledger) {
+async function sellOnCredit(ledger: Ledger) {
   const product = await createProduct(ledger, { name: 'Tea', purchasePrice: 600, safeMin: 0 });
   const partyId = (await createParty(ledger, { name: 'Corner Café' })).id;
   await postTrade(ledger, [buildLine(product, 3000, 1000)], { partyId });
@@ -18,6 +19,18 @@ test("Home shows today's sales and profit", async () => {
   await renderApp({ seed: sellOnCredit });
 
   expect(await screen.findByText('1 sale · $12.00 profit')).toBeOnTheScreen();
+});
+
+test('the sales card names its store in a shop with several', async () => {
+  await renderApp({
+    plan: 'pro',
+    async seed(ledger) {
+      await createStore(ledger);
+      await sellOnCredit(ledger);
+    },
+  });
+
+  expect(await screen.findByText("Today's sales · Main store")).toBeOnTheScreen();
 });
 
 test('Home shows what customers owe', async () => {

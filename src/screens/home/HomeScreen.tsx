@@ -9,6 +9,7 @@ import { getHome } from '../../services/home/getHome';
 import { ClockNotice } from '../sync/components/ClockNotice';
 import { AttentionList } from './components/AttentionList';
 import { BalanceCards } from './components/BalanceCards';
+import { HomeSkeleton } from './components/HomeSkeleton';
 import { QuickActions } from './components/QuickActions';
 import { RecentDocuments } from './components/RecentDocuments';
 import { SalesCard } from './components/SalesCard';
@@ -42,10 +43,11 @@ export function HomeScreen() {
       ]}
     >
       <ClockNotice />
-      <QueryState query={query}>
-        {({ status, figures, recentDocuments }) => (
+      {query.isLoadingError && <QuickActions />}
+      <QueryState query={query} skeleton={<HomeSkeleton />}>
+        {({ storeName, status, figures, recentDocuments }) => (
           <>
-            {status.isShopEmpty ? <WelcomeCard /> : figures && <SalesCard figures={figures} />}
+            {status.isShopEmpty ? <WelcomeCard /> : figures && <SalesCard figures={figures} storeName={storeName} />}
             <QuickActions />
             {figures && <BalanceCards figures={figures} />}
             <AttentionList status={status} />

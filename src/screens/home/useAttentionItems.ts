@@ -27,6 +27,7 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
   const faultyJobCount = useAppSelector(selectFaultyJobCount);
   const backupReminder = useBackupReminder();
   const drafts = useAppSelector(selectDrafts);
+  const cartCount = useAppSelector(state => state.cart.suspended.length);
   const [latestDraft] = drafts;
   const { lowStockCount, highStockCount } = status;
   const alertDetails = [
@@ -48,6 +49,13 @@ export function useAttentionItems(status: HomeStatus): AttentionItem[] {
       title: t('attention.printJobs', { count: faultyJobCount }),
       subtitle: t('attention.printJobsDetail'),
       onPress: () => navigate('PrintQueue'),
+    },
+    cartCount > 0 && {
+      icon: 'cart-outline',
+      tone: 'warning',
+      title: t('attention.carts', { count: cartCount }),
+      subtitle: t('attention.cartsDetail'),
+      onPress: () => navigate('Checkout'),
     },
     latestDraft !== undefined && {
       icon: 'create-outline',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, ChipGroup, Row, ScannerSheet, Screen, StatCard } from '../../components';
+import { CardList, ChipGroup, Row, Screen, StatCard, useScannerSheet } from '../../components';
 import { useFormatters } from '../../context/FormatContext';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { usePermission } from '../../hooks/usePermission';
@@ -22,12 +22,15 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
   const canSeeTotals = usePermission('reports');
   const [text, setText] = useState('');
   const [status, setStatus] = useState<MemberStatus>(route.params?.status ?? 'active');
-  const [isScanning, setIsScanning] = useState(false);
   const memberList = useMemberList(text, status);
   const { data: summary } = useLedgerQuery(['memberSummary'], getMemberSummary);
 
   const openMember = ({ id }: MemberCard) => navigation.navigate('MemberDetail', { memberId: id });
   const lookUpMember = useMemberLookup(openMember);
+  const { openScanner, scannerSheet } = useScannerSheet(cardNumber => {
+    setText(cardNumber);
+    lookUpMember(cardNumber);
+  });
   const creation = { label: t('new'), onPress: () => navigation.navigate('MemberForm') };
 
   const statusOptions = STATUSES.flatMap(value => {
@@ -61,7 +64,7 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
         value: text,
         onChangeText: setText,
         onSubmit: lookUpMember,
-        onScanPress: () => setIsScanning(true),
+        onScanPress: openScanner,
         placeholder: t('searchPlaceholder'),
       }}
       layout="fill"
@@ -81,15 +84,7 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
         getKey={member => member.id}
         renderItem={member => <MemberRow member={member} onPress={() => openMember(member)} />}
       />
-      <ScannerSheet
-        isVisible={isScanning}
-        onScan={cardNumber => {
-          setIsScanning(false);
-          setText(cardNumber);
-          lookUpMember(cardNumber);
-        }}
-        onClose={() => setIsScanning(false)}
-      />
+      {scannerSheet}
     </Screen>
   );
 }

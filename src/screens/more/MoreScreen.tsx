@@ -44,8 +44,7 @@ export function MoreScreen() {
         <ListRow
           leading={<Avatar name={shopName} />}
           title={shopName}
-          subtitle={t('shopDetails')}
-          badge={{ label: t(`roles.${actor.role}`), tone: 'primary' }}
+          subtitle={`${t(`roles.${actor.role}`)} · ${t('shopDetails')}`}
           hasChevron
           onPress={() => navigation.navigate('ShopDetails')}
         />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { EmptyState, ListSkeleton, QueryState, ScannerSheet, Screen } from '../../components';
+import { EmptyState, ListSkeleton, QueryState, Screen, useScannerSheet } from '../../components';
 import { isNumericBarcode } from '../../domain/isNumericBarcode';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import type { RootScreenProps } from '../../navigation/types';
@@ -11,7 +11,6 @@ import { SearchResults } from './components/SearchResults';
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
   const { t } = useTranslation(['search', 'common']);
   const [text, setText] = useState('');
-  const [isScanning, setIsScanning] = useState(false);
   // Held apart from the field, so that a hardware scanner's next code is not appended to it.
   const [scannedBarcode, setScannedBarcode] = useState('');
   const searchText = text.trim() || scannedBarcode;
@@ -19,10 +18,9 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
     isEnabled: searchText !== '',
     shouldKeepPreviousData: true,
   });
-  const openScanner = () => setIsScanning(true);
+  const { openScanner, scannerSheet } = useScannerSheet(searchBarcode);
 
   function searchBarcode(barcode: string) {
-    setIsScanning(false);
     setText('');
     setScannedBarcode(barcode);
   }
@@ -62,7 +60,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
           {results => <SearchResults results={results} searchText={searchText} />}
         </QueryState>
       )}
-      {isScanning && <ScannerSheet onScan={searchBarcode} onClose={() => setIsScanning(false)} />}
+      {scannerSheet}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function CartTotalBar({ onCharge }: { onCharge: () => void }) {
     <>
       {discount > 0 && (
         <Row accessible>
-          <AppText color="textMuted" style={styles.flexible}>
+          <AppText variant="caption" color="textMuted" style={styles.flexible}>
             {t('cart.memberDiscount', { amount: formatMoney(subtotal) })}
           </AppText>
           <AppText variant="amount" color="success">
@@ -37,7 +37,7 @@ export function CartTotalBar({ onCharge }: { onCharge: () => void }) {
       )}
       {tax > 0 && (
         <Row accessible>
-          <AppText color="textMuted" style={styles.flexible}>
+          <AppText variant="caption" color="textMuted" style={styles.flexible}>
             {isTaxInclusive ? t('cart.taxIncluded') : t('common:fields.tax')}
           </AppText>
           <AppText variant="amount">{formatMoney(tax)}</AppText>

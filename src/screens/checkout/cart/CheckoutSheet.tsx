@@ -1,7 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components';
 import type { CartInput } from '../../../domain/cart';
-import type { DraftLine } from '../../../domain/draftLines';
+import {
+  createFreeTextLine,
+  type DraftLine,
+  type PricingContext,
+} from '../../../domain/draftLines';
 import { inputQueued } from '../../../features/cartSlice';
 import { useAppDispatch } from '../../../features/store';
 import { useShopSettings } from '../../../hooks/useShopSettings';
@@ -19,16 +24,38 @@ export function CheckoutSheet({ sheet, onClose }: { sheet: OpenSheet; onClose: (
   const { t } = useTranslation('checkout');
   const dispatch = useAppDispatch();
   const settings = useShopSettings();
-  const { changeLine, removeLineWithUndo } = useCartLineActions();
+  const { addLine, changeLine, removeLineWithUndo } = useCartLineActions();
+  const [newLine, setNewLine] = useState<DraftLine | null>(null);
+  const pricing: PricingContext = { side: 'sale', priceLevelId: null, settings };
 
   function queueInput(input: CartInput) {
     dispatch(inputQueued(input));
     onClose();
   }
 
+  if (newLine) {
+    return (
+      <LineSheet
+        line={newLine}
+        context={pricing}
+        onSubmit={line => {
+          addLine(line);
+          onClose();
+        }}
+        onClose={onClose}
+      />
+    );
+  }
+
   switch (sheet.kind) {
     case 'search':
-      return <ProductSearchSheet onSelect={queueInput} onClose={onClose} />;
+      return (
+        <ProductSearchSheet
+          onSelect={queueInput}
+          onCreate={name => setNewLine(createFreeTextLine({ name }, settings))}
+          onClose={onClose}
+        />
+      );
     case 'bestSellers':
       return (
         <Sheet title={t('products.bestSellers')} onClose={onClose}>
@@ -43,7 +70,7 @@ export function CheckoutSheet({ sheet, onClose }: { sheet: OpenSheet; onClose: (
       return (
         <LineSheet
           line={sheet.line}
-          context={{ side: 'sale', priceLevelId: null, settings }}
+          context={pricing}
           onSubmit={line => {
             changeLine(line);
             onClose();

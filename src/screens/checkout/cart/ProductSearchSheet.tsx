@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, CardList, SearchField, Sheet } from '../../../components';
 import type { CartInput } from '../../../domain/cart';
+import { cleanName, normalizeText } from '../../../domain/text';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { searchProducts } from '../../../services/products/searchProducts';
 import { spacing } from '../../../theme';
@@ -10,6 +11,8 @@ import { ProductRow } from '../../goods/components/ProductRow';
 
 interface ProductSearchSheetProps {
   onSelect: (input: CartInput) => void;
+  /** Receives a typed name that no product has. */
+  onCreate: (name: string) => void;
   onClose: () => void;
 }
 
@@ -19,8 +22,8 @@ function isCode(text: string): boolean {
 }
 
 /** Also takes a typed code, which is then read like a scan. Mount only while open. */
-export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProps) {
-  const { t } = useTranslation(['checkout', 'common']);
+export function ProductSearchSheet({ onSelect, onCreate, onClose }: ProductSearchSheetProps) {
+  const { t } = useTranslation(['checkout', 'common', 'editor']);
   const [text, setText] = useState('');
   const query = useLedgerQuery(['checkoutSearch', text], ledger => searchProducts(ledger, text), {
     shouldKeepPreviousData: true,
@@ -30,21 +33,22 @@ export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProp
     if (isCode(typedText)) onSelect({ kind: 'barcode', barcode: typedText.trim() });
   }
 
+  function renderFooter() {
+    if (isCode(text)) {
+      const label = t('common:scanner.useCode');
+      return <Button icon="barcode-outline" label={label} onPress={() => submitCode(text)} />;
+    }
+    const name = cleanName(text);
+    const isKnown = query.data?.some(
+      product => normalizeText(product.name) === normalizeText(name),
+    );
+    if (name === '' || isKnown) return null;
+    const label = t('editor:search.addNamed', { name });
+    return <Button variant="secondary" icon="add" label={label} onPress={() => onCreate(name)} />;
+  }
+
   return (
-    <Sheet
-      title={t('products.search')}
-      layout="fill"
-      onClose={onClose}
-      footer={
-        isCode(text) && (
-          <Button
-            icon="barcode-outline"
-            label={t('common:scanner.useCode')}
-            onPress={() => submitCode(text)}
-          />
-        )
-      }
-    >
+    <Sheet title={t('products.search')} layout="fill" onClose={onClose} footer={renderFooter()}>
       <View style={styles.search}>
         <SearchField
           autoFocus

@@ -1,13 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  IconTile,
-  ListRow,
-  RowGroup,
-  Sheet,
-} from '../../../components';
+import { Button, EmptyState, IconButton, ListRow, RowGroup, Sheet } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { useToast } from '../../../context/ToastContext';
 import { isCartEmpty, type Cart } from '../../../domain/cart';
@@ -69,7 +61,6 @@ export function SuspendedCartsSheet({ onClose }: { onClose: () => void }) {
           return (
             <ListRow
               key={cart.id}
-              leading={<IconTile icon="cart-outline" />}
               title={cart.lines.map(line => line.name).join(', ') || itemCount}
               subtitle={`${itemCount} · ${time}`}
               value={formatMoney(calculateTotals(cart.lines, NO_DISCOUNT, true).subtotal)}

@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../context/ToastContext';
+import { addCartLine } from '../../../domain/cart';
 import { insertLine, removeLine, replaceLine, type DraftLine } from '../../../domain/draftLines';
 import { linesChanged } from '../../../features/cartSlice';
 import { useAppStore } from '../../../features/store';
 import { useShowError } from '../../../hooks/useShowError';
 
 export interface CartLineActions {
+  addLine: (line: DraftLine) => void;
   changeLine: (line: DraftLine) => void;
   removeLineWithUndo: (line: DraftLine) => void;
 }
@@ -31,6 +33,13 @@ export function useCartLineActions(): CartLineActions {
     }
 
     return {
+      addLine(line) {
+        try {
+          store.dispatch(linesChanged(addCartLine(getCart().lines, { line, isWeighed: false })));
+        } catch (error) {
+          showError(error);
+        }
+      },
       changeLine: line => store.dispatch(linesChanged(replaceLine(getCart().lines, line))),
       removeLineWithUndo(line) {
         const { id: cartId, lines } = getCart();

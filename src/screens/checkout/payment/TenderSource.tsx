@@ -39,7 +39,7 @@ function StoredValueSource({ payment, onFindMember }: TenderSourceProps) {
 }
 
 function OtherAccountSource({ payment: { entry } }: Pick<TenderSourceProps, 'payment'>) {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation(['checkout', 'funds']);
   const navigation = useRootNavigation();
   const canAddAccount = usePermission('funds');
   if (entry.accounts.length === 0) {
@@ -52,8 +52,8 @@ function OtherAccountSource({ payment: { entry } }: Pick<TenderSourceProps, 'pay
           canAddAccount
             ? {
                 variant: 'secondary',
-                label: t('payment.openFunds'),
-                onPress: () => navigation.navigate('Funds'),
+                label: t('funds:addAccount'),
+                onPress: () => navigation.navigate('FundAccountForm'),
               }
             : undefined
         }

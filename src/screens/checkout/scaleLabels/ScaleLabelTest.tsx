@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Notice, ScannerSheet, TextField } from '../../../components';
+import { BarcodeField, Notice } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { getLabelQuantity, parseScaleLabel, type ScaleLabel } from '../../../domain/scaleLabel';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
@@ -30,37 +30,20 @@ function LabelReading({ label }: { label: ScaleLabel }) {
 
 /** Shows how `layout` reads a real label. */
 export function ScaleLabelTest({ layout }: { layout: string }) {
-  const { t } = useTranslation(['checkout', 'common']);
+  const { t } = useTranslation('checkout');
   const [barcode, setBarcode] = useState('');
-  const [isScanning, setIsScanning] = useState(false);
   const label = parseScaleLabel(barcode.trim(), layout);
   return (
     <>
-      <TextField
+      <BarcodeField
         label={t('scale.test')}
         hint={label ? undefined : t('scale.testHint')}
         error={!label && barcode.length >= SHORTEST_LABEL_LENGTH ? t('scale.notLabel') : undefined}
         keyboardType="number-pad"
-        selectTextOnFocus
         value={barcode}
         onChangeText={setBarcode}
-        trailing={
-          <IconButton
-            icon="barcode-outline"
-            label={t('common:scanBarcode')}
-            onPress={() => setIsScanning(true)}
-          />
-        }
       />
       {label && <LabelReading label={label} />}
-      <ScannerSheet
-        isVisible={isScanning}
-        onScan={scannedCode => {
-          setBarcode(scannedCode);
-          setIsScanning(false);
-        }}
-        onClose={() => setIsScanning(false)}
-      />
     </>
   );
 }

@@ -16,11 +16,11 @@ interface QuickActionProps {
 
 function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
+  const hasTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
-    <Card gap="sm" onPress={onPress} style={[styles.card, { flexBasis }]}>
+    <Card gap="sm" onPress={onPress} style={[styles.card, hasTwoRows && styles.wideCard]}>
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="captionStrong" align="center" numberOfLines={2}>
+      <AppText variant="captionStrong" align={hasTwoRows ? 'left' : 'center'} style={styles.label}>
         {label}
       </AppText>
     </Card>
@@ -62,5 +62,7 @@ export function QuickActions() {
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap' },
-  card: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: spacing.md },
+  card: { flexGrow: 1, flexBasis: '20%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: spacing.md },
+  wideCard: { flexBasis: '40%', flexDirection: 'row', paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  label: { flexShrink: 1 },
 });

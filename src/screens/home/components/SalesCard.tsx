@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, Badge, BarChart, Card, Column, Row, Touchable } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { BusinessDate, Rate } from '../../../domain/units';
@@ -20,7 +21,13 @@ function WeeklyChangeBadge({ change, today }: { change: Rate; today: BusinessDat
   return <Badge tone="success" label={t('sales.up', values)} />;
 }
 
-export function SalesCard({ figures }: { figures: HomeFigures }) {
+interface SalesCardProps {
+  figures: HomeFigures;
+  /** Null in a shop that has only one store. */
+  storeName: string | null;
+}
+
+export function SalesCard({ figures, storeName }: SalesCardProps) {
   const { t } = useTranslation(['home', 'common']);
   const { formatMoney, formatDate, formatRelativeDate } = useFormatters();
   const navigation = useRootNavigation();
@@ -49,9 +56,9 @@ export function SalesCard({ figures }: { figures: HomeFigures }) {
     <Card>
       <Touchable onPress={() => openSales(today)}>
         <Column gap="none">
-          <Row gap="xs" justify="space-between" style={{ flexWrap: 'wrap' }}>
+          <Row gap="xs" justify="space-between" style={styles.heading}>
             <AppText variant="label" color="textMuted">
-              {t('sales.title')}
+              {storeName === null ? t('sales.title') : t('sales.storeTitle', { storeName })}
             </AppText>
             {weeklyChange !== null && <WeeklyChangeBadge change={weeklyChange} today={today} />}
           </Row>
@@ -73,3 +80,5 @@ export function SalesCard({ figures }: { figures: HomeFigures }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexWrap: 'wrap' } });

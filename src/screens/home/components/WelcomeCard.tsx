@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, EmptyState } from '../../../components';
 import { usePermission } from '../../../hooks/usePermission';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
@@ -8,7 +9,7 @@ export function WelcomeCard() {
   const navigation = useRootNavigation();
   const canImport = usePermission('settings');
   return (
-    <Card>
+    <Card style={styles.card}>
       <EmptyState
         icon="storefront-outline"
         title={t('welcome.title')}
@@ -34,3 +35,6 @@ export function WelcomeCard() {
     </Card>
   );
 }
+
+// EmptyState has its own vertical padding.
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Button,
+  FormBarcodeField,
   FormNumberField,
   FormTextField,
-  IconButton,
-  ScannerSheet,
   Screen,
   useFieldSchemas,
 } from '../../../components';
@@ -47,8 +45,7 @@ export function MemberForm({
   const formatters = useFormatters();
   const showError = useShowError();
   const fields = useFieldSchemas();
-  const [isScanning, setIsScanning] = useState(false);
-  const { control, handleSubmit, setValue, setError, setFocus, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(
       z.object({
         name: fields.name,
@@ -115,21 +112,12 @@ export function MemberForm({
         hint={t('form.phoneHint')}
         keyboardType="phone-pad"
       />
-      <FormTextField
+      <FormBarcodeField
         control={control}
         name="cardNumber"
         label={t('form.cardNumber')}
         hint={t('form.cardNumberHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        trailing={
-          <IconButton
-            icon="barcode-outline"
-            label={t('form.scanCard')}
-            onPress={() => setIsScanning(true)}
-          />
-        }
+        scanLabel={t('form.scanCard')}
       />
       <FormNumberField
         control={control}
@@ -145,14 +133,6 @@ export function MemberForm({
         render={({ field }) => (
           <MemberCustomerField partyId={field.value} onChange={field.onChange} />
         )}
-      />
-      <ScannerSheet
-        isVisible={isScanning}
-        onScan={cardNumber => {
-          setValue('cardNumber', cardNumber, { shouldDirty: true, shouldValidate: true });
-          setIsScanning(false);
-        }}
-        onClose={() => setIsScanning(false)}
       />
     </Screen>
   );

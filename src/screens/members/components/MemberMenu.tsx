@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, ConfirmSheet, type SheetAction } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { ActionSheet, RemovalSheet, type SheetAction } from '../../../components';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { MemberCard } from '../../../services/members/memberQueries';
@@ -16,19 +15,12 @@ interface MemberMenuProps {
 
 export function MemberMenu({ member, canDelete, isVisible, onClose }: MemberMenuProps) {
   const { t } = useTranslation(['members', 'common']);
-  const { showToast } = useToast();
   const navigation = useRootNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, name, isArchived } = member;
   const archiving = useLedgerMutation(ledger =>
     updateMember(ledger, id, { isArchived: !isArchived }),
   );
-  const deletion = useLedgerMutation(deleteMember, {
-    onSuccess() {
-      navigation.goBack();
-      showToast({ message: t('deleted', { name }) });
-    },
-  });
 
   const actions: SheetAction[] = [
     {
@@ -49,16 +41,17 @@ export function MemberMenu({ member, canDelete, isVisible, onClose }: MemberMenu
   return (
     <>
       <ActionSheet isVisible={isVisible} title={name} actions={actions} onClose={onClose} />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={t('deleteTitle', { name })}
-        message={t('deleteMessage')}
-        confirmLabel={t('common:delete')}
-        isDestructive
-        isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate(id)}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <RemovalSheet
+          removal="delete"
+          title={t('deleteTitle', { name })}
+          effects={[t('deleteMessage')]}
+          successMessage={t('deleted', { name })}
+          removeRecord={ledger => deleteMember(ledger, id)}
+          onRemoved={navigation.goBack}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }
