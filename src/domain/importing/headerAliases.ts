@@ -13,7 +13,7 @@ export const PRODUCT_ALIASES: HeaderAliases = {
   id: ID,
   name: `item name|product name|name|title|product|item|product title|item description|
     nombre del producto|nombre del articulo|nombre|producto|articulo|titulo|
-    商品名称|产品名称|货品名称|名称|品名|商品|商品名|description|descripcion`,
+    商品名称|产品名称|货品名称|名称|品名|商品|商品名|product description|description|descripcion`,
   barcode: `variant barcode|variant barcodes|barcode|barcodes|bar code|gtin|gtin upc ean or isbn|
     ean|ean13|ean 13|upc|upc ean|ean upc|upc code|ean code|barcode number|isbn|codigo de barras|codigo barras|gtin upc ean o isbn|
     条码|条形码|商品条码|條碼`,
@@ -40,9 +40,10 @@ export const PRODUCT_ALIASES: HeaderAliases = {
     inventario|cantidad|库存|期初库存|库存数量|当前库存|数量`,
   openingUnitCost: 'opening unit cost|costo unitario inicial|期初单位成本',
   safeMin: `safe minimum|low stock|low stock amount|stock alert count|minimum stock quantity|
-    minimum stock|min stock|minimum|reorder level|reorder point|minimo|stock minimo|
+    minimum stock|min stock|minimum|reorder level|reorder point|minimo seguro|minimo|stock minimo|
     existencias bajas|cantidad de bajo inventario|库存下限|最低库存|低库存`,
-  safeMax: 'safe maximum|maximum stock|max stock|maximum|maximo|stock maximo|库存上限|最高库存',
+  safeMax: `safe maximum|maximum stock|max stock|maximum|maximo seguro|maximo|stock maximo|
+    库存上限|最高库存`,
   taxRate: 'tax rate|vat rate|tasa de impuesto|税率',
   isArchived: IS_ARCHIVED,
   isPublishedOnline: 'in mini shop|en la minitienda|微店上架',
@@ -59,8 +60,8 @@ export const WOOCOMMERCE_ALIASES: HeaderAliases = {
 
 export const PARTY_ALIASES: HeaderAliases = {
   id: ID,
-  name: `customer name|supplier name|party name|vendor name|client name|full name|name|
-    display name|customer|supplier|vendor|client|party|contact name|nombre del cliente|
+  name: `customer name|supplier name|party name|vendor name|client name|name|display name|
+    customer|supplier|vendor|full name|client|party|contact name|nombre del cliente|
     nombre del proveedor|nombre completo|nombre|cliente|proveedor|
     客户名称|供应商名称|名称|姓名|客户|供应商`,
   firstName: 'first name|given name|firstname|名|名字',

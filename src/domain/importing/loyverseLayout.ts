@@ -29,9 +29,10 @@ export function matchLoyverseLayout(headers: readonly string[]): ColumnMapping {
     [...columnsByStore.values()].flatMap(columns => columns[offset] ?? []);
   const optionEndIndex = optionIndex + OPTION_DIGITS.length;
   const columnCount = Math.min(...listStoreColumns(0)) - optionEndIndex;
-  const hasDefaultPrice = COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE.includes(columnCount - 1);
-  if (!hasDefaultPrice && !COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE.includes(columnCount)) return {};
-
+  // An unknown count leaves the usual rule: only a shop with several stores has a default price.
+  const hasDefaultPrice =
+    COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE.includes(columnCount - 1) ||
+    (!COLUMN_COUNTS_WITHOUT_DEFAULT_PRICE.includes(columnCount) && columnsByStore.size > 1);
   const costIndex = optionEndIndex + (hasDefaultPrice ? 1 : 0);
   return {
     handle: [0],

@@ -96,7 +96,8 @@ function inspectColumn(rows: readonly SheetRow[], columnIndex: number, field: Nu
 
 /**
  * Decides each number column's decimal separator from its own cells, else from the columns of its
- * kind (amounts or quantities), else from all. It is undefined where those prove nothing or disagree.
+ * kind (amounts or quantities), else from all, else by `guessAmountSeparator`. It is undefined where
+ * those disagree or nothing decides.
  */
 export function detectSeparators(
   rows: readonly SheetRow[],
@@ -117,9 +118,8 @@ export function detectSeparators(
       .map(group => listDistinct(group.flatMap(({ separators }) => separators)))
       .find(separators => separators.length > 0);
     if (provenSeparators) return provenSeparators.length === 1 ? provenSeparators[0] : undefined;
-    if (column.isAmount) return guessedSeparator;
     // Loyverse writes a stock of 12 as `12.000`, also in a currency that has no decimals.
-    return mapping.handle && !hasComma ? '.' : undefined;
+    return mapping.handle && !column.isAmount && !hasComma ? '.' : guessedSeparator;
   }
   return new Map(columns.map(column => [column.columnIndex, chooseSeparator(column)]));
 }

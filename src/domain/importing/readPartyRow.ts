@@ -32,13 +32,16 @@ export interface PartyValues {
 
 const CHINESE_NAME_PATTERN = /^[\u3400-\u9FFF]+$/;
 
-function getFullName(mapping: ColumnMapping, row: SheetRow): string {
+function getFullName(mapping: ColumnMapping, row: SheetRow, kind: PartyKind): string {
   const firstName = cleanName(listTexts(row, mapping.firstName).join(' '));
   const lastName = getFirstText(row, mapping.lastName);
   const personName = CHINESE_NAME_PATTERN.test(lastName + firstName)
     ? lastName + firstName
     : cleanName(`${firstName} ${lastName}`);
-  return getFirstText(row, mapping.name) || personName || getFirstText(row, mapping.company);
+  const company = getFirstText(row, mapping.company);
+  // A shop buys from the company, whoever its contact there is.
+  const fallbackName = kind === 'supplier' ? company || personName : personName || company;
+  return getFirstText(row, mapping.name) || fallbackName;
 }
 
 function getAddress(mapping: ColumnMapping, row: SheetRow): string {
@@ -77,7 +80,7 @@ export function readPartyRow(
   kind: PartyKind,
 ): RowReading<PartyValues> {
   const { mapping } = table;
-  const fullName = getFullName(mapping, row);
+  const fullName = getFullName(mapping, row, kind);
   const skipCode = findSkipCode(table, row) ?? (fullName === '' ? 'missingName' : undefined);
   if (skipCode) return skipRow(row, skipCode, fullName);
 

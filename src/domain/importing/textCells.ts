@@ -21,9 +21,9 @@ export function escapeText(text: string | null): string | null {
   return text?.startsWith("'") ? `'${text}` : text;
 }
 
-/** Removes the apostrophe that stops a spreadsheet from evaluating the text. */
+/** Removes the apostrophe that stops a spreadsheet from evaluating the text or the digits. */
 export function unescapeText(text: string): string {
-  return removeInvisible(text).replace(/^'(?=['=+\-@])/, '');
+  return removeInvisible(text).replace(/^'(?=['=+\-@]|\d+$)/, '');
 }
 
 /** Removes `'0123` and `="0123"`, the two ways to keep a code's leading zeros in a spreadsheet. */

@@ -48,3 +48,18 @@ test('an opening date that is not in ISO form is reported', async () => {
   expect(values).toMatchObject([{ openingDate: undefined }]);
   expect(problems).toEqual(['2:invalidDate']);
 });
+
+test('a supplier is named after its company, not its contact', async () => {
+  const { values } = await readValues('Company,First name,Last name\nAcme,Bob,Ray', 'suppliers');
+  expect(values).toMatchObject([{ name: 'Acme' }]);
+});
+
+test("QuickBooks' Customer column outranks its Full name", async () => {
+  const { values } = await readValues('Customer,Full name\nAcme,Bob Ray', 'customers');
+  expect(values).toMatchObject([{ name: 'Acme' }]);
+});
+
+test('a postal code loses the apostrophe that kept its leading zero', async () => {
+  const { values } = await readValues("Name,City,Zip\nAnn,Agawam,'01001", 'customers');
+  expect(values).toMatchObject([{ address: 'Agawam, 01001' }]);
+});

@@ -87,6 +87,11 @@ describe('1.500', () => {
     });
   });
 
+  test('follows a price that groups thousands', async () => {
+    const { values } = await readValues('Name;Price;Stock\nTea;12.000;1.500\nJam;900;4');
+    expect(values[0]).toMatchObject({ stock: 1_500_000 });
+  });
+
   test('is reported when nothing in the file decides it', async () => {
     expect(await readValues('Name,Price\nTea,1.500')).toMatchObject({
       values: [{ retailPrice: undefined }],
