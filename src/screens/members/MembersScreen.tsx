@@ -46,6 +46,7 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
       {canSeeTotals && (
         <Row align="stretch">
           <StatCard
+            variant="wide"
             label={t('storedValueTotal')}
             value={formatMoney(summary.storedValueTotal)}
             caption={t('storedValueTotalCaption')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BarcodeField, Notice } from '../../../components';
+import { Notice } from '../../../components';
+import { BarcodeField } from '../../../components/BarcodeField';
 import { useFormatters } from '../../../context/FormatContext';
 import { getLabelQuantity, parseScaleLabel, type ScaleLabel } from '../../../domain/scaleLabel';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
