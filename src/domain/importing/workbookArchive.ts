@@ -31,7 +31,7 @@ function createSizeError(): DomainError {
 }
 
 /** fflate allocates an entry's declared size and no more, so the declared sizes bound memory. */
-function unpackXmlEntries(bytes: Uint8Array): Unzipped {
+export function unpackXmlEntries(bytes: Uint8Array): Unzipped {
   const isXml = (name: string) => /\.xml(\.rels)?$/.test(name);
   let unpackedSize = 0;
   unzipSync(bytes, {
@@ -56,14 +56,14 @@ function splitChildren(xml: string, parentName: string, childName: string): stri
   return children.map(child => childStart + child);
 }
 
-export function unpackWorkbook(bytes: Uint8Array): WorkbookArchive {
+export function splitEntries(entries: Unzipped): WorkbookArchive {
   const archive: WorkbookArchive = {
     otherEntries: {},
     sharedStringsPath: undefined,
     sharedStrings: [],
     rowsByPath: new Map(),
   };
-  for (const [path, entry] of Object.entries(unpackXmlEntries(bytes))) {
+  for (const [path, entry] of Object.entries(entries)) {
     const xml = strFromU8(entry);
     const rows = splitChildren(xml, 'sheetData', 'row');
     const sharedStrings = rows ? null : splitChildren(xml, 'sst', 'si');

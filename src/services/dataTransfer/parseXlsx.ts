@@ -3,7 +3,11 @@ import { DomainError } from '../../domain/errors';
 import { findHeader } from '../../domain/importing/findTable';
 import type { ImportKind } from '../../domain/importing/importFields';
 import { hasContent, type Cell, type SheetRow } from '../../domain/importing/sheet';
-import { splitWorkbook, unpackWorkbook } from '../../domain/importing/workbookArchive';
+import {
+  splitEntries,
+  splitWorkbook,
+  unpackXmlEntries,
+} from '../../domain/importing/workbookArchive';
 import { yieldToEventLoop } from './mapInChunks';
 
 function toCell(value: unknown): Cell {
@@ -14,8 +18,12 @@ function toCell(value: unknown): Cell {
 /** The reader cannot pause, so it is given a few hundred rows at a time. */
 async function readSheets(bytes: Uint8Array): Promise<{ name: string; rows: SheetRow[] }[]> {
   await yieldToEventLoop();
+  const entries = unpackXmlEntries(bytes);
+  await yieldToEventLoop();
+  const archive = splitEntries(entries);
+  await yieldToEventLoop();
   const rowsByName = new Map<string, SheetRow[]>();
-  for (const batch of splitWorkbook(unpackWorkbook(bytes))) {
+  for (const batch of splitWorkbook(archive)) {
     await yieldToEventLoop();
     for (const { sheet, data } of await readXlsxFile(batch)) {
       const rows = rowsByName.get(sheet) ?? [];
