@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createDemoShop } from '../../dev/demo/createDemoShop';
 import { uploadImage } from '../../src/api/images';
+import { DEFAULT_STORE_ID } from '../../src/domain/masterRecords';
 import { initializeLedger } from '../../src/services/shop/initializeLedger';
 import { provisionShop } from '../simulation/provisionShop';
 import { SimulatedDevice } from '../simulation/SimulatedDevice';
@@ -15,6 +16,10 @@ const DEMO_ADDRESS = `maya.${createEmailAddress()}`;
 const OLIVE_IMAGE_NAME = '1fad2';
 const OLIVE_IMAGE_PATH = path.join(PROJECT_DIRECTORY, 'server/dev/catalog/oil.png');
 const NARROW_VIEWPORT = { width: 360, height: 760 };
+const TRANSLATIONS = [
+  { language: 'spanish', locale: 'es-ES', liveText: 'En vivo', productsText: 'Edita cualquier' },
+  { language: 'chinese', locale: 'zh-CN', liveText: '实时', productsText: '直接修改名称' },
+];
 
 // Each capture runs axe twice, on tables of 50 rows.
 test.describe.configure({ timeout: 300_000 });
@@ -139,22 +144,20 @@ test('editing products', async ({ computer }) => {
   await computer.capture('products-narrow', 'Edit any name or price');
 });
 
-test('in Spanish', async ({ browser, computer }) => {
-  await computer.signIn(DEMO_ADDRESS);
-  const storageState = await computer.page.context().storageState();
-  const context = await browser.newContext({
-    locale: 'es-ES',
-    viewport: DESKTOP_VIEWPORT,
-    storageState,
-  });
-  const spanishComputer = new BackOfficeBrowser(await context.newPage());
+for (const { language, locale, liveText, productsText } of TRANSLATIONS) {
+  test(`in ${language}`, async ({ browser, computer }) => {
+    await computer.signIn(DEMO_ADDRESS);
+    const storageState = await computer.page.context().storageState();
+    const context = await browser.newContext({ locale, viewport: DESKTOP_VIEWPORT, storageState });
+    const translatedComputer = new BackOfficeBrowser(await context.newPage());
 
-  await spanishComputer.open('/documents?status=void');
-  await spanishComputer.capture('documents-spanish', 'En vivo');
-  await spanishComputer.open('/products?query=ml');
-  await spanishComputer.capture('products-spanish', 'Edita cualquier nombre');
-  await context.close();
-});
+    await translatedComputer.open('/documents?status=void');
+    await translatedComputer.capture(`documents-${language}`, liveText);
+    await translatedComputer.open('/products?query=ml');
+    await translatedComputer.capture(`products-${language}`, productsText);
+    await context.close();
+  });
+}
 
 test('leaving unsaved edits asks first', async ({ computer }) => {
   const { page } = computer;
@@ -232,4 +235,32 @@ test('staff are refused', async ({ computer }) => {
   await computer.signIn((await fetchSession(staff.api)).user.phone ?? '');
 
   await computer.capture('staff', 'The back office is for owners');
+});
+
+test('a third co-owner is refused on a plan for two', async ({ computer }) => {
+  const owner = await openPaidShop(API_URL, createEmailAddress());
+  const { shop } = await fetchSession(owner.api);
+  const phonePrefix = `+1303555${randomInt(100, 1000)}`;
+  for (const phone of [`${phonePrefix}1`, `${phonePrefix}2`, `${phonePrefix}3`]) {
+    const invitation = await owner.api.post('/staff/invitations', {
+      body: {
+        phone,
+        displayName: 'Sam',
+        role: 'owner',
+        storeId: DEFAULT_STORE_ID,
+        permissions: [],
+      },
+    });
+    const { api } = await signInThroughApi(API_URL, phone);
+    await api.post('/account/invitations/{invitation_id}/accept', {
+      path: { invitation_id: invitation.id },
+    });
+  }
+  await computer.page.request.put(`${API_URL}/dev/shops/${shop.id}/plan`, {
+    data: { planId: 'tillbook.pro.small' },
+  });
+
+  await computer.signIn(`${phonePrefix}3`);
+
+  await computer.capture('staff-limit', "The plan doesn't cover you");
 });
