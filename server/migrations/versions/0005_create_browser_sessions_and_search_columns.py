@@ -7,13 +7,6 @@ revision = "0005"
 down_revision = "0004"
 
 
-def build_search_text_sql(*field_names: str) -> str:
-    """The SQL counterpart of `normalize_text`, for the rows that exist already."""
-    fields = ", ".join(f"nullif(payload ->> '{name}', '')" for name in field_names)
-    decomposed_text = f"normalize(concat_ws(' ', {fields}), NFKD)"
-    return rf"lower(regexp_replace({decomposed_text}, '[\u0300-\u036f]', '', 'g'))"
-
-
 def upgrade() -> None:
     op.create_table(
         "browser_sessions",
@@ -27,10 +20,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_browser_sessions_user_id"), "browser_sessions", ["user_id"])
 
-    op.add_column("master_records", sa.Column("search_text", sa.Text()))
-    record_text = build_search_text_sql("name", "barcode", "sku", "cardNumber", "phone")
-    op.execute(f"UPDATE master_records SET search_text = left({record_text}, 400)")
-    op.alter_column("master_records", "search_text", nullable=False)
+    op.add_column("master_records", sa.Column("search_text", sa.Text(), nullable=False))
     op.create_index(
         op.f("ix_master_records_shop_id_table_name_search_text"),
         "master_records",
@@ -39,16 +29,7 @@ def upgrade() -> None:
 
     op.add_column("documents", sa.Column("member_id", sa.Uuid(as_uuid=False)))
     op.add_column("documents", sa.Column("replaced_document_id", sa.Uuid(as_uuid=False)))
-    op.add_column("documents", sa.Column("search_text", sa.Text()))
-    op.execute(
-        f"""
-        UPDATE documents SET
-            member_id = (payload ->> 'memberId')::uuid,
-            replaced_document_id = (payload ->> 'replacedDocumentId')::uuid,
-            search_text = {build_search_text_sql("number", "contactName", "category", "note")}
-        """
-    )
-    op.alter_column("documents", "search_text", nullable=False)
+    op.add_column("documents", sa.Column("search_text", sa.Text(), nullable=False))
     op.create_index(
         op.f("ix_documents_shop_id_type_business_date_ledger_time"),
         "documents",

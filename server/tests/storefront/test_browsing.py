@@ -79,7 +79,7 @@ def test_malformed_query_is_refused(customer: Customer, query: dict[str, str]) -
 def test_page_follows_the_language_of_the_visitor(customer: Customer) -> None:
     page = customer.http.get(customer.base_path, headers={"Accept-Language": "es-ES"})
 
-    assert "15,00 US$ / caja Agregar" in get_text(page)
+    assert "15,00 US$ / caja Añadir" in get_text(page)
 
 
 def test_picture_is_shown_once_it_is_uploaded(owner: ApiClient, customer: Customer) -> None:

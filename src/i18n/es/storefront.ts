@@ -57,8 +57,8 @@ export const storefront = {
     unpublishedToast_other: '{{count, number}} productos retirados',
     empty: {
       title: 'Aún no hay productos',
-      message: 'Agrega un producto con precio minorista y publícalo aquí.',
-      action: 'Agregar producto',
+      message: 'Añade un producto con precio minorista y publícalo aquí.',
+      action: 'Añadir producto',
     },
   },
   notification: {
