@@ -34,6 +34,19 @@ test('a new shop', async ({ phone, page }) => {
   await page.getByRole('textbox', { name: 'Amount' }).fill('450');
   await page.getByRole('button', { name: 'Rent', exact: true }).click();
   await phone.capture('expense', MAIN_VARIANTS);
+  await page.getByRole('button', { name: 'Save expense' }).click();
+  await expect(page.getByText(/is below zero/)).toBeVisible();
+  await phone.capture('negative-cash', ['narrow', 'spanish']);
+});
+
+test('loading and error', async ({ phone, page }) => {
+  await phone.openEmptyShop();
+  await phone.setSqlFault({ type: 'block', pattern: '"fundAccounts"' });
+  await phone.navigate('Funds');
+  await phone.capture('loading');
+  await phone.setSqlFault({ type: 'fail', pattern: '"fundAccounts"' });
+  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  await phone.capture('error');
 });
 
 test('locked', async ({ phone, page }) => {

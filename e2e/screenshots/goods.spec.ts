@@ -47,6 +47,8 @@ test('goods states', async ({ phone, page }) => {
   await page.getByRole('button', { name: 'Save product' }).click();
   await expect(page.getByText('Enter a name.')).toBeVisible();
   await phone.capture('form-errors');
+  await page.getByRole('button', { name: /^Packs and tax/ }).scrollIntoViewIfNeeded();
+  await phone.capture('form-options');
 
   await phone.setSqlFault({ type: 'fail', pattern: 'from "products"' });
   await phone.navigate('ProductDetail', { productId: 'missing' });
@@ -93,6 +95,7 @@ test('long names and large figures', async ({ phone, page }) => {
   await page.getByLabel('Safe maximum').fill('10');
   await page.getByRole('button', { name: 'Save product' }).click();
   await phone.navigate('Tabs', { screen: 'Goods' });
+  await expect(page.getByText(/M4 saved$/)).toBeHidden();
   await phone.capture('long-list', ['narrow', 'chinese']);
 
   await page.getByRole('button', { name: /Stainless/ }).click();

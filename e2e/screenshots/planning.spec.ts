@@ -24,3 +24,13 @@ test('a new shop', async ({ phone, page }) => {
   await expect(page.getByText('Nobody owes you anything')).toBeVisible();
   await phone.capture('reminders-empty');
 });
+
+test('loading and error', async ({ phone, page }) => {
+  await phone.openEmptyShop();
+  await phone.setSqlFault({ type: 'block', pattern: '"stockLevels"' });
+  await phone.navigate('Reorder');
+  await phone.capture('reorder-loading');
+  await phone.setSqlFault({ type: 'fail', pattern: '"stockLevels"' });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await phone.capture('reorder-error');
+});

@@ -38,7 +38,7 @@ test('alerts and history', async ({ phone, page }) => {
   });
   await phone.navigate('Alerts');
   await expect(page.getByRole('heading', { name: 'Running low' })).toBeVisible();
-  await phone.capture('alerts', ['narrow']);
+  await phone.capture('alerts', MAIN_VARIANTS);
 
   await phone.navigate('StockHistory', {
     productId: await phone.findRecordId('products', 'Coffee beans 1 kg'),
@@ -65,7 +65,19 @@ test('movements and price levels', async ({ phone, page }) => {
     await page.getByRole('searchbox').last().fill(name);
     await page.getByRole('button', { name }).last().click();
   }
-  await phone.capture('transfer', ['narrow']);
+  await phone.capture('transfer', MAIN_VARIANTS);
+});
+
+test('duplicate barcodes', async ({ phone, page }) => {
+  await phone.openDemoShop();
+  // Only a sync can produce a duplicate, so its rows are written directly.
+  await phone.executeSql(
+    "UPDATE products SET barcode = '4471', barcodeKey = '4471' WHERE name LIKE '% juice %'",
+  );
+  await phone.executeSql("INSERT INTO duplicateBarcodes VALUES ('4471')");
+  await phone.navigate('DuplicateBarcodes');
+  await expect(page.getByRole('heading', { name: '4471' })).toBeVisible();
+  await phone.capture('duplicates');
 });
 
 test('empty shop', async ({ phone }) => {

@@ -47,7 +47,7 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     marginTop: 2,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },

@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
     minHeight: sizes.input,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
   header: { minHeight: sizes.touchTarget, backgroundColor: colors.headerControl },

@@ -43,6 +43,7 @@ export function StatCard({
         color={valueColor}
         numberOfLines={value.length > 12 ? 2 : 1}
         adjustsFontSizeToFit
+        style={!isCount && styles.amount}
       >
         {value}
       </AppText>
@@ -57,6 +58,8 @@ export function StatCard({
 
 const styles = StyleSheet.create({
   card: { flex: 1, paddingVertical: 14 },
+  // Keeps the figures of neighbouring cards level when one label wraps.
+  amount: { marginTop: 'auto' },
   count: {
     flexDirection: 'column-reverse',
     alignItems: 'center',

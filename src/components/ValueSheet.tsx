@@ -37,7 +37,7 @@ function ValueSheet<Value>({
   isLoading,
   children,
   ...fieldProps
-}: ValueSheetProps<Value> & { Field: typeof NumberField }) {
+}: ValueSheetProps<Value> & { Field: typeof NumberField; isProminent?: boolean }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const [text, setText] = useState(initialText);
@@ -76,7 +76,7 @@ function ValueSheet<Value>({
 
 /** Asks for one number. Mount only while open. */
 export function NumberSheet<Value>(props: ValueSheetProps<Value>) {
-  return <ValueSheet {...props} Field={NumberField} />;
+  return <ValueSheet {...props} Field={NumberField} isProminent />;
 }
 
 /** Asks for one line of text. Mount only while open. */

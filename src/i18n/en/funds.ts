@@ -15,6 +15,8 @@ export const funds = {
     expense: 'Expenses',
     income: 'Other income',
     accounts: 'Accounts',
+    negativeCash: '{{name}} is below zero. Its opening balance or some income may be missing.',
+    setOpeningBalance: 'Set opening balance',
     recent: 'Recent',
     noRecent: 'Record rent, wages and other costs here to see your net profit.',
   },

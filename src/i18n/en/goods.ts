@@ -57,7 +57,7 @@ export const goods = {
     editTitle: 'Edit product',
     save: 'Save product',
     saved: '{{name}} saved',
-    fixErrors: 'Check the fields marked in red.',
+    duplicateName: 'You already have a product with this name.',
     category: 'Category',
     sku: 'Item code',
     prices: 'Prices',

@@ -13,7 +13,7 @@ export const stock = {
     removeCount: 'Leave this one uncounted',
     nothingCountedTitle: 'Nothing counted yet',
     nothingCountedMessage: 'Scan a product, or pick one from All products.',
-    noProductsMessage: 'Add products under Goods, then count them here.',
+    noProductsMessage: 'Add your products, then count them here.',
     review: 'Review',
     discard: 'Discard count',
     discardTitle: 'Discard this count?',
@@ -43,6 +43,7 @@ export const stock = {
     emptyMessage: 'Search or scan to add them.',
     search: 'Search goods',
     inStock: '{{stock}} in stock',
+    noneInStock: 'None in stock',
     onlyInStock: 'Only {{stock}} in stock',
     removed: '{{name}} removed',
   },
@@ -69,6 +70,7 @@ export const stock = {
     high: 'Overstocked',
     emptyTitle: 'No stock alerts',
     emptyMessage: 'Set a safe range on a product to be warned when its stock leaves it.',
+    openGoods: 'See your goods',
     notificationsOff: 'Notifications are off, so alerts show only in the app.',
     turnOn: 'Turn on',
   },
@@ -107,7 +109,7 @@ export const stock = {
     instruction: 'Tap a product to set its price',
     retailPrice: 'Retail {{price}}',
     defaultPrice: 'Default',
-    noProductsMessage: 'Add products under Goods, then price them here.',
+    noProductsMessage: 'Add your products, then price them here.',
   },
   errors: {
     countFull:

@@ -1,7 +1,7 @@
 export const funds = {
   title: 'Fondos',
   account: 'Cuenta',
-  addAccount: 'Agregar cuenta',
+  addAccount: 'Añadir cuenta',
   chooseAccount: 'Elige una cuenta',
   openingBalance: 'Saldo inicial',
   paidInto: 'Entra en',
@@ -15,6 +15,8 @@ export const funds = {
     expense: 'Gastos',
     income: 'Otros ingresos',
     accounts: 'Cuentas',
+    negativeCash: '{{name}} está en negativo. Puede faltar su saldo inicial o algún ingreso.',
+    setOpeningBalance: 'Poner saldo inicial',
     recent: 'Recientes',
     noRecent: 'Registra aquí el alquiler, los sueldos y otros gastos para ver tu ganancia neta.',
   },

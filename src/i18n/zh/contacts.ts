@@ -76,13 +76,13 @@ export const contacts = {
   archive: {
     title: '归档{{name}}？',
     effect: '将移至“已归档”，开单时不再显示。',
-    balanceEffect: '余额 {{amount}} 仍计入账目。',
+    balanceEffect: '余额 {{amount}} 仍计入账本。',
     done: '已归档{{name}}',
   },
   delete: {
     title: '删除{{name}}？',
     effect: '资料和专属报价将被删除，且无法恢复。',
-    balanceEffect: '期初余额 {{amount}} 将从账目中移除。',
+    balanceEffect: '期初余额 {{amount}} 将从账本中移除。',
     done: '已删除{{name}}',
   },
   statement: {

@@ -15,6 +15,8 @@ export const funds = {
     expense: '支出',
     income: '其他收入',
     accounts: '账户',
+    negativeCash: '{{name}}余额为负，可能漏记了期初余额或收入。',
+    setOpeningBalance: '设置期初余额',
     recent: '最近记录',
     noRecent: '在这里记录房租、工资等支出，即可查看净利润。',
   },

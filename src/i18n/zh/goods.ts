@@ -21,7 +21,7 @@ export const goods = {
     newest: '最新添加',
   },
   matches: {
-    title: '是哪件商品？',
+    title: '是哪种商品？',
     subtitle: '这些商品的条码相同。',
   },
   detail: {
@@ -57,7 +57,7 @@ export const goods = {
     editTitle: '编辑商品',
     save: '保存商品',
     saved: '已保存{{name}}',
-    fixErrors: '请检查标红的内容。',
+    duplicateName: '已有同名商品。',
     category: '分类',
     sku: '货号',
     prices: '价格',
@@ -108,11 +108,11 @@ export const goods = {
     add: '新建分类',
     edit: '编辑分类',
     name: '分类名称',
-    productCount_other: '{{count}} 件商品',
+    productCount_other: '{{count}} 种商品',
     emptyTitle: '还没有分类',
     emptyMessage: '给商品分类，查找更快。',
     delete: '删除分类',
-    deleteEffect_other: '{{count}} 件商品将变为未分类。',
+    deleteEffect_other: '{{count}} 种商品将变为未分类。',
   },
   errors: {
     duplicateBarcode: '{{name}}已使用此条码。',

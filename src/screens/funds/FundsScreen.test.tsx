@@ -105,3 +105,16 @@ test.each([
 
   expect(await screen.findByText('Ask the owner')).toBeOnTheScreen();
 });
+
+test('negative cash leads to its opening balance', async () => {
+  const { user, navigate } = await renderApp({
+    seed: ledger => postMoney(ledger, { type: 'expense', amount: 45_000 }),
+  });
+  await navigate('Funds');
+
+  await pressButton(user, 'Set opening balance');
+  await fillField(user, 'Opening balance', '500');
+  await pressButton(user, 'Save account');
+
+  expect(await screen.findByRole('button', { name: /^Cash.*\$50\.00/ })).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import type { FundAccountSummary } from '../../services/funds/listFundAccounts';
 import { FundAccountTile } from './components/FundAccountTile';
 import { FundActions } from './components/FundActions';
 import { FundsGate } from './components/FundsGate';
+import { NegativeCashNotice } from './components/NegativeCashNotice';
 import { RecentFundDocuments } from './components/RecentFundDocuments';
 
 function AccountRow({ account }: { account: FundAccountSummary }) {
@@ -53,6 +54,7 @@ function Overview({ accounts, totalBalance, month, monthExpenses, monthIncome }:
         value={formatMoney(totalBalance)}
         isNegative={totalBalance < 0}
       />
+      <NegativeCashNotice accounts={accounts} />
       <Row align="stretch">
         {monthTotals.map(({ type, amount }) => (
           <StatCard

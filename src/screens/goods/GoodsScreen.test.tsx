@@ -127,5 +127,5 @@ test('an empty shop offers to import products', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Import from a file' }));
 
-  expect(await screen.findByRole('heading', { name: 'Import products' })).toBeOnTheScreen();
+  expect(await screen.findByText('Bring your products in')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Ledger } from '../../services/ledger';
 import { searchProducts } from '../../services/products/searchProducts';
 import { updateShopSettings } from '../../services/shop/shopSettings';
@@ -135,12 +135,18 @@ test('asks before discarding typed text', async () => {
 });
 
 test('packs can be enabled from the form without losing its text', async () => {
-  const { user, press } = await renderNewProductForm();
+  const { press } = await renderNewProductForm();
 
   await press(/Packs and tax/);
-  await user.press(await screen.findByRole('switch', { name: /Sell and buy in packs/ }));
+  fireEvent(await screen.findByLabelText('Sell and buy in packs'), 'valueChange', true);
   await press('Save');
 
   expect(await screen.findByRole('button', { name: 'Add a pack' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cola');
+});
+
+test('warns that another product has the typed name', async () => {
+  await renderNewProductForm(ledger => createProduct(ledger, { name: 'COLA' }));
+
+  expect(await screen.findByText('You already have a product with this name.')).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ function LoadedProductForm({
   const { t } = useTranslation('goods');
   const navigation = useRootNavigation();
   const { showToast } = useToast();
-  const { control, data, isDirty, isSaving, submit } = useProductForm({
+  const { control, data, productId, isDirty, isSaving, submit } = useProductForm({
     ...options,
     onSaved: ({ name }) => {
       showToast({ message: t('form.saved', { name }) });
@@ -33,7 +33,7 @@ function LoadedProductForm({
       onClose={navigation.goBack}
       footer={<Button label={t('form.save')} isLoading={isSaving} onPress={submit} />}
     >
-      <ProductFields control={control} data={data} />
+      <ProductFields control={control} data={data} productId={productId} />
       <ShopOptionsLink />
     </Screen>
   );

@@ -77,6 +77,11 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
           tone: 'success',
           title: t('alerts.emptyTitle'),
           message: t('alerts.emptyMessage'),
+          action: {
+            label: t('alerts.openGoods'),
+            variant: 'secondary',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Goods' }),
+          },
         }}
         footer={actor.role === 'owner' && <NotificationNotice />}
       />

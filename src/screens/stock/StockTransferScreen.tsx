@@ -10,7 +10,7 @@ import { useStoreOptions } from './components/useStoreOptions';
 import { MovementEditor } from './movement/MovementEditor';
 
 export function StockTransferScreen({ navigation }: RootScreenProps<'StockTransfer'>) {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation(['stock', 'account', 'common']);
   const { actor } = useLedger();
   const storesQuery = useLedgerQuery(['stores'], listStores);
   const [storeId, setStoreId] = useState(actor.storeId);
@@ -27,6 +27,14 @@ export function StockTransferScreen({ navigation }: RootScreenProps<'StockTransf
               icon="storefront-outline"
               title={t('stockTransfer.oneStoreTitle')}
               message={t('stockTransfer.oneStoreMessage')}
+              action={
+                actor.role === 'owner'
+                  ? {
+                      label: t('account:team.title'),
+                      onPress: () => navigation.navigate('StaffAndStores'),
+                    }
+                  : undefined
+              }
             />
           )}
         </QueryState>

@@ -21,7 +21,7 @@ export function ProductRow({ product, subtitle, onPress }: ProductRowProps) {
     <ListRow
       leading={<ProductImage product={product} />}
       title={product.name}
-      subtitle={subtitle ?? `${price} · ${product.categoryName ?? t('noCategory')}`}
+      subtitle={subtitle ?? [price, product.categoryName].filter(Boolean).join(' · ')}
       value={formatQuantity(product.quantity, product.unit)}
       valueColor={product.quantity < 0 ? 'danger' : 'text'}
       badge={badge}

@@ -9,13 +9,18 @@ import {
 } from '../../../components';
 import { useShopSettings } from '../../../hooks/useShopSettings';
 import { CategoryField } from './CategoryField';
+import { DuplicateNameNotice } from './DuplicateNameNotice';
 import { PackFields } from './PackFields';
 import { PictureField } from './PictureField';
 import { PriceFields } from './PriceFields';
 import { StockFields } from './StockFields';
 import type { ProductForm } from './useProductForm';
 
-export function ProductFields({ control, data }: Pick<ProductForm, 'control' | 'data'>) {
+export function ProductFields({
+  control,
+  data,
+  productId,
+}: Pick<ProductForm, 'control' | 'data' | 'productId'>) {
   const { t } = useTranslation(['goods', 'common']);
   const { isPacksEnabled } = useShopSettings();
   return (
@@ -25,6 +30,7 @@ export function ProductFields({ control, data }: Pick<ProductForm, 'control' | '
           <PictureField control={control} />
           <FormTextField isFlexible control={control} name="name" label={t('common:fields.name')} />
         </Row>
+        <DuplicateNameNotice control={control} productId={productId} />
         <FormBarcodeField
           control={control}
           name="barcode"

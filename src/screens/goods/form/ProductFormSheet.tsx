@@ -18,7 +18,7 @@ function LoadedProductFormSheet({
   ...options
 }: ProductFormSheetProps & ProductFormOptions) {
   const { t } = useTranslation(['goods', 'common']);
-  const { control, data, isDirty, isSaving, submit } = useProductForm(options);
+  const { control, data, productId, isDirty, isSaving, submit } = useProductForm(options);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   return (
     <Sheet
@@ -27,7 +27,7 @@ function LoadedProductFormSheet({
       footer={<Button label={t('form.save')} isLoading={isSaving} onPress={submit} />}
     >
       {notice !== undefined && <Notice message={notice} />}
-      <ProductFields control={control} data={data} />
+      <ProductFields control={control} data={data} productId={productId} />
       <ConfirmSheet
         isVisible={isConfirmingClose}
         isDestructive

@@ -13,7 +13,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import type { ProductForm } from './useProductForm';
 
 export function StockFields({ control, data }: Pick<ProductForm, 'control' | 'data'>) {
-  const { t } = useTranslation('goods');
+  const { t } = useTranslation(['goods', 'common']);
   const { actor } = useLedger();
   const isCostVisible = usePermission('reports') || data.original === null;
   return (
@@ -36,6 +36,7 @@ export function StockFields({ control, data }: Pick<ProductForm, 'control' | 'da
                 control={control}
                 name="openingUnitCost"
                 label={t('form.openingUnitCost')}
+                placeholder={t('common:optional')}
               />
             )}
           </Row>

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useFieldSchemas } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { usePlatform } from '../../../context/PlatformContext';
-import { useToast } from '../../../context/ToastContext';
 import { DomainError } from '../../../domain/errors';
 import type { Product } from '../../../domain/masterRecords';
 import { buildProduct } from '../../../domain/recordDefaults';
@@ -33,6 +31,7 @@ export interface ProductForm {
   control: ProductFormControl;
   /** As it was when the form opened. */
   data: ProductFormData;
+  productId: string;
   isDirty: boolean;
   isSaving: boolean;
   submit: () => void;
@@ -44,11 +43,9 @@ function getBarcodeFieldName(values: ProductFormOutput, barcode: string) {
 }
 
 export function useProductForm({ prefill, onSaved, ...options }: ProductFormOptions): ProductForm {
-  const { t } = useTranslation('goods');
   const { files } = usePlatform();
   const { shop } = useSession();
   const { actor } = useLedger();
-  const { showToast } = useToast();
   const showError = useShowError();
   const formatters = useFormatters();
   // Edits are measured against these first values, so later refetches must not replace them.
@@ -94,14 +91,12 @@ export function useProductForm({ prefill, onSaved, ...options }: ProductFormOpti
     onSuccess: product => onSaved(product),
     onError: handleSaveError,
   });
-  const submit = handleSubmit(
-    values => mutation.mutate(values),
-    () => showToast({ message: t('form.fixErrors'), tone: 'error' }),
-  );
+  const submit = handleSubmit(values => mutation.mutate(values));
 
   return {
     control,
     data,
+    productId: initialDraft.product.id,
     isDirty: formState.isDirty,
     // Stays true after success, so that a second tap cannot land while the form closes.
     isSaving: formState.isSubmitting || mutation.isPending || mutation.isSuccess,

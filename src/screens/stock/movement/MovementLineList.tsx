@@ -4,6 +4,7 @@ import { AppText, CardList, ListRow, Stepper, SwipeableRow } from '../../../comp
 import { useFormatters } from '../../../context/FormatContext';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { getProducts } from '../../../services/products/getProducts';
+import { useIsNarrow } from '../../editor/useIsNarrow';
 import { ProductImage } from '../../goods/components/ProductImage';
 import type { MovementLine, MovementLines } from './useMovementLines';
 
@@ -24,6 +25,7 @@ export function MovementLineList({
 }: MovementLineListProps) {
   const { t } = useTranslation(['stock', 'common']);
   const { formatQuantity } = useFormatters();
+  const isNarrow = useIsNarrow();
   const productIds = lines.map(line => line.product.id);
   const { data: products } = useLedgerQuery(
     ['movementStock', storeId, productIds],
@@ -34,6 +36,12 @@ export function MovementLineList({
   function renderStock({ product, quantity }: MovementLine) {
     const stock = products?.find(({ id }) => id === product.id)?.quantity;
     if (stock === undefined) return null;
+    if (stock <= 0)
+      return (
+        <AppText variant="caption" color="danger">
+          {t('movement.noneInStock')}
+        </AppText>
+      );
     const isShort = quantity > stock;
     return (
       <AppText variant="caption" color={isShort ? 'danger' : 'textMuted'}>
@@ -58,7 +66,7 @@ export function MovementLineList({
           }}
         >
           <ListRow
-            leading={<ProductImage product={line.product} />}
+            leading={!isNarrow && <ProductImage product={line.product} />}
             title={line.product.name}
             subtitle={renderStock(line)}
             trailing={

@@ -6,6 +6,7 @@ import { RETAIL_LEVEL_ID } from '../../../domain/masterRecords';
 import type { Money } from '../../../domain/units';
 import { useLedgerList } from '../../../hooks/useLedgerList';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { setLevelPrice } from '../../../services/products/priceLevels';
 import { listLevelPrices, type LevelPrice } from '../../../services/stock/listLevelPrices';
 import { ProductImage } from '../../goods/components/ProductImage';
@@ -14,6 +15,7 @@ export function LevelPriceList({ priceLevelId, query }: { priceLevelId: string; 
   const { t } = useTranslation(['stock', 'goods', 'common']);
   const { formatMoney, formatMoneyInput } = useFormatters();
   const { optionalMoney } = useFieldSchemas();
+  const navigation = useRootNavigation();
   const [openRow, setOpenRow] = useState<LevelPrice | null>(null);
   const list = useLedgerList(['levelPrices', priceLevelId, query], (ledger, offset, limit) =>
     listLevelPrices(ledger, { priceLevelId, query }, offset, limit),
@@ -50,6 +52,10 @@ export function LevelPriceList({ priceLevelId, query }: { priceLevelId: string; 
           icon: 'cube-outline',
           title: t('goods:list.emptyTitle'),
           message: t('levels.noProductsMessage'),
+          action: {
+            label: t('goods:addProduct'),
+            onPress: () => navigation.navigate('ProductForm'),
+          },
         }}
       />
       {openRow && (

@@ -5,6 +5,7 @@ import { useFormatters } from '../../../context/FormatContext';
 import { indexBy } from '../../../domain/collections';
 import type { CountedLine } from '../../../domain/stocktake';
 import { useLedgerList } from '../../../hooks/useLedgerList';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { getProducts } from '../../../services/products/getProducts';
 import { listProducts } from '../../../services/products/listProducts';
 import type { StockedProduct } from '../../../services/products/productQueries';
@@ -30,6 +31,7 @@ export function CountList({
 }: CountListProps) {
   const { t } = useTranslation(['stock', 'goods']);
   const { formatQuantity } = useFormatters();
+  const navigation = useRootNavigation();
   const linesByProduct = indexBy(lines, line => line.productId);
   const countedIds = isCountedOnly && searchText === '' ? [...linesByProduct.keys()] : null;
   const list = useLedgerList<StockedProduct>(
@@ -55,9 +57,13 @@ export function CountList({
     );
   }
 
-  const emptyText = countedIds
+  const emptyState = countedIds
     ? { title: t('stocktake.nothingCountedTitle'), message: t('stocktake.nothingCountedMessage') }
-    : { title: t('goods:list.emptyTitle'), message: t('stocktake.noProductsMessage') };
+    : {
+        title: t('goods:list.emptyTitle'),
+        message: t('stocktake.noProductsMessage'),
+        action: { label: t('goods:addProduct'), onPress: () => navigation.navigate('ProductForm') },
+      };
   return (
     <CardList
       {...list}
@@ -65,7 +71,7 @@ export function CountList({
       renderItem={renderProduct}
       header={header}
       isFiltered={searchText !== ''}
-      empty={{ icon: 'clipboard-outline', ...emptyText }}
+      empty={{ icon: 'clipboard-outline', ...emptyState }}
     />
   );
 }
