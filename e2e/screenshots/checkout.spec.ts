@@ -79,6 +79,10 @@ test('payment', async ({ phone, page }) => {
   await getButton(page, /split the rest/).click();
   await getButton(page, '$60').click();
   await phone.capture('paymentSplit', ['narrow']);
+  await page.getByRole('tab', { name: 'Other' }).click();
+  await phone.capture('paymentSplitOther');
+  await page.getByRole('tab', { name: 'Cash' }).click();
+  await getButton(page, '$60').click();
   await getButton(page, 'Finish sale').click();
   await expect(page.getByText('Change $1.70')).toBeVisible();
   await phone.capture('saleSaved', ['narrow']);
@@ -111,6 +115,9 @@ test('new shop with the camera denied', async ({ phone, page }) => {
   await expect(getButton(page, 'Add "Bananas"')).toBeVisible();
   await phone.capture('searchNoResults');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await phone.navigate('CashCount');
+  await expect(getButton(page, 'Enter it')).toBeVisible();
+  await phone.capture('cashCountFirstDay', ['narrow']);
   await phone.navigate('ScaleLabels');
   await page.getByLabel('Read scale labels').click();
   await page.getByLabel('Try a label').fill('2012345017504');

@@ -29,4 +29,9 @@ test('no members', async ({ phone, page }) => {
   await page.getByRole('searchbox').fill('Maria');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await phone.capture('error');
+
+  await phone.setSqlFault(null);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('No results')).toBeVisible();
+  await phone.capture('noResults');
 });

@@ -57,6 +57,7 @@ export const checkout = {
   suspended: {
     title: 'Suspended carts',
     suspend: 'Suspend this cart',
+    resumeHint: 'Tap a cart to resume it',
     discardCurrent: 'Empty this cart',
     discard: 'Discard the cart from {{time}}',
     discarded: 'Cart discarded',
@@ -87,6 +88,8 @@ export const checkout = {
   cashCount: {
     title: 'Cash count',
     float: 'Float',
+    firstFloat: 'Was there cash in the drawer before the first sale?',
+    setFloat: 'Enter it',
     floatHint: 'The cash in the drawer before the first sale.',
     expected: 'Expected',
     counted: 'Counted',

@@ -57,6 +57,7 @@ export const checkout = {
   suspended: {
     title: 'Carritos en espera',
     suspend: 'Poner en espera',
+    resumeHint: 'Toca un carrito para retomarlo',
     discardCurrent: 'Vaciar este carrito',
     discard: 'Descartar el carrito de {{time}}',
     discarded: 'Carrito descartado',
@@ -87,6 +88,8 @@ export const checkout = {
   cashCount: {
     title: 'Arqueo de caja',
     float: 'Fondo de caja',
+    firstFloat: '¿Había efectivo en la caja antes de la primera venta?',
+    setFloat: 'Anotarlo',
     floatHint: 'El efectivo que hay en la caja antes de la primera venta.',
     expected: 'Esperado',
     counted: 'Contado',

@@ -49,6 +49,7 @@ export const checkout = {
   suspended: {
     title: '挂单',
     suspend: '挂起本单',
+    resumeHint: '点按购物车即可继续结账',
     discardCurrent: '清空本单',
     discard: '删除{{time}}的挂单',
     discarded: '已清除',
@@ -79,6 +80,8 @@ export const checkout = {
   cashCount: {
     title: '现金盘点',
     float: '备用金',
+    firstFloat: '第一笔销售前钱箱里有现金吗？',
+    setFloat: '填写',
     floatHint: '第一笔销售前钱箱里的现金。',
     expected: '应有',
     counted: '实点',

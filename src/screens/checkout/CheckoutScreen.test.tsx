@@ -94,3 +94,17 @@ test('Home lists a suspended cart', async () => {
   await user.press(await findButton('Close'));
   expect(await screen.findByText('1 suspended cart')).toBeOnTheScreen();
 });
+
+test('a sale voided from its receipt is no longer shown as saved', async () => {
+  const { user } = await renderCheckout();
+  await scanWithHardware([OIL_BARCODE]);
+  await user.press(await findButton('Charge $7.00'));
+  await user.press(await findButton('Finish sale'));
+  await user.press(await findButton('View receipt'));
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton(/Void$/));
+  await user.press(await findButton('Void document'));
+  await screen.findByText(/^Voided by/);
+  await user.press(await findButton('Back'));
+  expect(await screen.findByText('Scan the first item')).toBeOnTheScreen();
+});

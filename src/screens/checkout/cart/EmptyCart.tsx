@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Column, EmptyState, IconTile } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { useAppSelector } from '../../../features/store';
+import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { isDocumentVoid } from '../../../services/documents/getDocuments';
 import { PrintJobCard } from '../../printing';
 
 /** After a sale, keeps its change in view until the next customer's first item. */
@@ -11,7 +13,11 @@ export function EmptyCart() {
   const { formatMoney } = useFormatters();
   const navigation = useRootNavigation();
   const lastSale = useAppSelector(state => state.cart.lastSale);
-  if (!lastSale) {
+  const { data: isVoid } = useLedgerQuery(
+    ['isVoid', lastSale?.documentId],
+    async ledger => lastSale !== null && isDocumentVoid(ledger, lastSale.documentId),
+  );
+  if (!lastSale || isVoid) {
     return (
       <EmptyState
         icon="cart-outline"

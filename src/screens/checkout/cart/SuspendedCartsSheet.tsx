@@ -46,7 +46,12 @@ export function SuspendedCartsSheet({ onClose }: { onClose: () => void }) {
     </>
   );
   return (
-    <Sheet title={t('suspended.title')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('suspended.title')}
+      subtitle={suspendedCarts.length > 0 ? t('suspended.resumeHint') : undefined}
+      onClose={onClose}
+      footer={footer}
+    >
       {suspendedCarts.length === 0 && (
         <EmptyState
           icon="pause-outline"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberSheet, useFieldSchemas } from '../../../components';
+import { Notice, NumberSheet, useFieldSchemas } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
@@ -30,6 +30,13 @@ export function CurrentCashCard({
         summary={summary}
         onFloatPress={isEditable ? () => setIsEditing(true) : undefined}
       />
+      {isEditable && summary.float === 0 && (
+        <Notice
+          tone="info"
+          message={t('cashCount.firstFloat')}
+          action={{ label: t('cashCount.setFloat'), onPress: () => setIsEditing(true) }}
+        />
+      )}
       {isEditing && (
         <NumberSheet
           title={t('cashCount.float')}

@@ -30,7 +30,7 @@ export function PaymentBody({ payment, density, onFindMember }: PaymentBodyProps
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
-        {!isCompact && <AmountDue payment={payment} isCompact={density === 'medium'} />}
+        {!isCompact && <AmountDue payment={payment} isCompact={density === 'medium' || isSplit} />}
         <SegmentedControl
           options={METHODS.map(value => ({ value, label: t(`payment.methods.${value}`) }))}
           value={entry.method}

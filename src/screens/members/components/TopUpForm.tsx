@@ -81,6 +81,8 @@ export function TopUpForm({ member, replaced }: TopUpFormProps) {
         name="amount"
         label={t('common:fields.amount')}
         hint={t('topUp.hint')}
+        placeholder={formatMoneyInput(0)}
+        isProminent
         autoFocus
       />
       {member.storedValue < 0 && (
