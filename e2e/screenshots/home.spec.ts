@@ -32,7 +32,7 @@ test('two stores, offline', async ({ phone, page }) => {
     hasOptionalFeatures: true,
     deviceState: { isOnline: false },
   });
-  await expect(page.getByText(/Today's sales · /)).toBeVisible();
+  await expect(page.getByText(/^Main store · \d+ sales/)).toBeVisible();
   await phone.capture('offline', ['narrow', 'spanish']);
 });
 

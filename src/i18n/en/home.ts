@@ -12,7 +12,6 @@ export const home = {
     title: "Today's sales",
     count_one: '{{count}} sale',
     count_other: '{{count}} sales',
-    storeTitle: "Today's sales · {{storeName}}",
     profit: '{{amount}} profit',
     up: '↑ {{rate}} on last {{weekday}}',
     down: '↓ {{rate}} on last {{weekday}}',

@@ -3,7 +3,7 @@ export const members = {
   member: 'Member',
   new: 'New member',
   find: 'Find a member',
-  searchPlaceholder: 'Name, phone or card number',
+  searchPlaceholder: 'Name, phone or card',
   emptyTitle: 'No members yet',
   emptyMessage: 'Give regulars a card that earns points, holds money and takes a discount.',
   filters: { active: 'All', overdrawn: 'Overdrawn', archived: 'Archived' },

@@ -12,7 +12,6 @@ export const home = {
     title: 'Ventas de hoy',
     count_one: '{{count}} venta',
     count_other: '{{count}} ventas',
-    storeTitle: 'Ventas de hoy · {{storeName}}',
     profit: '{{amount}} de ganancia',
     up: '↑ {{rate}} vs. {{weekday}} pasado',
     down: '↓ {{rate}} vs. {{weekday}} pasado',

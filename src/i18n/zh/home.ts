@@ -11,7 +11,6 @@ export const home = {
   sales: {
     title: '今日销售',
     count_other: '{{count}} 笔销售',
-    storeTitle: '今日销售 · {{storeName}}',
     profit: '利润 {{amount}}',
     up: '较上{{weekday}} ↑ {{rate}}',
     down: '较上{{weekday}} ↓ {{rate}}',

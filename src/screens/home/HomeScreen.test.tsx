@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Ledger } from '../../services/ledger';
-import { buildLine, createParty, createProduct, createStore, postTrade } from '../../testing/factories';
+import {
+  buildLine,
+  createParty,
+  createProduct,
+  createStore,
+  postTrade,
+} from '../../testing/factories';
 import { renderApp } from '../../testing/renderApp';
 
 async function sellOnCredit(ledger: Ledger) {
@@ -30,7 +36,7 @@ test('the sales card names its store in a shop with several', async () => {
     },
   });
 
-  expect(await screen.findByText("Today's sales · Main store")).toBeOnTheScreen();
+  expect(await screen.findByText('Main store · 1 sale · $12.00 profit')).toBeOnTheScreen();
 });
 
 test('Home shows what customers owe', async () => {

@@ -43,6 +43,7 @@ export function SalesCard({ figures, storeName }: SalesCardProps) {
   }
 
   const captions: string[] = [t('sales.count', { count: saleCount })];
+  if (storeName !== null) captions.unshift(storeName);
   if (saleCount > 0 && grossProfit !== null) {
     captions.push(t('sales.profit', { amount: formatMoney(grossProfit) }));
   }
@@ -58,7 +59,7 @@ export function SalesCard({ figures, storeName }: SalesCardProps) {
         <Column gap="none">
           <Row gap="xs" justify="space-between" style={styles.heading}>
             <AppText variant="label" color="textMuted">
-              {storeName === null ? t('sales.title') : t('sales.storeTitle', { storeName })}
+              {t('sales.title')}
             </AppText>
             {weeklyChange !== null && <WeeklyChangeBadge change={weeklyChange} today={today} />}
           </Row>
