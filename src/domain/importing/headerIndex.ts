@@ -7,6 +7,8 @@ const BRACKETED_STORE_PATTERN = /\[(.*)\]$/;
 const SUFFIXED_STORE_PATTERN = /^(current quantity|stock alert count) ./;
 /** Shopify's `Name (product.metafields.custom.name)`, which the shop defined itself. */
 const CUSTOM_FIELD_PATTERN = /\.metafields\./;
+/** `Stock (value)` and `Price (total)` are other figures than `Stock` and `Price`. */
+const DERIVED_FIGURE_PATTERN = /[(（].*(value|total|worth|valor|importe|金额|总额|合计).*[)）]/i;
 const MAX_HEADER_LENGTH = 200;
 
 /** Drops case, accents and punctuation. `?` stays: WooCommerce's `In stock?` is not a quantity. */
@@ -22,11 +24,14 @@ function describeColumn(fullHeader: string, index: number) {
   const header = fullHeader.slice(0, MAX_HEADER_LENGTH);
   const key = normalizeHeader(header);
   const squareKey = SUFFIXED_STORE_PATTERN.exec(key)?.[1];
+  const baseHeader = DERIVED_FIGURE_PATTERN.test(header)
+    ? header
+    : header.replace(/\[.*\]$|[(（].*[)）]|[$€£¥₹]/g, '');
   return {
     index,
     key,
     /** Without a store or a remark such as `(USD)`. */
-    baseKey: squareKey ?? normalizeHeader(header.replace(/\[.*\]$|[(（].*[)）]|[$€£¥₹]/g, '')),
+    baseKey: squareKey ?? normalizeHeader(baseHeader),
     isPerStore: squareKey !== undefined || getBracketedStore(header) !== undefined,
   };
 }

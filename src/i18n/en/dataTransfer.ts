@@ -209,6 +209,8 @@ export const dataTransfer = {
       'This workbook is damaged or is not an .xlsx file. Open it in your spreadsheet and save it as “CSV UTF-8”.',
     unbalancedQuote:
       'Row {{rowNumber}} has a quotation mark that is not closed. Correct it, or save the file again from a spreadsheet.',
+    inventoryExport:
+      'This is Shopify’s inventory export, which repeats each product for every location. In Shopify, choose Products, then Export.',
     noRows: 'This file has no rows to import. It needs a row of headings with your list below it.',
     noNameColumn: 'No column of names was found. Give that column the heading “Name”.',
   },

@@ -211,6 +211,8 @@ export const dataTransfer = {
       'Este libro está dañado o no es un archivo .xlsx. Ábrelo en tu hoja de cálculo y guárdalo como «CSV UTF-8».',
     unbalancedQuote:
       'La fila {{rowNumber}} tiene unas comillas sin cerrar. Corrígelas o guarda el archivo de nuevo desde una hoja de cálculo.',
+    inventoryExport:
+      'Esta es la exportación de inventario de Shopify, que repite cada producto por sucursal. En Shopify, elige Productos y luego Exportar.',
     noRows:
       'Este archivo no tiene filas que importar. Necesita una fila de encabezados con tu lista debajo.',
     noNameColumn: 'No se encontró la columna de nombres. Ponle el encabezado «Nombre».',

@@ -193,6 +193,8 @@ export const dataTransfer = {
     workbookTooLarge: '此工作簿解压后过大。请只把需要的工作表另存为“CSV UTF-8”。',
     unreadableWorkbook: '此工作簿已损坏或不是 .xlsx 文件。请用表格软件打开并另存为“CSV UTF-8”。',
     unbalancedQuote: '第 {{rowNumber}} 行的引号没有闭合。请更正，或用表格软件重新保存。',
+    inventoryExport:
+      '这是 Shopify 的库存导出文件，每个地点都会重复列出商品。请在 Shopify 中选择“产品”，再选择“导出”。',
     noRows: '此文件没有可导入的行。需要一行表头，下面是你的清单。',
     noNameColumn: '未找到名称列。请把该列的表头改为“名称”。',
   },

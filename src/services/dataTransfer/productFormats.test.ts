@@ -192,3 +192,21 @@ test.each([
     { name: 'Té', barcode: '123', retailPrice: 250, purchasePrice: 100, stock: 4000 },
   ]);
 });
+
+test('a column of stock value is not read as stock', async () => {
+  const { values } = await readValues('Name,Stock (value),Stock (units)\nTea,50.00,20');
+  expect(values).toMatchObject([{ stock: 20_000 }]);
+});
+
+test('an Item column of codes is the item code when another column has the names', async () => {
+  const { values } = await readValues('Item,Description,Price\n1042,Tea,2.50\nAB-17,Jam,3.00');
+  expect(values).toMatchObject([
+    { name: 'Tea', sku: '1042' },
+    { name: 'Jam', sku: 'AB-17' },
+  ]);
+});
+
+test("Shopify's inventory export is refused", async () => {
+  const text = 'Handle,Title,SKU,Location,On hand\ntea,Tea,T1,North,2\ntea,Tea,T1,South,3';
+  await expect(readValues(text)).rejects.toMatchObject({ code: 'dataTransfer.inventoryExport' });
+});

@@ -1,7 +1,7 @@
 import { DomainError } from '../../domain/errors';
 import { findTable } from '../../domain/importing/findTable';
 import type { ColumnMapping, ImportKind } from '../../domain/importing/importFields';
-import { matchColumns } from '../../domain/importing/matchColumns';
+import { matchTable } from '../../domain/importing/matchTable';
 import { parseCsv } from '../../domain/importing/parseCsv';
 import { MAX_FILE_SIZE, type Table } from '../../domain/importing/sheet';
 import { isZipFile } from '../../domain/importing/workbookArchive';
@@ -28,5 +28,5 @@ export async function readImportFile(bytes: Uint8Array, kind: ImportKind): Promi
     ? await parseXlsx(bytes, kind)
     : { rows: parseCsv(bytes, kind), sheetName: null };
   const table = findTable(rows, kind);
-  return { kind, table, sheetName, mapping: matchColumns(table.headers, kind) };
+  return { kind, table, sheetName, mapping: matchTable(table, kind) };
 }
