@@ -1,11 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createContext } from 'react';
-import {
-  createDispatchHook,
-  createSelectorHook,
-  createStoreHook,
-  type ReactReduxContextValue,
-} from 'react-redux';
+import { createDispatchHook, createSelectorHook, type ReactReduxContextValue } from 'react-redux';
 import { MIDDLEWARE_OPTIONS, type PersistenceOptions, persistSlice } from './persistence';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -30,4 +25,3 @@ export const DeviceStoreContext = createContext<ReactReduxContextValue | null>(n
 export const useDeviceSelector = createSelectorHook(DeviceStoreContext).withTypes<DeviceState>();
 export const useDeviceDispatch =
   createDispatchHook(DeviceStoreContext).withTypes<DeviceStore['dispatch']>();
-export const useDeviceStore = createStoreHook(DeviceStoreContext).withTypes<DeviceStore>();
