@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 350;
 
-/** True on a small phone or with large text, where a row has no room for a picture and a stepper. */
+/** True on a small phone or with large text, where a row has no room for its picture or icon. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

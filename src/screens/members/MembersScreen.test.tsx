@@ -76,3 +76,13 @@ test('an archived member moves to the Archived filter', async () => {
   await user.press(await findButton('Archived 1'));
   expect(await findButton(/Tom/)).toBeOnTheScreen();
 });
+
+test('a card that was never used can be deleted', async () => {
+  const { user } = await renderMembers();
+  await user.press(await findButton(/Maria/));
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Delete'));
+  await screen.findByText('Delete Maria?');
+  await user.press(await findButton('Delete'));
+  expect(await findButton('All 1')).toBeOnTheScreen();
+});

@@ -13,11 +13,13 @@ import { useAppDispatch } from '../../../features/store';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { MemberCard } from '../../../services/members/memberQueries';
+import { useIsNarrow } from '../../editor/useIsNarrow';
 import { useMemberLabels } from '../../members/useMemberLabels';
 import { useCartMember } from './useCartMember';
 
 export function CartMemberCard({ onFindMember }: { onFindMember: () => void }) {
   const { t } = useTranslation(['checkout', 'members']);
+  const isNarrow = useIsNarrow();
   const formatters = useFormatters();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
@@ -42,7 +44,7 @@ export function CartMemberCard({ onFindMember }: { onFindMember: () => void }) {
     <RowGroup>
       {member ? (
         <ListRow
-          leading={<IconTile icon="card-outline" tone="success" />}
+          leading={!isNarrow && <IconTile icon="card-outline" tone="success" />}
           title={member.name}
           titleBadge={getBadge(member) ?? getDiscountBadge(member)}
           subtitle={getBalances(member)}

@@ -4,6 +4,7 @@ import { useFormatters } from '../../../context/FormatContext';
 import { isBackdated } from '../../../domain/businessDate';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { DocumentSummary } from '../../../services/documentQueries/documentSummaries';
+import { useIsNarrow } from '../../editor/useIsNarrow';
 import { getDocumentAppearance } from '../documentAppearance';
 import { useDocumentLabels } from '../useDocumentLabels';
 
@@ -22,6 +23,7 @@ export function DocumentRow({
   isTitledByType = false,
 }: DocumentRowProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const navigation = useRootNavigation();
   const { formatTime, formatRelativeDate } = useFormatters();
   const { getTitle, getBadge, getValue } = useDocumentLabels();
@@ -32,7 +34,7 @@ export function DocumentRow({
       : formatRelativeDate(summary.businessDate);
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={summary.isVoid ? 'neutral' : tone} />}
+      leading={!isNarrow && <IconTile icon={icon} tone={summary.isVoid ? 'neutral' : tone} />}
       title={isTitledByType ? t(`documentTypes.${summary.type}`) : getTitle(summary)}
       subtitle={`${summary.number} · ${time}`}
       value={getValue(summary)}

@@ -1,6 +1,7 @@
 import { Button, IconTile, ListRow } from '../../../components';
 import { getErrorCode, getPrinterRole, type PrintJob } from '../../../features/printQueueSlice';
 import type { Tone } from '../../../theme';
+import { useIsNarrow } from '../../editor/useIsNarrow';
 import { usePrintJobActions } from '../hooks/usePrintJobActions';
 import { useWording } from '../hooks/useWording';
 
@@ -18,12 +19,13 @@ function getTone(job: PrintJob): Tone {
 
 export function PrintJobRow({ job, ...rowProps }: PrintJobRowProps) {
   const { t } = useWording();
+  const isNarrow = useIsNarrow();
   const { retryJobs } = usePrintJobActions();
   const icon = getPrinterRole(job) === 'label' ? 'pricetag-outline' : 'print-outline';
   return (
     <ListRow
       {...rowProps}
-      leading={<IconTile icon={icon} tone={getTone(job)} />}
+      leading={!isNarrow && <IconTile icon={icon} tone={getTone(job)} />}
       trailing={
         getErrorCode(job) !== null && (
           <Button
