@@ -41,12 +41,14 @@ test('a new shop', async ({ phone, page }) => {
 
 test('loading and error', async ({ phone, page }) => {
   await phone.openEmptyShop();
-  await phone.setSqlFault({ type: 'block', pattern: '"fundAccounts"' });
+  await phone.setSqlFault({ type: 'fail', pattern: 'fundAccounts' });
   await phone.navigate('Funds');
-  await phone.capture('loading');
-  await phone.setSqlFault({ type: 'fail', pattern: '"fundAccounts"' });
-  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await expect(retryButton).toBeVisible();
   await phone.capture('error');
+  await phone.setSqlFault({ type: 'block', pattern: 'fundAccounts' });
+  await retryButton.click();
+  await phone.capture('loading');
 });
 
 test('locked', async ({ phone, page }) => {

@@ -27,10 +27,12 @@ test('a new shop', async ({ phone, page }) => {
 
 test('loading and error', async ({ phone, page }) => {
   await phone.openEmptyShop();
-  await phone.setSqlFault({ type: 'block', pattern: '"stockLevels"' });
+  await phone.setSqlFault({ type: 'fail', pattern: 'stockLevels' });
   await phone.navigate('Reorder');
-  await phone.capture('reorder-loading');
-  await phone.setSqlFault({ type: 'fail', pattern: '"stockLevels"' });
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await expect(retryButton).toBeVisible();
   await phone.capture('reorder-error');
+  await phone.setSqlFault({ type: 'block', pattern: 'stockLevels' });
+  await retryButton.click();
+  await phone.capture('reorder-loading');
 });

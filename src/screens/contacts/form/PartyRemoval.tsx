@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, RemovalSheet, Row, type Removal } from '../../../components';
+import { Button, Row } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import type { PartySummary } from '../../../services/parties/partyQueries';
 import { archiveParty, deleteParty } from '../../../services/parties/saveParty';
+import { RemovalSheet, type Removal } from '../../goods/components/RemovalSheet';
 
 interface PartyRemovalProps {
   party: PartySummary;

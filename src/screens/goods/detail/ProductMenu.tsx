@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, RemovalSheet, type Removal } from '../../../components';
+import { ActionSheet } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { ProductDetail } from '../../../services/products/getProductDetail';
 import { archiveProduct, deleteProduct } from '../../../services/products/removeProduct';
 import { LabelSheet } from '../../printing';
+import { RemovalSheet, type Removal } from '../components/RemovalSheet';
 
 interface ProductRemovalSheetProps {
   removal: Removal;
