@@ -89,7 +89,7 @@ test('a new shop, a refused amount and a failed save', async ({ phone, page }) =
   await phone.setSqlFault(null);
   await getButton(page, 'Close').click();
   await phone.navigate('DocumentEditor', { type: 'sale' });
-  await expect(page.getByText('Unfinished draft')).toBeVisible();
+  await expect(page.getByText('Unfinished draft', { exact: true })).toBeVisible();
   await phone.capture('unfinished-draft', ['narrow']);
 });
 
