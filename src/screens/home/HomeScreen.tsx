@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '../../components';
+import { ListSkeleton, QueryState, Screen } from '../../components';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import { usePermission } from '../../hooks/usePermission';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useShopSettings } from '../../hooks/useShopSettings';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
@@ -9,10 +10,10 @@ import { getHome } from '../../services/home/getHome';
 import { ClockNotice } from '../sync/components/ClockNotice';
 import { AttentionList } from './components/AttentionList';
 import { BalanceCards } from './components/BalanceCards';
-import { HomeSkeleton } from './components/HomeSkeleton';
 import { QuickActions } from './components/QuickActions';
 import { RecentDocuments } from './components/RecentDocuments';
 import { SalesCard } from './components/SalesCard';
+import { SalesCardSkeleton } from './components/SalesCardSkeleton';
 import { WelcomeCard } from './components/WelcomeCard';
 
 export function HomeScreen() {
@@ -21,6 +22,15 @@ export function HomeScreen() {
   const sync = useSyncSummary();
   const query = useLedgerQuery(['home', useToday()], getHome);
   const { lowStockCount = 0, highStockCount = 0 } = query.data?.status ?? {};
+
+  const canSeeFigures = usePermission('reports');
+
+  function renderTopCard() {
+    if (!query.data) return canSeeFigures && query.isPending && <SalesCardSkeleton />;
+    const { status, figures, storeName } = query.data;
+    if (status.isShopEmpty) return <WelcomeCard />;
+    return figures && <SalesCard figures={figures} storeName={storeName} />;
+  }
 
   return (
     <Screen
@@ -43,12 +53,12 @@ export function HomeScreen() {
       ]}
     >
       <ClockNotice />
-      {query.isLoadingError && <QuickActions />}
-      <QueryState query={query} skeleton={<HomeSkeleton />}>
-        {({ storeName, status, figures, recentDocuments }) => (
+      {renderTopCard()}
+      {/* Outside QueryState, so that a sale can start while Home is loading or has failed. */}
+      <QuickActions />
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {({ status, figures, recentDocuments }) => (
           <>
-            {status.isShopEmpty ? <WelcomeCard /> : figures && <SalesCard figures={figures} storeName={storeName} />}
-            <QuickActions />
             {figures && <BalanceCards figures={figures} />}
             <AttentionList status={status} />
             <RecentDocuments documents={recentDocuments} />

@@ -36,7 +36,7 @@ export function DocumentRow({
     <ListRow
       leading={!isNarrow && <IconTile icon={icon} tone={summary.isVoid ? 'neutral' : tone} />}
       title={isTitledByType ? t(`documentTypes.${summary.type}`) : getTitle(summary)}
-      subtitle={`${summary.number} · ${time}`}
+      subtitle={`${summary.number} · ${time.replace(/ /g, '\u00A0')}`}
       value={getValue(summary)}
       valueColor={summary.isVoid ? 'textMuted' : 'text'}
       isValueStruckThrough={summary.isVoid}

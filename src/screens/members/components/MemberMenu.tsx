@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, RemovalSheet, type SheetAction } from '../../../components';
+import { ActionSheet, type SheetAction } from '../../../components';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { MemberCard } from '../../../services/members/memberQueries';
 import { deleteMember, updateMember } from '../../../services/members/saveMember';
+import { RemovalSheet } from '../../goods/components/RemovalSheet';
 
 interface MemberMenuProps {
   member: MemberCard;
