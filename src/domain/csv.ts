@@ -14,6 +14,11 @@ export type CsvCell = string | number | null;
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
+// Where Excel's list separator is a semicolon, it ignores our quotes and starts a cell after each
+// semicolon and line break. Apostrophes already there gain one too, so that import can undo this.
+const INNER_FORMULA_PATTERN = /([;\r\n])(?='*[ "]*[=+\-@\t])/g;
+const ESCAPED_INNER_FORMULA_PATTERN = /([;\r\n])'(?='*[ "]*[=+\-@\t])/g;
+
 // Without it, Excel reads UTF-8 as the system code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -29,7 +34,16 @@ export function toPercentCell(rate: Rate | null): CsvCell {
   return rate === null ? null : (rate * 100) / RATE_SCALE;
 }
 
+function escapeInnerFormulas(cell: CsvCell): CsvCell {
+  return typeof cell === 'string' ? cell.replace(INNER_FORMULA_PATTERN, "$1'") : cell;
+}
+
+export function unescapeInnerFormulas(text: string): string {
+  return text.replace(ESCAPED_INNER_FORMULA_PATTERN, '$1');
+}
+
 /** Text that a spreadsheet would evaluate gets a leading apostrophe. Numbers never do. */
 export function formatCsv(rows: CsvCell[][]): string {
-  return BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+  const escapedRows = rows.map(row => row.map(escapeInnerFormulas));
+  return BYTE_ORDER_MARK + Papa.unparse(escapedRows, { escapeFormulae: FORMULA_PATTERN });
 }

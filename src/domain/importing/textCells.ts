@@ -1,3 +1,4 @@
+import { unescapeInnerFormulas } from '../csv';
 import { normalizeText } from '../text';
 import type { ImportField } from './importFields';
 
@@ -23,12 +24,12 @@ export function escapeText(text: string | null): string | null {
 
 /** Removes the apostrophe that stops a spreadsheet from evaluating the text or the digits. */
 export function unescapeText(text: string): string {
-  return removeInvisible(text).replace(/^'(?=['=+\-@]|\d+$)/, '');
+  return unescapeInnerFormulas(removeInvisible(text)).replace(/^'(?=['=+\-@]|\d+$)/, '');
 }
 
 /** Removes `'0123` and `="0123"`, the two ways to keep a code's leading zeros in a spreadsheet. */
 export function unescapeCode(text: string): string {
-  return removeInvisible(text)
+  return unescapeInnerFormulas(removeInvisible(text))
     .replace(/^="(.*)"$|^'/, '$1')
     .trim();
 }

@@ -51,7 +51,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<SignInParamL
     // After going back by mistake the code is still valid, and the server would refuse another.
     if (sentCode?.address === address && sentCode.resendAt > Date.now()) openCodeEntry(sentCode);
     else if (!requestCode.isPending) requestCode.mutate(address, { onSuccess: openCodeEntry });
-  });
+  }, requestCode.reset);
   const fieldProps = {
     control,
     returnKeyType: 'send',
