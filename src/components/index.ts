@@ -39,7 +39,6 @@ export { PendingScreen } from './PendingScreen';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';
-export { RemovalSheet, type Removal } from './RemovalSheet';
 export { ScannerSheet } from './ScannerSheet';
 export { ScannerView, type ScanFeedback } from './ScannerView';
 export { Screen } from './Screen';
