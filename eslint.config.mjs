@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'src/acceptance/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'src/acceptance/**'];
 
 const STATE_LAYERS = ['features', 'sync', 'services', 'database', 'api', 'printing', 'platform'];
 const VIEW_LAYERS = ['components', 'context', 'theme', 'i18n', 'assets'];
@@ -54,7 +54,7 @@ const NATIVE_MODULES = {
   message: 'Only src/platform/native/ imports a native module. Use PlatformServices.',
 };
 const DEVELOPMENT_CODE = {
-  regex: '^(\\.\\./)+(dev|bench|e2e|testing)/|^node:',
+  regex: '^(\\.\\./)+(dev|bench|e2e)/|^node:',
   message: 'Shipped code imports no development code and no Node.js module.',
 };
 const SQL_MODULES = { group: ['kysely'], message: 'SQL belongs in src/services/.' };

@@ -10,6 +10,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@shopify|@reduxjs|immer|react-redux|uuid))',
   ],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
   testTimeout: 60_000,
 };

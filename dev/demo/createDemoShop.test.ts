@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPE_RULES } from '../../src/domain/documentTypes';
-import { createTestLedger, type TestLedger } from '../../src/testing/createTestLedger';
+import { createTestLedger, type TestLedger } from '../testing/createTestLedger';
 import { createDemoShop } from './createDemoShop';
 
 const POSTING_TIMEOUT_MS = 120_000;

@@ -8,7 +8,7 @@ type Platform = (typeof PLATFORMS)[number];
 
 const OUTPUT_DIRECTORY = 'build/release';
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
-const DEVELOPMENT_SOURCE_PATTERN = /^(dev|bench|e2e|src\/testing)[/\\]|\.test\.tsx?$/;
+const DEVELOPMENT_SOURCE_PATTERN = /^(dev|bench|e2e)[/\\]|\.test\.tsx?$/;
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',

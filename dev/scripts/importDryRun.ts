@@ -8,7 +8,7 @@ import { getErrorMessage } from '../../src/i18n/getErrorMessage';
 import { assertFileSize } from '../../src/platform/assertFileSize';
 import { previewImport } from '../../src/services/dataTransfer/importRecords';
 import { readImportFile } from '../../src/services/dataTransfer/readImportFile';
-import { createTestLedger } from '../../src/testing/createTestLedger';
+import { createTestLedger } from '../testing/createTestLedger';
 
 /** Previews the file's import into an empty shop in memory. */
 async function previewProducts(filePath: string) {

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { encodeFormHtml } from '../../src/printing/encodeFormHtml';
 import { A4_PAPER, THREE_PART_PAPERS } from '../../src/printing/papers';
-import { buildItemTable, buildTestLayout, englishWording } from '../../src/testing/printFactories';
+import { buildItemTable, buildTestLayout, englishWording } from '../../dev/testing/printFactories';
 
 const LONG_NAME = 'WHITE HANGING HEART T-LIGHT HOLDER WITH WOODEN FRAME, MEDIUM';
 const NAMES = [

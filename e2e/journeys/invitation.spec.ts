@@ -1,7 +1,7 @@
 import { DEFAULT_STORE_ID } from '../../src/domain/masterRecords';
 import { createBatchSizer } from '../../src/sync/createBatchSizer';
 import { pushChanges } from '../../src/sync/pushChanges';
-import { createTestLedger } from '../../src/testing/createTestLedger';
+import { createTestLedger } from '../../dev/testing/createTestLedger';
 import { openPaidShop } from '../support/apiSignIn';
 import { API_URL } from '../support/environment';
 import { createEmailAddress, expect, test } from './fixtures';

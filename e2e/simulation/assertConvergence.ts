@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { PROJECTION_TABLE_NAMES } from '../../src/database/projectionTables';
 import type { Ledger } from '../../src/services/ledger';
-import { getDatabaseSnapshot, getProjectionSnapshot } from '../../src/testing/ledgerFigures';
+import { getDatabaseSnapshot, getProjectionSnapshot } from '../../dev/testing/ledgerFigures';
 
 const UNSYNCED_TABLE_NAMES: readonly string[] = [
   'localValues',

@@ -6,7 +6,7 @@ import { WHOLESALE_LEVEL_ID } from '../../src/domain/masterRecords';
 import type { Ledger } from '../../src/services/ledger';
 import { deleteProduct } from '../../src/services/products/removeProduct';
 import { saveRecords, updateRecord } from '../../src/services/records/saveRecords';
-import { buildLine, createProduct, postTrade } from '../../src/testing/factories';
+import { buildLine, createProduct, postTrade } from '../../dev/testing/factories';
 
 async function executeEdit(ledger: Ledger, random: Random): Promise<LedgerDocument | void> {
   const products = await ledger.database

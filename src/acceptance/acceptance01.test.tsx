@@ -5,8 +5,8 @@ import {
   findSummaryRow,
   pressButton,
   submitSheet,
-} from '../testing/editorSteps';
-import { renderApp } from '../testing/renderApp';
+} from '../../dev/testing/editorSteps';
+import { renderApp } from '../../dev/testing/renderApp';
 import { lightColors } from '../theme/colors';
 
 test('acceptance 1: a free-text line creates its product, whose stock is −2 in red', async () => {

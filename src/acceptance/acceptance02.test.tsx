@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { editLine, pressButton } from '../testing/editorSteps';
-import { createProduct } from '../testing/factories';
-import { renderApp } from '../testing/renderApp';
+import { editLine, pressButton } from '../../dev/testing/editorSteps';
+import { createProduct } from '../../dev/testing/factories';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 2: a scan on Stock In fills in the line, and saving 10 raises the stock by 10', async () => {
   const { user, controls } = await renderApp({

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton } from '../testing/editorSteps';
-import { renderApp } from '../testing/renderApp';
+import { pressButton } from '../../dev/testing/editorSteps';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 3: an unknown barcode scanned offline opens a blank product form and says why', async () => {
   const { user, controls } = await renderApp({ device: { isOnline: false } });

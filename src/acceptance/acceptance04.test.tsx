@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { WHOLESALE_LEVEL_ID } from '../domain/masterRecords';
-import { chooseParty, pickProduct, pressButton } from '../testing/editorSteps';
-import { createParty, createProduct } from '../testing/factories';
-import { renderApp } from '../testing/renderApp';
+import { chooseParty, pickProduct, pressButton } from '../../dev/testing/editorSteps';
+import { createParty, createProduct } from '../../dev/testing/factories';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 4: a Wholesale customer gets the wholesale price', async () => {
   const { user } = await renderApp({

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createProduct } from '../testing/factories';
-import { renderApp } from '../testing/renderApp';
+import { createProduct } from '../../dev/testing/factories';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 5: a sale below the safe minimum shows an alert on Home and notifies once', async () => {
   const { user, controls } = await renderApp({

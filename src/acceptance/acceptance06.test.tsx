@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from '../testing/editorSteps';
-import { createParty } from '../testing/factories';
-import { postOnAccount } from '../testing/postOnAccount';
-import { createSignedInApp } from '../testing/renderApp';
+import { fillField, pressButton } from '../../dev/testing/editorSteps';
+import { createParty } from '../../dev/testing/factories';
+import { postOnAccount } from '../../dev/testing/postOnAccount';
+import { createSignedInApp } from '../../dev/testing/renderApp';
 
 test('acceptance 6: a receipt of 60 takes the statement from 150 to 90, and the image lists both sales', async () => {
   const { user, ledger, controls, start } = await createSignedInApp();

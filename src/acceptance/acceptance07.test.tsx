@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createProduct } from '../testing/factories';
-import { renderApp } from '../testing/renderApp';
+import { createProduct } from '../../dev/testing/factories';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 7: counting 10 of 12 sets the stock to 10 and lists an adjustment of −2', async () => {
   const { user } = await renderApp({

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CASH_ACCOUNT_ID } from '../domain/masterRecords';
 import { getFundBalance, getStockQuantity } from '../services/balances';
-import { chooseMenuAction, pressButton } from '../testing/editorSteps';
-import { buildLine, createProduct, postTrade } from '../testing/factories';
-import { createSignedInApp } from '../testing/renderApp';
+import { chooseMenuAction, pressButton } from '../../dev/testing/editorSteps';
+import { buildLine, createProduct, postTrade } from '../../dev/testing/factories';
+import { createSignedInApp } from '../../dev/testing/renderApp';
 
 test('acceptance 8: voiding a sale returns its stock and takes its money out of Cash', async () => {
   const { user, ledger, start } = await createSignedInApp();

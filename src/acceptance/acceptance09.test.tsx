@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../testing/editorSteps';
-import { renderApp } from '../testing/renderApp';
+import { pressButton } from '../../dev/testing/editorSteps';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 9: inviting staff on the free plan shows the upgrade screen and sends nothing', async () => {
   const { user, apiServer } = await renderApp({ plan: 'free' });

@@ -6,7 +6,7 @@ import {
   findButton,
   renderCheckout,
   scanWithHardware,
-} from '../testing/checkoutSteps';
+} from '../../dev/testing/checkoutSteps';
 
 test('acceptance 10: a member payment above the stored value is refused', async () => {
   const memberId = '00000000-0000-7000-8000-000000000128';

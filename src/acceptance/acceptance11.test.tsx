@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readReceiptLines } from '../../dev/fakes/printouts/parseEscPos';
-import { chooseBluetoothPrinter, openNewSale, pressButton } from '../testing/printSteps';
-import { renderApp } from '../testing/renderApp';
+import { chooseBluetoothPrinter, openNewSale, pressButton } from '../../dev/testing/printSteps';
+import { renderApp } from '../../dev/testing/renderApp';
 
 test('acceptance 11: a failed print shows a toast and Retry, and the document stays saved', async () => {
   const app = await renderApp();

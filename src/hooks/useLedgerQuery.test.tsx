@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Button, Text } from 'react-native';
-import { createTestLedger } from '../testing/createTestLedger';
+import { createTestLedger } from '../../dev/testing/createTestLedger';
 import { createQueryClient } from './createQueryClient';
 import { LedgerContext } from './useLedger';
 import { useInvalidateLedger, useLedgerQuery } from './useLedgerQuery';

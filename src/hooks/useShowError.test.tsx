@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../testing/editorSteps';
-import { renderApp } from '../testing/renderApp';
+import { fillField, pressButton } from '../../dev/testing/editorSteps';
+import { renderApp } from '../../dev/testing/renderApp';
 
 async function inviteWithRefusal(errorCode: string): Promise<void> {
   const { user, navigate, apiServer } = await renderApp({ plan: 'pro' });

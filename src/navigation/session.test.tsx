@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { SEEDED_EMAIL } from '../../dev/api/seedSignedInShop';
 import { DEFAULT_STORE_ID } from '../domain/masterRecords';
 import { updateShopSettings } from '../services/shop/shopSettings';
-import { createSignedInApp, renderApp } from '../testing/renderApp';
-import { signInByEmail } from '../testing/signInSteps';
+import { createSignedInApp, renderApp } from '../../dev/testing/renderApp';
+import { signInByEmail } from '../../dev/testing/signInSteps';
 
 /** The ledger's shop name differs from the account's, so it shows which ledger is open. */
 async function renderExpiredSession() {

@@ -1,7 +1,7 @@
 import { voidDocument } from '../services/documents/voidDocument';
 import { getPrintableDocument } from '../services/printing/getPrintableDocument';
 import { updateShopSettings } from '../services/shop/shopSettings';
-import { createTestLedger, type TestLedger } from '../testing/createTestLedger';
+import { createTestLedger, type TestLedger } from '../../dev/testing/createTestLedger';
 import {
   buildLine,
   createFundAccount,
@@ -11,8 +11,8 @@ import {
   postCount,
   postMoney,
   postTrade,
-} from '../testing/factories';
-import { englishWording } from '../testing/printFactories';
+} from '../../dev/testing/factories';
+import { englishWording } from '../../dev/testing/printFactories';
 import { buildDocumentContent } from './buildDocumentContent';
 
 let ledger: TestLedger;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parseEscPos, readReceiptLines } from '../../dev/fakes/printouts/parseEscPos';
-import { buildItemTable, buildTestLayout } from '../testing/printFactories';
+import { buildItemTable, buildTestLayout } from '../../dev/testing/printFactories';
 import { createBitmap } from './bitmap';
 import { canEncodeAsText, encodeEscPosRaster, encodeEscPosText } from './encodeEscPos';
 

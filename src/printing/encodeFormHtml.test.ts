@@ -1,4 +1,4 @@
-import { buildItemTable, buildTestLayout, englishWording } from '../testing/printFactories';
+import { buildItemTable, buildTestLayout, englishWording } from '../../dev/testing/printFactories';
 import { encodeFormHtml } from './encodeFormHtml';
 import { A4_PAPER, THREE_PART_PAPERS, type FormPaper } from './papers';
 

@@ -1,4 +1,4 @@
-import { buildTestLayout } from '../testing/printFactories';
+import { buildTestLayout } from '../../dev/testing/printFactories';
 import { getFileBaseName } from './printLayout';
 
 test('the address is omitted when its toggle is off', () => {

@@ -1,7 +1,7 @@
 import { voidDocument } from '../services/documents/voidDocument';
-import { connectDevice, createSyncedDevices } from '../testing/createSyncedDevices';
-import { expectAtomicWrite } from '../testing/expectAtomicWrite';
-import { buildLine, createProduct, postTrade } from '../testing/factories';
+import { connectDevice, createSyncedDevices } from '../../dev/testing/createSyncedDevices';
+import { expectAtomicWrite } from '../../dev/testing/expectAtomicWrite';
+import { buildLine, createProduct, postTrade } from '../../dev/testing/factories';
 
 test('a failure of any statement stores neither a pulled page nor its cursor', async () => {
   await expectAtomicWrite(async ledger => {

@@ -1,5 +1,5 @@
-import { createSyncedDevices } from '../testing/createSyncedDevices';
-import { createProduct } from '../testing/factories';
+import { createSyncedDevices } from '../../dev/testing/createSyncedDevices';
+import { createProduct } from '../../dev/testing/factories';
 import { createImageSync } from './createImageSync';
 
 const FILE_NAME = '00000000-0000-7000-8000-0000000000bb.png';

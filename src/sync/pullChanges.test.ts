@@ -5,9 +5,9 @@ import type { Ledger } from '../services/ledger';
 import { deleteProduct } from '../services/products/removeProduct';
 import { getRecord } from '../services/records/getRecords';
 import { updateRecord } from '../services/records/saveRecords';
-import { connectDevice, createSyncedDevices } from '../testing/createSyncedDevices';
-import { buildLine, createProduct, postMoney, postTrade } from '../testing/factories';
-import { getProductStock } from '../testing/ledgerFigures';
+import { connectDevice, createSyncedDevices } from '../../dev/testing/createSyncedDevices';
+import { buildLine, createProduct, postMoney, postTrade } from '../../dev/testing/factories';
+import { getProductStock } from '../../dev/testing/ledgerFigures';
 import { findReadyShopSettings } from './initialSync';
 
 async function createDevicesWithProduct() {

@@ -2,8 +2,8 @@ import { AxiosError } from 'axios';
 import { getSyncSwitches } from '../../dev/api/routes/syncRoutes';
 import { getRecord } from '../services/records/getRecords';
 import { updateRecord } from '../services/records/saveRecords';
-import { createSyncedDevices } from '../testing/createSyncedDevices';
-import { buildLine, createProduct, postTrade } from '../testing/factories';
+import { createSyncedDevices } from '../../dev/testing/createSyncedDevices';
+import { buildLine, createProduct, postTrade } from '../../dev/testing/factories';
 import { getOutboxSummary } from './outboxSummary';
 import { readPendingChanges } from './readPendingChanges';
 

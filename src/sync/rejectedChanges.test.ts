@@ -5,9 +5,9 @@ import { postDocument } from '../services/documents/postDocument';
 import { voidDocument } from '../services/documents/voidDocument';
 import { getRecord, getRecords } from '../services/records/getRecords';
 import { updateRecord } from '../services/records/saveRecords';
-import { createSyncedDevices } from '../testing/createSyncedDevices';
-import { buildLine, createProduct, payCash, postTrade } from '../testing/factories';
-import { getProjectionSnapshot } from '../testing/ledgerFigures';
+import { createSyncedDevices } from '../../dev/testing/createSyncedDevices';
+import { buildLine, createProduct, payCash, postTrade } from '../../dev/testing/factories';
+import { getProjectionSnapshot } from '../../dev/testing/ledgerFigures';
 import {
   discardRejectedChange,
   listRejectedChanges,

@@ -3,9 +3,9 @@ import { CASH_ACCOUNT_ID } from '../domain/masterRecords';
 import type { Ledger } from '../services/ledger';
 import { getRecord } from '../services/records/getRecords';
 import { updateRecord } from '../services/records/saveRecords';
-import { createSyncedDevices } from '../testing/createSyncedDevices';
-import { buildLine, createProduct, postTrade } from '../testing/factories';
-import { getProductStock } from '../testing/ledgerFigures';
+import { createSyncedDevices } from '../../dev/testing/createSyncedDevices';
+import { buildLine, createProduct, postTrade } from '../../dev/testing/factories';
+import { getProductStock } from '../../dev/testing/ledgerFigures';
 import { getOutboxSummary } from './outboxSummary';
 import { queueWholeLedger } from './queueWholeLedger';
 

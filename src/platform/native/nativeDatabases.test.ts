@@ -1,9 +1,9 @@
-import { files } from '../../testing/mockReactNativeFs';
+import { files } from '../../../dev/testing/mockReactNativeFs';
 import { nativeDatabases } from './nativeDatabases';
 import { nativeFiles } from './nativeFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../testing/mockReactNativeFs'),
+  jest.requireActual('../../../dev/testing/mockReactNativeFs'),
 );
 jest.mock('@op-engineering/op-sqlite', () => ({
   open: (options: object) => ({

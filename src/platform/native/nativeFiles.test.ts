@@ -1,8 +1,8 @@
-import { directories, files } from '../../testing/mockReactNativeFs';
+import { directories, files } from '../../../dev/testing/mockReactNativeFs';
 import { convertUriToPath, nativeFiles } from './nativeFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../testing/mockReactNativeFs'),
+  jest.requireActual('../../../dev/testing/mockReactNativeFs'),
 );
 
 const path = nativeFiles.getImagePath('shop-1', 'a.jpg');

@@ -6,7 +6,7 @@ import { nativeFiles } from './nativeFiles';
 import { nativePdf, nativeShare, nativeViewCapture } from './nativeOutput';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../testing/mockReactNativeFs'),
+  jest.requireActual('../../../dev/testing/mockReactNativeFs'),
 );
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

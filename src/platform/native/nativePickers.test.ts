@@ -5,7 +5,7 @@ import { nativeFiles } from './nativeFiles';
 import { nativeDocumentPicker, nativeImagePicker } from './nativePickers';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../testing/mockReactNativeFs'),
+  jest.requireActual('../../../dev/testing/mockReactNativeFs'),
 );
 jest.mock('./timing');
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));

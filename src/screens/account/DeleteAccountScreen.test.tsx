@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { ShopSeedOptions } from '../../../dev/api/seedSignedInShop';
-import { fillField, pressButton } from '../../testing/editorSteps';
-import { createSignedInApp } from '../../testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/editorSteps';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
 
 async function createAppWithImage(options: ShopSeedOptions = {}) {
   const app = await createSignedInApp(options);

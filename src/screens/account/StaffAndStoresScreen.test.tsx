@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type FakeStaffState, getFakeStaffState } from '../../../dev/api/routes/staffRoutes';
 import { createId } from '../../domain/ids';
-import { buildStaffMember, listRequestBodies } from '../../testing/accountSteps';
-import { fillField, pressButton } from '../../testing/editorSteps';
-import { createStore } from '../../testing/factories';
-import { createSignedInApp, renderApp } from '../../testing/renderApp';
+import { buildStaffMember, listRequestBodies } from '../../../dev/testing/accountSteps';
+import { fillField, pressButton } from '../../../dev/testing/editorSteps';
+import { createStore } from '../../../dev/testing/factories';
+import { createSignedInApp, renderApp } from '../../../dev/testing/renderApp';
 import type { StaffAndStoresTab } from './StaffAndStoresScreen';
 
 /** A paid shop with a second store, Depot. */

@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import type { BillingOutcome } from '../../../dev/fakes/fakeDevice';
 import { createId } from '../../domain/ids';
-import { buildReceipt, listRequestBodies } from '../../testing/accountSteps';
-import { pressButton } from '../../testing/editorSteps';
-import { createStore } from '../../testing/factories';
-import { createSignedInApp, renderApp } from '../../testing/renderApp';
+import { buildReceipt, listRequestBodies } from '../../../dev/testing/accountSteps';
+import { pressButton } from '../../../dev/testing/editorSteps';
+import { createStore } from '../../../dev/testing/factories';
+import { createSignedInApp, renderApp } from '../../../dev/testing/renderApp';
 
 async function subscribe(billingOutcome: BillingOutcome) {
   const app = await renderApp({ device: { billingOutcome } });

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { createSyncedDevices } from '../../testing/createSyncedDevices';
+import { createSyncedDevices } from '../../../dev/testing/createSyncedDevices';
 import { deleteAccount } from './deleteAccount';
 
 test('a deletion whose response was lost counts as done', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createShop, findOrCreateAccount } from '../../../dev/api/fakeAccounts';
-import { connectDevice, createPaidShop } from '../../testing/createSyncedDevices';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { renderSignedOutApp } from '../../testing/renderApp';
-import { enterSentCode, requestEmailCode, signInByEmail } from '../../testing/signInSteps';
+import { connectDevice, createPaidShop } from '../../../dev/testing/createSyncedDevices';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { renderSignedOutApp } from '../../../dev/testing/renderApp';
+import { enterSentCode, requestEmailCode, signInByEmail } from '../../../dev/testing/signInSteps';
 
 test('a new owner signs in by phone, opens a shop and reaches Home', async () => {
   const app = await renderSignedOutApp();

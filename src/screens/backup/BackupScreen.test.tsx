@@ -4,12 +4,12 @@ import type { FakeFile } from '../../../dev/fakes/fakeDevice';
 import { SEEDED_EMAIL } from '../../../dev/api/seedSignedInShop';
 import { createShop, findOrCreateAccount } from '../../../dev/api/fakeAccounts';
 import type { Ledger } from '../../services/ledger';
-import { createBackupInput, getBackupBytes, OTHER_SHOP_ID } from '../../testing/backupSteps';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { pressButton } from '../../testing/editorSteps';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
-import { createSignedInApp, createTestApp, renderApp } from '../../testing/renderApp';
-import { signInByEmail } from '../../testing/signInSteps';
+import { createBackupInput, getBackupBytes, OTHER_SHOP_ID } from '../../../dev/testing/backupSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { pressButton } from '../../../dev/testing/editorSteps';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
+import { createSignedInApp, createTestApp, renderApp } from '../../../dev/testing/renderApp';
+import { signInByEmail } from '../../../dev/testing/signInSteps';
 
 const EIGHT_DAYS_MS = 8 * 86_400_000;
 const SALE_NUMBER = /SO-20250314-001/;

@@ -3,10 +3,10 @@ import { readReceiptLines } from '../../../dev/fakes/printouts/parseEscPos';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { getFundBalance } from '../../services/balances';
 import type { Ledger } from '../../services/ledger';
-import { findButton } from '../../testing/checkoutSteps';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
-import { chooseBluetoothPrinter } from '../../testing/printSteps';
-import { renderApp } from '../../testing/renderApp';
+import { findButton } from '../../../dev/testing/checkoutSteps';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
+import { chooseBluetoothPrinter } from '../../../dev/testing/printSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function seedSales(ledger: Ledger) {
   const product = await createProduct(ledger);

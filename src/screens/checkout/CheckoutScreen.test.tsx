@@ -6,8 +6,8 @@ import {
   OIL_BARCODE,
   renderCheckout,
   scanWithHardware,
-} from '../../testing/checkoutSteps';
-import { createMember } from '../../testing/factories';
+} from '../../../dev/testing/checkoutSteps';
+import { createMember } from '../../../dev/testing/factories';
 
 test('Undo restores a removed line', async () => {
   const { user } = await renderCheckout();

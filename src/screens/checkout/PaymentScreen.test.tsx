@@ -10,8 +10,8 @@ import {
   OIL_BARCODE,
   renderCheckout,
   scanWithHardware,
-} from '../../testing/checkoutSteps';
-import { createFundAccount } from '../../testing/factories';
+} from '../../../dev/testing/checkoutSteps';
+import { createFundAccount } from '../../../dev/testing/factories';
 
 const MEMBER_ID = '00000000-0000-7000-8000-000000000128';
 const BANK_ID = '00000000-0000-7000-8000-0000000000ba';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getShopSettings } from '../../services/shop/shopSettings';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test('the chosen layout is saved and reads a test label', async () => {
   const { user, ledger, navigate } = await renderApp();

@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { WHOLESALE_LEVEL_ID } from '../../domain/masterRecords';
 import { getParty, listParties } from '../../services/parties/partyQueries';
 import { updateRecord } from '../../services/records/saveRecords';
-import { fillField, pressButton } from '../../testing/editorSteps';
-import { createParty } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
-import { createSignedInApp, renderApp } from '../../testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/editorSteps';
+import { createParty } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
+import { createSignedInApp, renderApp } from '../../../dev/testing/renderApp';
 
 const CONTACTS_TAB = { screen: 'Contacts' } as const;
 

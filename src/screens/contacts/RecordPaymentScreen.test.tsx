@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { CASH_ACCOUNT_ID, type Party } from '../../domain/masterRecords';
 import { getFundBalance, getPartyBalance } from '../../services/balances';
 import { listUnpaidItems } from '../../services/parties/statementEntries';
-import { fillField, findSummaryRow, pressButton } from '../../testing/editorSteps';
-import { createFundAccount, createParty, postMoney } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
-import { createSignedInApp } from '../../testing/renderApp';
+import { fillField, findSummaryRow, pressButton } from '../../../dev/testing/editorSteps';
+import { createFundAccount, createParty, postMoney } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
 
 async function createPartyApp(fields: Partial<Party> = {}) {
   const app = await createSignedInApp();

@@ -4,10 +4,10 @@ import { shiftBusinessDate } from '../../domain/businessDate';
 import type { Party } from '../../domain/masterRecords';
 import { getToday } from '../../services/ledger';
 import { updateShopSettings } from '../../services/shop/shopSettings';
-import { pressButton } from '../../testing/editorSteps';
-import { createParty, postMoney } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
-import { createSignedInApp } from '../../testing/renderApp';
+import { pressButton } from '../../../dev/testing/editorSteps';
+import { createParty, postMoney } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
 
 async function createCustomerApp(fields: Partial<Party> = {}) {
   const app = await createSignedInApp();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
-import { createProduct } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { createProduct } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test('exporting twice shares the same complete file', async () => {
   const { user, controls, navigate } = await renderApp({

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 import { listStoredParties, listStoredProducts } from '../../services/dataTransfer/storedRecords';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTeaShop } from '../../testing/createTeaShop';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
 import {
   chooseMenuAction,
   fillField,
   findSummaryRow,
   pressButton,
-} from '../../testing/editorSteps';
+} from '../../../dev/testing/editorSteps';
 import {
   buildLine,
   createMember,
@@ -13,7 +13,7 @@ import {
   postCount,
   postMoney,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 
 test('Correct voids the sale and posts the edited copy', async () => {
   const { user, ledger, tea, openDocument, listSaved } = await createTeaShop();

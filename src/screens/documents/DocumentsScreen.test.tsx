@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTeaShop } from '../../testing/createTeaShop';
-import { fillField, pressButton } from '../../testing/editorSteps';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
+import { fillField, pressButton } from '../../../dev/testing/editorSteps';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
 
 /** Opens the tab on a credit sale of Tea to Riverside and a cash purchase of Rice. */
 async function openDocumentsTab(options: Parameters<typeof createTeaShop>[0] = {}) {

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createId } from '../../domain/ids';
 import { getStockQuantity } from '../../services/balances';
 import { storeDocuments } from '../../services/documents/storeDocuments';
-import { createTeaShop } from '../../testing/createTeaShop';
-import { chooseMenuAction, pickProduct, pressButton } from '../../testing/editorSteps';
-import { buildLine, postTrade } from '../../testing/factories';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
+import { chooseMenuAction, pickProduct, pressButton } from '../../../dev/testing/editorSteps';
+import { buildLine, postTrade } from '../../../dev/testing/factories';
 
 async function openOrder() {
   const app = await createTeaShop();

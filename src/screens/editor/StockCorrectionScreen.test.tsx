@@ -3,10 +3,10 @@ import { createId } from '../../domain/ids';
 import { getStockQuantity } from '../../services/balances';
 import { reserveLedgerTime } from '../../services/documents/ledgerClock';
 import { postDocument } from '../../services/documents/postDocument';
-import { createTeaShop } from '../../testing/createTeaShop';
-import { chooseMenuAction, editLine, pressButton } from '../../testing/editorSteps';
-import { buildLine, createProduct, createStore } from '../../testing/factories';
-import { postCount, postTrade } from '../../testing/factories';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
+import { chooseMenuAction, editLine, pressButton } from '../../../dev/testing/editorSteps';
+import { buildLine, createProduct, createStore } from '../../../dev/testing/factories';
+import { postCount, postTrade } from '../../../dev/testing/factories';
 
 test('a corrected count still applies at the time of counting', async () => {
   const { user, ledger, tea, openDocument } = await createTeaShop();

@@ -1,15 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { getFundBalance, getStockQuantity } from '../../services/balances';
-import { createTeaShop } from '../../testing/createTeaShop';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
 import {
   chooseMenuAction,
   fillField,
   findSummaryRow,
   pickProduct,
   pressButton,
-} from '../../testing/editorSteps';
-import { buildLine, createStore, payCash, postReturn, postTrade } from '../../testing/factories';
+} from '../../../dev/testing/editorSteps';
+import {
+  buildLine,
+  createStore,
+  payCash,
+  postReturn,
+  postTrade,
+} from '../../../dev/testing/factories';
 
 test('a return refunds what was paid after the discount', async () => {
   const { user, ledger, tea, openDocument } = await createTeaShop();

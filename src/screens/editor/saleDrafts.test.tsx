@@ -1,8 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
-import { createTeaShop } from '../../testing/createTeaShop';
-import { chooseMenuAction, fillField, pressButton, submitSheet } from '../../testing/editorSteps';
-import { buildLine, postTrade } from '../../testing/factories';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
+import {
+  chooseMenuAction,
+  fillField,
+  pressButton,
+  submitSheet,
+} from '../../../dev/testing/editorSteps';
+import { buildLine, postTrade } from '../../../dev/testing/factories';
 
 test('a double tap makes one sale', async () => {
   const { openSaleOfTea, listSaved } = await createTeaShop();

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTeaShop } from '../../testing/createTeaShop';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
 import {
   chooseParty,
   editLine,
@@ -8,8 +8,8 @@ import {
   pickProduct,
   pressButton,
   submitSheet,
-} from '../../testing/editorSteps';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
+} from '../../../dev/testing/editorSteps';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
 
 test('changing the customer reprices only the lines that were not overridden', async () => {
   const { user, ledger, openSaleOfTea } = await createTeaShop();

@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { getFundBalance, getPartyBalance } from '../../services/balances';
 import { updateShopSettings } from '../../services/shop/shopSettings';
-import { createTeaShop } from '../../testing/createTeaShop';
-import { fillField, findSummaryRow, pressButton, submitSheet } from '../../testing/editorSteps';
-import { createFundAccount } from '../../testing/factories';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
+import {
+  fillField,
+  findSummaryRow,
+  pressButton,
+  submitSheet,
+} from '../../../dev/testing/editorSteps';
+import { createFundAccount } from '../../../dev/testing/factories';
 
 test('a percentage discount lowers the amount paid', async () => {
   const { user, openSaleOfTea } = await createTeaShop();

@@ -5,8 +5,13 @@ import { getStockQuantity } from '../../services/balances';
 import { findProductsByBarcode } from '../../services/products/findProductsByBarcode';
 import { saveRecords } from '../../services/records/saveRecords';
 import { updateShopSettings } from '../../services/shop/shopSettings';
-import { createTeaShop } from '../../testing/createTeaShop';
-import { fillField, findItemSearch, pressButton, submitSheet } from '../../testing/editorSteps';
+import { createTeaShop } from '../../../dev/testing/createTeaShop';
+import {
+  fillField,
+  findItemSearch,
+  pressButton,
+  submitSheet,
+} from '../../../dev/testing/editorSteps';
 
 async function scanOnStockIn(app: Awaited<ReturnType<typeof createTeaShop>>, barcode: string) {
   await app.start();

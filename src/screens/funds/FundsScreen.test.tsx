@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { getFundBalance } from '../../services/balances';
-import { fillField, pressButton } from '../../testing/editorSteps';
-import { createFundAccount, postMoney } from '../../testing/factories';
-import { createSignedInApp, renderApp } from '../../testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/editorSteps';
+import { createFundAccount, postMoney } from '../../../dev/testing/factories';
+import { createSignedInApp, renderApp } from '../../../dev/testing/renderApp';
 
 test('an expense shows in its account under its category', async () => {
   const { user, navigate } = await renderApp();

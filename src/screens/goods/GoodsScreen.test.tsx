@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createId } from '../../domain/ids';
 import type { Ledger } from '../../services/ledger';
 import { saveCategory } from '../../services/products/categories';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function seedGoods(ledger: Ledger) {
   const categoryId = createId();

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Ledger } from '../../services/ledger';
 import { searchProducts } from '../../services/products/searchProducts';
 import { updateShopSettings } from '../../services/shop/shopSettings';
-import { createProduct } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { createProduct } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderNewProductForm(seed?: (ledger: Ledger) => Promise<unknown>) {
   const app = await renderApp({ seed });

@@ -6,8 +6,8 @@ import {
   createProduct,
   createStore,
   postTrade,
-} from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+} from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function sellOnCredit(ledger: Ledger) {
   const product = await createProduct(ledger, { name: 'Tea', purchasePrice: 600, safeMin: 0 });

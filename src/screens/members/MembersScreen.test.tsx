@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getMemberBalance } from '../../services/balances';
 import { findMember } from '../../services/members/memberQueries';
-import { createFundedMember, findButton } from '../../testing/checkoutSteps';
-import { createMember, createParty } from '../../testing/factories';
-import { createSignedInApp, renderApp } from '../../testing/renderApp';
+import { createFundedMember, findButton } from '../../../dev/testing/checkoutSteps';
+import { createMember, createParty } from '../../../dev/testing/factories';
+import { createSignedInApp, renderApp } from '../../../dev/testing/renderApp';
 
 async function renderMembers() {
   const app = await createSignedInApp();

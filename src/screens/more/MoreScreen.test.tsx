@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test.each([
   [[], 0],

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listDebtors } from '../../services/planning/debtReminders';
-import { pressButton } from '../../testing/editorSteps';
-import { createParty } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../../dev/testing/editorSteps';
+import { createParty } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function sendReminder(isShareCancelled = false) {
   const app = await renderApp({

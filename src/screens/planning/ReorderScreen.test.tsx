@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Ledger } from '../../services/ledger';
-import { fillField, pressButton } from '../../testing/editorSteps';
-import { buildLine, createParty, createProduct, postTrade } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/editorSteps';
+import { buildLine, createParty, createProduct, postTrade } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 /** Two products from one supplier, each with 2 in stock against a safe range of 5 to 20. */
 async function seedLowStock(ledger: Ledger) {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parseEscPos, readReceiptLines } from '../../../dev/fakes/printouts/parseEscPos';
 import { voidDocument } from '../../services/documents/voidDocument';
-import { chooseBluetoothPrinter, openNewSale, pressButton } from '../../testing/printSteps';
-import { renderApp } from '../../testing/renderApp';
+import { chooseBluetoothPrinter, openNewSale, pressButton } from '../../../dev/testing/printSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function failOnePrint() {
   const app = await renderApp({ device: { isPrinterOn: false } });

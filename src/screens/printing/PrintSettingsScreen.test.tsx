@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { readReceiptLines } from '../../../dev/fakes/printouts/parseEscPos';
 import { parseTspl } from '../../../dev/fakes/printouts/parseTspl';
 import { getShopSettings } from '../../services/shop/shopSettings';
-import { chooseBluetoothPrinter, pickOption, pressButton } from '../../testing/printSteps';
-import { renderApp } from '../../testing/renderApp';
+import { chooseBluetoothPrinter, pickOption, pressButton } from '../../../dev/testing/printSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openSettings(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);

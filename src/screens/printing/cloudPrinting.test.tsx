@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getFakePrintState } from '../../../dev/api/routes/printRoutes';
-import { openLongSale, openNewSale, pressButton } from '../../testing/printSteps';
-import { renderApp } from '../../testing/renderApp';
+import { openLongSale, openNewSale, pressButton } from '../../../dev/testing/printSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openAddSheet() {
   const app = await renderApp();

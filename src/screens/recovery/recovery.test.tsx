@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createSignedInApp } from '../../testing/renderApp';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
 
 async function startWithUnreadableDatabase() {
   const app = await createSignedInApp();

@@ -3,7 +3,7 @@ import type { ShopSeedOptions } from '../../../dev/api/seedSignedInShop';
 import { shiftBusinessDate } from '../../domain/businessDate';
 import { getToday, type Ledger } from '../../services/ledger';
 import { updateShopSettings } from '../../services/shop/shopSettings';
-import { pressButton } from '../../testing/editorSteps';
+import { pressButton } from '../../../dev/testing/editorSteps';
 import {
   buildLine,
   createParty,
@@ -11,8 +11,8 @@ import {
   createStore,
   postReturn,
   postTrade,
-} from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+} from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openReports(options: ShopSeedOptions = {}) {
   const app = await renderApp(options);

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildLine, createParty, createProduct, postTrade } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { buildLine, createParty, createProduct, postTrade } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openSearch() {
   const app = await renderApp({

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getShopSettings, updateShopSettings } from '../../services/shop/shopSettings';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openShopDetails(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Ledger } from '../../services/ledger';
 import { listUnnotifiedAlerts } from '../../services/stock/stockAlerts';
-import { createProduct } from '../../testing/factories';
-import { createSignedInApp, renderApp } from '../../testing/renderApp';
+import { createProduct } from '../../../dev/testing/factories';
+import { createSignedInApp, renderApp } from '../../../dev/testing/renderApp';
 
 async function seedAlerts(ledger: Ledger) {
   await createProduct(ledger, { name: 'Coffee', safeMin: 5000, openingQuantity: 4000 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createProduct } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { createProduct } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test('lists both products under the barcode that they share', async () => {
   const { navigate } = await renderApp({

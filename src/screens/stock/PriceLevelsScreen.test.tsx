@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createProduct } from '../../testing/factories';
-import { renderApp } from '../../testing/renderApp';
+import { createProduct } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test('a new level starts at the wholesale price and takes a price of its own', async () => {
   const { user, navigate } = await renderApp({

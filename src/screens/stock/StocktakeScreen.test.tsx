@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createId } from '../../domain/ids';
 import { MAX_LINE_COUNT } from '../../domain/limits';
 import { getStockQuantity } from '../../services/balances';
-import { buildLine, createProduct, createStore, postTrade } from '../../testing/factories';
-import { createSignedInApp } from '../../testing/renderApp';
+import { buildLine, createProduct, createStore, postTrade } from '../../../dev/testing/factories';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
 
 const BARCODE = '6901234567890';
 

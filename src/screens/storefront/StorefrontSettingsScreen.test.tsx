@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_STOREFRONT_URL, getFakeStorefront } from '../../../dev/api/routes/storefrontRoutes';
 import { createId } from '../../domain/ids';
 import { saveCategory } from '../../services/products/categories';
-import { createProduct } from '../../testing/factories';
-import { createSignedInApp } from '../../testing/renderApp';
-import { createListedProduct } from '../../testing/storefrontFactories';
+import { createProduct } from '../../../dev/testing/factories';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
+import { createListedProduct } from '../../../dev/testing/storefrontFactories';
 
 const OTHER_PHONE_ENTRY = {
   id: createId(),

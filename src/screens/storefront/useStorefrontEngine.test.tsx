@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getFakeStorefront } from '../../../dev/api/routes/storefrontRoutes';
 import { createId } from '../../domain/ids';
-import { createProduct } from '../../testing/factories';
-import { createSignedInApp } from '../../testing/renderApp';
-import { buildOnlineOrder, createListedProduct } from '../../testing/storefrontFactories';
+import { createProduct } from '../../../dev/testing/factories';
+import { createSignedInApp } from '../../../dev/testing/renderApp';
+import { buildOnlineOrder, createListedProduct } from '../../../dev/testing/storefrontFactories';
 
 async function createApp() {
   const app = await createSignedInApp();

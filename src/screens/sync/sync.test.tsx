@@ -4,11 +4,15 @@ import { getSyncSwitches } from '../../../dev/api/routes/syncRoutes';
 import { SEEDED_EMAIL } from '../../../dev/api/seedSignedInShop';
 import { updateShopSettings } from '../../services/shop/shopSettings';
 import { getOutboxSummary } from '../../sync/outboxSummary';
-import { connectDevice, createPaidShop, SYNC_EMAIL } from '../../testing/createSyncedDevices';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { postMoney } from '../../testing/factories';
-import { createSignedInApp, renderApp, renderSignedOutApp } from '../../testing/renderApp';
-import { signInByEmail } from '../../testing/signInSteps';
+import {
+  connectDevice,
+  createPaidShop,
+  SYNC_EMAIL,
+} from '../../../dev/testing/createSyncedDevices';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { postMoney } from '../../../dev/testing/factories';
+import { createSignedInApp, renderApp, renderSignedOutApp } from '../../../dev/testing/renderApp';
+import { signInByEmail } from '../../../dev/testing/signInSteps';
 
 type AppOptions = Parameters<typeof renderApp>[0];
 

@@ -1,6 +1,6 @@
 import { createId } from '../../domain/ids';
 import { DEFAULT_STORE_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import { listStores } from '../shop/shopSettings';
 import { saveStore } from './saveStore';
 

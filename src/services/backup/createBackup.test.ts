@@ -3,9 +3,9 @@ import {
   getBackupBytes,
   IMAGE_FILE_NAME,
   receiveBackup,
-} from '../../testing/backupSteps';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createProduct } from '../../testing/factories';
+} from '../../../dev/testing/backupSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createProduct } from '../../../dev/testing/factories';
 import { getBackupStatus, recordBackup } from './backupStatus';
 import { createBackup } from './createBackup';
 import { inspectBackup } from './inspectBackup';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { receiveBackup } from '../../testing/backupSteps';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { receiveBackup } from '../../../dev/testing/backupSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import { getFundBalance } from '../balances';
 import { restoreBackup } from './restoreBackup';
 

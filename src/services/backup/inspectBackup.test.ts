@@ -5,9 +5,9 @@ import {
   IMAGE_FILE_NAME,
   receiveBackup,
   SHOP_ID,
-} from '../../testing/backupSteps';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
+} from '../../../dev/testing/backupSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
 import type { Ledger } from '../ledger';
 import { getRecord } from '../records/getRecords';
 import { getShopSettings } from '../shop/shopSettings';

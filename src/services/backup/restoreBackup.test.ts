@@ -6,11 +6,11 @@ import {
   OTHER_SHOP_ID,
   receiveBackup,
   SHOP_ID,
-} from '../../testing/backupSteps';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { expectAtomicWrite } from '../../testing/expectAtomicWrite';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
-import { getDatabaseSnapshot } from '../../testing/ledgerFigures';
+} from '../../../dev/testing/backupSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { expectAtomicWrite } from '../../../dev/testing/expectAtomicWrite';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
+import { getDatabaseSnapshot } from '../../../dev/testing/ledgerFigures';
 import { getFundBalance } from '../balances';
 import { voidDocument } from '../documents/voidDocument';
 import type { Ledger } from '../ledger';

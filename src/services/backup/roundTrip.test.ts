@@ -1,11 +1,11 @@
 import { createDemoShop } from '../../../dev/demo/createDemoShop';
 import { createId } from '../../domain/ids';
 import { buildProduct } from '../../domain/recordDefaults';
-import { createBackupInput, getBackupBytes, receiveBackup } from '../../testing/backupSteps';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
-import { getDatabaseSnapshot, getProjectionSnapshot } from '../../testing/ledgerFigures';
-import { assertOverRandomMonths } from '../../testing/randomTrade';
+import { createBackupInput, getBackupBytes, receiveBackup } from '../../../dev/testing/backupSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
+import { getDatabaseSnapshot, getProjectionSnapshot } from '../../../dev/testing/ledgerFigures';
+import { assertOverRandomMonths } from '../../../dev/testing/randomTrade';
 import type { Ledger } from '../ledger';
 import { saveRecords } from '../records/saveRecords';
 import type { BackupInput } from './backupAccess';

@@ -1,13 +1,13 @@
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createFundAccount,
   createProduct,
   postMoney,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import { getFundBalance } from '../balances';
 import type { TradeInput } from '../documents/documentInput';
 import { voidDocument } from '../documents/voidDocument';

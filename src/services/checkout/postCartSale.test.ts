@@ -3,14 +3,14 @@ import { createFreeTextLine } from '../../domain/draftLines';
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { NO_DISCOUNT } from '../../domain/totals';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createMember,
   createParty,
   createProduct,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import { getFundBalance } from '../balances';
 import { listBestSellers, rankBestSellers } from './listBestSellers';
 import { postCartSale, type CartSaleInput } from './postCartSale';

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createMember, createProduct } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createMember, createProduct } from '../../../dev/testing/factories';
 import type { Ledger } from '../ledger';
 import { createScannedProduct } from './createScannedProduct';
 import { resolveCartInput } from './resolveCartInput';

@@ -1,4 +1,4 @@
-import { readValues } from '../../testing/importSteps';
+import { readValues } from '../../../dev/testing/importSteps';
 
 test('a Google contact gets its joined name, first number and formatted address', async () => {
   const { values, problems } = await readValues(

@@ -2,15 +2,15 @@ import Papa from 'papaparse';
 import { createId } from '../../domain/ids';
 import { WHOLESALE_LEVEL_ID } from '../../domain/masterRecords';
 import { i18n, LANGUAGES, type Language } from '../../i18n';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createParty,
   createProduct,
   postMoney,
   postTrade,
-} from '../../testing/factories';
-import { importText } from '../../testing/importSteps';
+} from '../../../dev/testing/factories';
+import { importText } from '../../../dev/testing/importSteps';
 import { voidDocument } from '../documents/voidDocument';
 import type { Ledger } from '../ledger';
 import { saveCategory } from '../products/categories';

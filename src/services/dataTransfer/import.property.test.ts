@@ -5,7 +5,7 @@ import { DomainError } from '../../domain/errors';
 import { textSchemas } from '../../domain/fieldSchemas';
 import { assignColumn, SELECTABLE_FIELDS } from '../../domain/importing/importFields';
 import { MAX_AMOUNT, MAX_QUANTITY } from '../../domain/limits';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import { importRecords } from './importRecords';
 import { readImportFile } from './readImportFile';
 import { readRows } from './readRows';

@@ -1,7 +1,12 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { expectAtomicWrite } from '../../testing/expectAtomicWrite';
-import { buildLine, createParty, createProduct, postTrade } from '../../testing/factories';
-import { importText, listProblemCodes, parseFile, readFixture } from '../../testing/importSteps';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { expectAtomicWrite } from '../../../dev/testing/expectAtomicWrite';
+import { buildLine, createParty, createProduct, postTrade } from '../../../dev/testing/factories';
+import {
+  importText,
+  listProblemCodes,
+  parseFile,
+  readFixture,
+} from '../../../dev/testing/importSteps';
 import { importRecords } from './importRecords';
 import { listStoredParties, listStoredProducts } from './storedRecords';
 

@@ -1,4 +1,9 @@
-import { buildSheetXml, buildXlsx, readFixture, readValues } from '../../testing/importSteps';
+import {
+  buildSheetXml,
+  buildXlsx,
+  readFixture,
+  readValues,
+} from '../../../dev/testing/importSteps';
 
 test('a Loyverse variant becomes a product named after its parent and options', async () => {
   const { values, problems } = await readValues(readFixture('loyverse.csv'));

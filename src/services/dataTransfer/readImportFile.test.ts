@@ -1,5 +1,10 @@
 import { strToU8 } from 'fflate';
-import { buildSheetXml, buildXlsx, readFixture, readValues } from '../../testing/importSteps';
+import {
+  buildSheetXml,
+  buildXlsx,
+  readFixture,
+  readValues,
+} from '../../../dev/testing/importSteps';
 import { readImportFile } from './readImportFile';
 import { readRows } from './readRows';
 

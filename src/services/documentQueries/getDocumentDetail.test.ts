@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createProduct,
@@ -6,7 +6,7 @@ import {
   postMoney,
   postReturn,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import { createId } from '../../domain/ids';
 import { postDocument } from '../documents/postDocument';
 import type { Ledger } from '../ledger';

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createParty, createProduct, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createParty, createProduct, postTrade } from '../../../dev/testing/factories';
 import { voidDocument } from '../documents/voidDocument';
 import { findLastPrice, findLineCandidates } from './lineQueries';
 

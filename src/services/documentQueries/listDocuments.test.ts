@@ -1,5 +1,5 @@
 import { createId } from '../../domain/ids';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createMember,
@@ -8,7 +8,7 @@ import {
   postCount,
   postMoney,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import { acceptOrder, cancelOrder } from '../documents/orderEvents';
 import { storeDocuments } from '../documents/storeDocuments';
 import { voidDocument } from '../documents/voidDocument';

@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createMember,
@@ -8,8 +8,8 @@ import {
   postMoney,
   postReturn,
   postTrade,
-} from '../../testing/factories';
-import { getDatabaseSnapshot } from '../../testing/ledgerFigures';
+} from '../../../dev/testing/factories';
+import { getDatabaseSnapshot } from '../../../dev/testing/ledgerFigures';
 import { previewVoid } from './previewVoid';
 
 async function createShop() {

@@ -1,11 +1,16 @@
 import fc from 'fast-check';
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { expectAtomicWrite } from '../../testing/expectAtomicWrite';
-import { buildLine, createMember, createParty, createProduct } from '../../testing/factories';
-import { payCash, postMoney, postReturn, postTrade } from '../../testing/factories';
-import { getOutstanding } from '../../testing/ledgerFigures';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { expectAtomicWrite } from '../../../dev/testing/expectAtomicWrite';
+import {
+  buildLine,
+  createMember,
+  createParty,
+  createProduct,
+} from '../../../dev/testing/factories';
+import { payCash, postMoney, postReturn, postTrade } from '../../../dev/testing/factories';
+import { getOutstanding } from '../../../dev/testing/ledgerFigures';
 import { getFundBalance, getPartyBalance, getStockQuantity } from '../balances';
 import { updateRecord } from '../records/saveRecords';
 import { isDocumentVoid } from './getDocuments';

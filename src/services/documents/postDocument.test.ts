@@ -1,9 +1,14 @@
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { expectAtomicWrite } from '../../testing/expectAtomicWrite';
-import { buildLine, createMember, createParty, createProduct } from '../../testing/factories';
-import { payCash, postMoney, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { expectAtomicWrite } from '../../../dev/testing/expectAtomicWrite';
+import {
+  buildLine,
+  createMember,
+  createParty,
+  createProduct,
+} from '../../../dev/testing/factories';
+import { payCash, postMoney, postTrade } from '../../../dev/testing/factories';
 import { getFundBalance, getStockQuantity } from '../balances';
 import { updateRecord } from '../records/saveRecords';
 import { getDocument } from './getDocuments';

@@ -1,10 +1,15 @@
 import { sumValues } from '../../domain/arithmetic';
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createMember, createParty, createProduct } from '../../testing/factories';
-import { payCash, postMoney, postReturn, postTrade } from '../../testing/factories';
-import { sumDailyTotals } from '../../testing/ledgerFigures';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import {
+  buildLine,
+  createMember,
+  createParty,
+  createProduct,
+} from '../../../dev/testing/factories';
+import { payCash, postMoney, postReturn, postTrade } from '../../../dev/testing/factories';
+import { sumDailyTotals } from '../../../dev/testing/ledgerFigures';
 import { getMemberBalance } from '../balances';
 import { postDocument } from './postDocument';
 

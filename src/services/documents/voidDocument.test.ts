@@ -1,9 +1,9 @@
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { expectAtomicWrite } from '../../testing/expectAtomicWrite';
-import { buildLine, createParty, createProduct, payCash } from '../../testing/factories';
-import { postReturn, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { expectAtomicWrite } from '../../../dev/testing/expectAtomicWrite';
+import { buildLine, createParty, createProduct, payCash } from '../../../dev/testing/factories';
+import { postReturn, postTrade } from '../../../dev/testing/factories';
 import { getFundBalance, getStockQuantity } from '../balances';
 import { isDocumentVoid } from './getDocuments';
 import { getOrderStatus, acceptOrder } from './orderEvents';

@@ -1,7 +1,7 @@
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createFundAccount } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createFundAccount } from '../../../dev/testing/factories';
 import { getFundsOverview } from './getFundsOverview';
 import { listFundAccounts } from './listFundAccounts';
 import { saveFundAccount, setFundAccountArchived } from './saveFundAccount';

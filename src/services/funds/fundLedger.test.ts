@@ -1,8 +1,8 @@
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
 import { LEDGER_PAGE_SIZE } from '../../domain/runningTotal';
-import { createTestLedger, type TestLedger } from '../../testing/createTestLedger';
-import { createFundAccount, postMoney } from '../../testing/factories';
-import { assertOverRandomMonths } from '../../testing/randomTrade';
+import { createTestLedger, type TestLedger } from '../../../dev/testing/createTestLedger';
+import { createFundAccount, postMoney } from '../../../dev/testing/factories';
+import { assertOverRandomMonths } from '../../../dev/testing/randomTrade';
 import { getFundLedger, listFundEntries } from './fundLedger';
 
 let ledger: TestLedger;

@@ -1,6 +1,11 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createMember, createParty, createProduct } from '../../testing/factories';
-import { postMoney, postReturn, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import {
+  buildLine,
+  createMember,
+  createParty,
+  createProduct,
+} from '../../../dev/testing/factories';
+import { postMoney, postReturn, postTrade } from '../../../dev/testing/factories';
 import { voidDocument } from '../documents/voidDocument';
 import { getHomeFigures } from './getHomeFigures';
 

@@ -1,7 +1,7 @@
 import type { LedgerDocument } from '../../domain/documents';
 import { createId } from '../../domain/ids';
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createMember,
@@ -9,7 +9,7 @@ import {
   postMoney,
   postReturn,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import { getFundBalance } from '../balances';
 import { storeDocuments } from '../documents/storeDocuments';
 import { voidDocument } from '../documents/voidDocument';

@@ -1,8 +1,8 @@
 import { sumValues } from '../../domain/arithmetic';
-import { createTestLedger, type TestLedger } from '../../testing/createTestLedger';
-import { createParty, payCash, postMoney } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
-import { assertOverRandomMonths } from '../../testing/randomTrade';
+import { createTestLedger, type TestLedger } from '../../../dev/testing/createTestLedger';
+import { createParty, payCash, postMoney } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
+import { assertOverRandomMonths } from '../../../dev/testing/randomTrade';
 import { voidDocument } from '../documents/voidDocument';
 import { getStatement } from './getStatement';
 import { getFullStatement, listUnpaidItems } from './statementEntries';

@@ -1,6 +1,6 @@
-import { createTestLedger, type TestLedger } from '../../testing/createTestLedger';
-import { createParty } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
+import { createTestLedger, type TestLedger } from '../../../dev/testing/createTestLedger';
+import { createParty } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
 import { updateRecord } from '../records/saveRecords';
 import { createPartyByName } from './createPartyByName';
 import { getOwedTotal, listParties, type PartyFilter } from './partyQueries';

@@ -1,8 +1,8 @@
 import type { Party } from '../../domain/masterRecords';
 import { LEDGER_PAGE_SIZE } from '../../domain/runningTotal';
-import { createTestLedger, type TestLedger } from '../../testing/createTestLedger';
-import { createParty, payCash, postMoney, postReturn } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
+import { createTestLedger, type TestLedger } from '../../../dev/testing/createTestLedger';
+import { createParty, payCash, postMoney, postReturn } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
 import type { MoneyInput } from '../documents/documentInput';
 import { getStatement } from './getStatement';
 import { getFullStatement, listStatementEntries, listUnpaidItems } from './statementEntries';

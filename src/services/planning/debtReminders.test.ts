@@ -1,6 +1,6 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createParty } from '../../testing/factories';
-import { postOnAccount } from '../../testing/postOnAccount';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createParty } from '../../../dev/testing/factories';
+import { postOnAccount } from '../../../dev/testing/postOnAccount';
 import { listDebtors } from './debtReminders';
 
 test('customers are ordered by overdue amount rather than balance', async () => {

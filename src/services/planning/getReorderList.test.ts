@@ -1,5 +1,5 @@
 import type { Product } from '../../domain/masterRecords';
-import { createTestLedger, type TestLedger } from '../../testing/createTestLedger';
+import { createTestLedger, type TestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createParty,
@@ -7,7 +7,7 @@ import {
   createStore,
   postReturn,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import type { TradeInput } from '../documents/documentInput';
 import { voidDocument } from '../documents/voidDocument';
 import { getReorderList } from './getReorderList';

@@ -1,7 +1,7 @@
 import { createId } from '../../domain/ids';
 import { WHOLESALE_LEVEL_ID } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createParty, createProduct } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createParty, createProduct } from '../../../dev/testing/factories';
 import { getRecord } from '../records/getRecords';
 import { getProduct } from './getProducts';
 import { deletePriceLevel, savePriceLevel, setLevelPrice } from './priceLevels';

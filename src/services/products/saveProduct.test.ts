@@ -1,8 +1,8 @@
 import { createId } from '../../domain/ids';
 import type { Pack, Product } from '../../domain/masterRecords';
 import { buildProduct } from '../../domain/recordDefaults';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
 import type { Ledger } from '../ledger';
 import { updateRecord } from '../records/saveRecords';
 import { listProducts } from './listProducts';

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createProduct, createStore } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createProduct, createStore } from '../../../dev/testing/factories';
 import { createId } from '../../domain/ids';
 import { buildProduct } from '../../domain/recordDefaults';
 import type { Ledger } from '../ledger';

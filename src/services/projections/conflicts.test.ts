@@ -1,6 +1,6 @@
 import { createId } from '../../domain/ids';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postReturn, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postReturn, postTrade } from '../../../dev/testing/factories';
 import { listDocumentConflicts } from '../documentQueries/listDocumentConflicts';
 import { storeDocuments } from '../documents/storeDocuments';
 import { voidDocument } from '../documents/voidDocument';

@@ -1,12 +1,12 @@
-import { createTestLedger } from '../../testing/createTestLedger';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createParty,
   createProduct,
   postMoney,
   postTrade,
-} from '../../testing/factories';
-import { getOutstanding } from '../../testing/ledgerFigures';
+} from '../../../dev/testing/factories';
+import { getOutstanding } from '../../../dev/testing/ledgerFigures';
 import { getPartyBalance } from '../balances';
 import { voidDocument } from '../documents/voidDocument';
 import { updateRecord } from '../records/saveRecords';

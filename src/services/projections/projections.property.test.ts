@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { sumBy } from '../../domain/arithmetic';
 import { getStockValue } from '../../domain/stockLedger';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { getProjectionSnapshot, sumDailyTotals } from '../../testing/ledgerFigures';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { getProjectionSnapshot, sumDailyTotals } from '../../../dev/testing/ledgerFigures';
 import {
   assertOverRandomMonths,
   runTradeStep,
   tradeStepArbitrary,
-} from '../../testing/randomTrade';
+} from '../../../dev/testing/randomTrade';
 import { getDocuments } from '../documents/getDocuments';
 import { deleteDocuments, storeDocuments } from '../documents/storeDocuments';
 import { voidDocument } from '../documents/voidDocument';

@@ -1,6 +1,6 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, payCash, postTrade } from '../../testing/factories';
-import { getProductStock, sumDailyTotals } from '../../testing/ledgerFigures';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, payCash, postTrade } from '../../../dev/testing/factories';
+import { getProductStock, sumDailyTotals } from '../../../dev/testing/ledgerFigures';
 import { updateRecord } from '../records/saveRecords';
 
 /** Posts `[type, quantity, unitPrice]` rows, in whole units, for one product. */

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postCount, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postCount, postTrade } from '../../../dev/testing/factories';
 import { getStockQuantity } from '../balances';
 import { reserveLedgerTime } from '../documents/ledgerClock';
 import { storeDocuments } from '../documents/storeDocuments';

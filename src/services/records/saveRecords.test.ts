@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { createProduct } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { createProduct } from '../../../dev/testing/factories';
 import { updateRecord } from './saveRecords';
 
 let ledger;

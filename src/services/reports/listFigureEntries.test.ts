@@ -1,5 +1,5 @@
-import { createTestLedger, TEST_TODAY } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postReturn, postTrade } from '../../testing/factories';
+import { createTestLedger, TEST_TODAY } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postReturn, postTrade } from '../../../dev/testing/factories';
 import { listFigureEntries } from './listFigureEntries';
 
 const TODAY = { range: { from: TEST_TODAY, to: TEST_TODAY }, storeId: null };

@@ -1,5 +1,5 @@
 import { CASH_ACCOUNT_ID } from '../../domain/masterRecords';
-import { createTestLedger, TEST_TODAY } from '../../testing/createTestLedger';
+import { createTestLedger, TEST_TODAY } from '../../../dev/testing/createTestLedger';
 import {
   buildLine,
   createFundAccount,
@@ -10,7 +10,7 @@ import {
   postMoney,
   postReturn,
   postTrade,
-} from '../../testing/factories';
+} from '../../../dev/testing/factories';
 import { voidDocument } from '../documents/voidDocument';
 import { getReceivablesAgeing, listAgeingByCustomer } from './ageingReport';
 import { getCashFlow } from './cashReport';

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../testing/createTestLedger';
-import { postMoney } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { postMoney } from '../../../dev/testing/factories';
 import { saveShopDetails } from './shopDetails';
 
 test('saveShopDetails refuses a new currency once a document exists', async () => {

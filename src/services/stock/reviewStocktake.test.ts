@@ -1,6 +1,6 @@
 import { DEFAULT_STORE_ID, type Product } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
 import { reserveLedgerTime } from '../documents/ledgerClock';
 import type { Ledger } from '../ledger';
 import { reviewStocktake } from './reviewStocktake';

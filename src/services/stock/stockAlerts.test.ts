@@ -1,6 +1,6 @@
 import type { Product } from '../../domain/masterRecords';
-import { createTestLedger } from '../../testing/createTestLedger';
-import { buildLine, createProduct, createStore, postTrade } from '../../testing/factories';
+import { createTestLedger } from '../../../dev/testing/createTestLedger';
+import { buildLine, createProduct, createStore, postTrade } from '../../../dev/testing/factories';
 import type { Ledger } from '../ledger';
 import { claimUnnotifiedAlerts, countAlerts } from './stockAlerts';
 

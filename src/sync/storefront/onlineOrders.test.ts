@@ -7,12 +7,12 @@ import { voidDocument } from '../../services/documents/voidDocument';
 import type { Ledger } from '../../services/ledger';
 import { updateShopSettings } from '../../services/shop/shopSettings';
 import { buildOrderDocument } from '../../services/storefront/buildOrderDocument';
-import { buildLine, postTrade } from '../../testing/factories';
+import { buildLine, postTrade } from '../../../dev/testing/factories';
 import {
   buildOnlineOrder,
   createListedProduct,
   createStorefrontShop,
-} from '../../testing/storefrontFactories';
+} from '../../../dev/testing/storefrontFactories';
 import { fetchOnlineOrders, reportOrderStatuses } from './transfers';
 
 async function createShopWithOrder(fields: Partial<Schemas['OnlineOrderDetail']> = {}) {

@@ -5,8 +5,11 @@ import { buildProduct } from '../../domain/recordDefaults';
 import { saveCategory } from '../../services/products/categories';
 import { saveRecords, updateRecord } from '../../services/records/saveRecords';
 import { updateShopSettings } from '../../services/shop/shopSettings';
-import { buildLine, createProduct, postTrade } from '../../testing/factories';
-import { createListedProduct, createStorefrontShop } from '../../testing/storefrontFactories';
+import { buildLine, createProduct, postTrade } from '../../../dev/testing/factories';
+import {
+  createListedProduct,
+  createStorefrontShop,
+} from '../../../dev/testing/storefrontFactories';
 import { uploadListing } from './transfers';
 
 async function createUploadedShop(fields: Partial<Product> = {}) {

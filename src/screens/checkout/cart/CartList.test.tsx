@@ -8,9 +8,9 @@ import {
   findButton,
   OIL_BARCODE,
   scanWithHardware,
-} from '../../../testing/checkoutSteps';
-import { createProduct } from '../../../testing/factories';
-import { createSignedInApp } from '../../../testing/renderApp';
+} from '../../../../dev/testing/checkoutSteps';
+import { createProduct } from '../../../../dev/testing/factories';
+import { createSignedInApp } from '../../../../dev/testing/renderApp';
 import * as lineRowModule from '../../editor/components/LineRow';
 import * as memberCardModule from './CartMemberCard';
 

@@ -7,8 +7,8 @@ import {
   OIL_BARCODE,
   renderCheckout,
   scanWithHardware,
-} from '../../../testing/checkoutSteps';
-import { createProduct } from '../../../testing/factories';
+} from '../../../../dev/testing/checkoutSteps';
+import { createProduct } from '../../../../dev/testing/factories';
 
 describe('a hardware scanner', () => {
   it.each(['Enter', 'CR LF', 'Tab', 'nothing'] as const)(

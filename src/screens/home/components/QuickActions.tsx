@@ -62,7 +62,18 @@ export function QuickActions() {
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap' },
-  card: { flexGrow: 1, flexBasis: '20%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: spacing.md },
-  wideCard: { flexBasis: '40%', flexDirection: 'row', paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  card: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    alignItems: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: spacing.md,
+  },
+  wideCard: {
+    flexBasis: '40%',
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   label: { flexShrink: 1 },
 });

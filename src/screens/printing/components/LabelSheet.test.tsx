@@ -1,8 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parseTspl } from '../../../../dev/fakes/printouts/parseTspl';
-import { buildLine, createProduct, postTrade } from '../../../testing/factories';
-import { chooseBluetoothPrinter, pickOption, pressButton } from '../../../testing/printSteps';
-import { renderApp } from '../../../testing/renderApp';
+import { buildLine, createProduct, postTrade } from '../../../../dev/testing/factories';
+import {
+  chooseBluetoothPrinter,
+  pickOption,
+  pressButton,
+} from '../../../../dev/testing/printSteps';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function setUpLabelPrinter() {
   const app = await renderApp();

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openLongSale, openNewSale, pressButton } from '../../../testing/printSteps';
-import { renderApp } from '../../../testing/renderApp';
+import { openLongSale, openNewSale, pressButton } from '../../../../dev/testing/printSteps';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function shareSale(action: string, names?: string[]) {
   const app = await renderApp();

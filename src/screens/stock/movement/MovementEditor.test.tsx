@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getStockQuantity } from '../../../services/balances';
-import { createProduct, createStore } from '../../../testing/factories';
-import { createSignedInApp, renderApp } from '../../../testing/renderApp';
+import { createProduct, createStore } from '../../../../dev/testing/factories';
+import { createSignedInApp, renderApp } from '../../../../dev/testing/renderApp';
 
 /** Opens the route with one of 12 in stock on a line. */
 async function renderMovement(route: 'WriteOff' | 'StockTransfer') {

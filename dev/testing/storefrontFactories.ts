@@ -1,10 +1,10 @@
-import { createShop, findOrCreateAccount } from '../../dev/api/fakeAccounts';
-import { FakeApiServer } from '../../dev/api/FakeApiServer';
-import { getFakeStorefront } from '../../dev/api/routes/storefrontRoutes';
-import type { Schemas } from '../api/operationTypes';
-import { createId } from '../domain/ids';
-import type { Product } from '../domain/masterRecords';
-import type { Actor, Ledger } from '../services/ledger';
+import { createShop, findOrCreateAccount } from '../api/fakeAccounts';
+import { FakeApiServer } from '../api/FakeApiServer';
+import { getFakeStorefront } from '../api/routes/storefrontRoutes';
+import type { Schemas } from '../../src/api/operationTypes';
+import { createId } from '../../src/domain/ids';
+import type { Product } from '../../src/domain/masterRecords';
+import type { Actor, Ledger } from '../../src/services/ledger';
 import { connectDevice, SYNC_EMAIL } from './createSyncedDevices';
 import { createTestLedger, TEST_TODAY } from './createTestLedger';
 import { createProduct } from './factories';

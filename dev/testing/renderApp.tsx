@@ -1,15 +1,15 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { FakeApiServer } from '../../dev/api/FakeApiServer';
-import { seedSignedInShop, type ShopSeedOptions } from '../../dev/api/seedSignedInShop';
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import type { FakeDeviceState } from '../../dev/fakes/fakeDevice';
-import { App } from '../App';
-import { openDatabase } from '../database/openDatabase';
-import { createActor } from '../features/createActor';
-import { getDatabaseFileName } from '../features/openShop';
-import type { RootStackParamList } from '../navigation/types';
-import type { Ledger } from '../services/ledger';
+import { FakeApiServer } from '../api/FakeApiServer';
+import { seedSignedInShop, type ShopSeedOptions } from '../api/seedSignedInShop';
+import { createFakeServices } from '../fakes/createFakeServices';
+import type { FakeDeviceState } from '../fakes/fakeDevice';
+import { App } from '../../src/App';
+import { openDatabase } from '../../src/database/openDatabase';
+import { createActor } from '../../src/features/createActor';
+import { getDatabaseFileName } from '../../src/features/openShop';
+import type { RootStackParamList } from '../../src/navigation/types';
+import type { Ledger } from '../../src/services/ledger';
 import { createSharedDatabaseService } from './createSharedDatabaseService';
 import { readViewText } from './readViewText';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { Member } from '../domain/masterRecords';
-import type { Money } from '../domain/units';
-import type { Ledger } from '../services/ledger';
+import type { Member } from '../../src/domain/masterRecords';
+import type { Money } from '../../src/domain/units';
+import type { Ledger } from '../../src/services/ledger';
 import { createMember, createProduct, postMoney } from './factories';
 import { renderApp } from './renderApp';
 

@@ -1,9 +1,9 @@
-import { openMemoryConnection } from '../../dev/database/openMemoryConnection';
-import { openDatabase } from '../database/openDatabase';
-import type { SqlConnection } from '../database/sqlConnection';
-import { DEFAULT_STORE_ID } from '../domain/masterRecords';
-import type { Actor, Ledger } from '../services/ledger';
-import { initializeLedger } from '../services/shop/initializeLedger';
+import { openMemoryConnection } from '../database/openMemoryConnection';
+import { openDatabase } from '../../src/database/openDatabase';
+import type { SqlConnection } from '../../src/database/sqlConnection';
+import { DEFAULT_STORE_ID } from '../../src/domain/masterRecords';
+import type { Actor, Ledger } from '../../src/services/ledger';
+import { initializeLedger } from '../../src/services/shop/initializeLedger';
 
 export const TEST_TODAY = '2025-03-14';
 

@@ -1,14 +1,18 @@
-import { multiplyPrice } from '../domain/arithmetic';
-import type { DocumentPayment, LedgerDocument } from '../domain/documents';
-import { createId } from '../domain/ids';
-import { CASH_ACCOUNT_ID } from '../domain/masterRecords';
-import type { FundAccount, Member, Party, Product, Store } from '../domain/masterRecords';
-import { buildParty, buildProduct } from '../domain/recordDefaults';
-import type { Money, Quantity } from '../domain/units';
-import type { MoneyInput, TradeInput, TradeLineInput } from '../services/documents/documentInput';
-import { postDocument } from '../services/documents/postDocument';
-import { getToday, type Ledger } from '../services/ledger';
-import { saveRecords } from '../services/records/saveRecords';
+import { multiplyPrice } from '../../src/domain/arithmetic';
+import type { DocumentPayment, LedgerDocument } from '../../src/domain/documents';
+import { createId } from '../../src/domain/ids';
+import { CASH_ACCOUNT_ID } from '../../src/domain/masterRecords';
+import type { FundAccount, Member, Party, Product, Store } from '../../src/domain/masterRecords';
+import { buildParty, buildProduct } from '../../src/domain/recordDefaults';
+import type { Money, Quantity } from '../../src/domain/units';
+import type {
+  MoneyInput,
+  TradeInput,
+  TradeLineInput,
+} from '../../src/services/documents/documentInput';
+import { postDocument } from '../../src/services/documents/postDocument';
+import { getToday, type Ledger } from '../../src/services/ledger';
+import { saveRecords } from '../../src/services/records/saveRecords';
 
 export async function createProduct(ledger: Ledger, fields: Partial<Product> = {}) {
   const product = buildProduct({ name: 'Product', retailPrice: 1000, ...fields });

@@ -1,12 +1,12 @@
-import { i18n } from '../i18n';
-import { createFormatters } from '../i18n/formatters';
-import type { Wording } from '../printing/buildDocumentContent';
+import { i18n } from '../../src/i18n';
+import { createFormatters } from '../../src/i18n/formatters';
+import type { Wording } from '../../src/printing/buildDocumentContent';
 import {
   buildPrintLayout,
   type PrintContent,
   type PrintLayout,
   type PrintSettings,
-} from '../printing/printLayout';
+} from '../../src/printing/printLayout';
 
 export const englishWording: Wording = {
   t: i18n.getFixedT('en', ['printing', 'common']),

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import type { DocumentType, LedgerDocument, TradeDocumentType } from '../domain/documents';
-import { DomainError } from '../domain/errors';
-import { createId } from '../domain/ids';
-import { CASH_ACCOUNT_ID, DEFAULT_STORE_ID } from '../domain/masterRecords';
-import type { TradeInput } from '../services/documents/documentInput';
-import { getDocument } from '../services/documents/getDocuments';
-import { acceptOrder, cancelOrder } from '../services/documents/orderEvents';
-import { postDocument } from '../services/documents/postDocument';
-import { voidDocument } from '../services/documents/voidDocument';
-import type { Ledger } from '../services/ledger';
-import { updateRecord } from '../services/records/saveRecords';
+import type { DocumentType, LedgerDocument, TradeDocumentType } from '../../src/domain/documents';
+import { DomainError } from '../../src/domain/errors';
+import { createId } from '../../src/domain/ids';
+import { CASH_ACCOUNT_ID, DEFAULT_STORE_ID } from '../../src/domain/masterRecords';
+import type { TradeInput } from '../../src/services/documents/documentInput';
+import { getDocument } from '../../src/services/documents/getDocuments';
+import { acceptOrder, cancelOrder } from '../../src/services/documents/orderEvents';
+import { postDocument } from '../../src/services/documents/postDocument';
+import { voidDocument } from '../../src/services/documents/voidDocument';
+import type { Ledger } from '../../src/services/ledger';
+import { updateRecord } from '../../src/services/records/saveRecords';
 import { createTestLedger, TEST_TODAY } from './createTestLedger';
 import { buildLine, payCash, postMoney, postReturn } from './factories';
 import {

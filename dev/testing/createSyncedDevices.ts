@@ -1,18 +1,13 @@
-import {
-  createShop,
-  findOrCreateAccount,
-  issueTokens,
-  PAID_PLAN,
-} from '../../dev/api/fakeAccounts';
-import { FakeApiServer } from '../../dev/api/FakeApiServer';
-import { createFakeFileService } from '../../dev/fakes/fakeFiles';
-import { createFakeKeyValueStorage, createFakeTokenStorage } from '../../dev/fakes/fakeStorage';
-import { createApiClient } from '../api/createApiClient';
-import type { Ledger } from '../services/ledger';
-import { createBatchSizer } from '../sync/createBatchSizer';
-import { pullChanges } from '../sync/pullChanges';
-import { pushChanges } from '../sync/pushChanges';
-import { syncLedger } from '../sync/syncLedger';
+import { createShop, findOrCreateAccount, issueTokens, PAID_PLAN } from '../api/fakeAccounts';
+import { FakeApiServer } from '../api/FakeApiServer';
+import { createFakeFileService } from '../fakes/fakeFiles';
+import { createFakeKeyValueStorage, createFakeTokenStorage } from '../fakes/fakeStorage';
+import { createApiClient } from '../../src/api/createApiClient';
+import type { Ledger } from '../../src/services/ledger';
+import { createBatchSizer } from '../../src/sync/createBatchSizer';
+import { pullChanges } from '../../src/sync/pullChanges';
+import { pushChanges } from '../../src/sync/pushChanges';
+import { syncLedger } from '../../src/sync/syncLedger';
 import { createTestLedger } from './createTestLedger';
 
 export const SYNC_EMAIL = 'sam@example.com';

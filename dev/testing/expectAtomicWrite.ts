@@ -1,5 +1,5 @@
-import { openMemoryConnection } from '../../dev/database/openMemoryConnection';
-import type { SqlConnection } from '../database/sqlConnection';
+import { openMemoryConnection } from '../database/openMemoryConnection';
+import type { SqlConnection } from '../../src/database/sqlConnection';
 import { createTestLedger, type TestLedger } from './createTestLedger';
 import { getDatabaseSnapshot } from './ledgerFigures';
 

@@ -1,6 +1,6 @@
-import { PROJECTION_TABLE_NAMES } from '../database/projectionTables';
-import type { Tables } from '../database/tables';
-import type { Ledger } from '../services/ledger';
+import { PROJECTION_TABLE_NAMES } from '../../src/database/projectionTables';
+import type { Tables } from '../../src/database/tables';
+import type { Ledger } from '../../src/services/ledger';
 
 function isZeroRow(row: object): boolean {
   const numbers = Object.entries(row).filter(

@@ -1,7 +1,7 @@
-import { openMemoryConnection } from '../../dev/database/openMemoryConnection';
-import { createFakeDatabaseService } from '../../dev/fakes/fakeStorage';
-import type { SqlConnection } from '../database/sqlConnection';
-import type { DatabaseService } from '../platform/storageServices';
+import { openMemoryConnection } from '../database/openMemoryConnection';
+import { createFakeDatabaseService } from '../fakes/fakeStorage';
+import type { SqlConnection } from '../../src/database/sqlConnection';
+import type { DatabaseService } from '../../src/platform/storageServices';
 
 /**
  * In-memory databases that a test and the app under test may use at the same time. Their handles

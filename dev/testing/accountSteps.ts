@@ -1,8 +1,8 @@
-import type { FakeApiServer } from '../../dev/api/FakeApiServer';
-import type { Schemas } from '../api/operationTypes';
-import { createId } from '../domain/ids';
-import { DEFAULT_STORE_ID } from '../domain/masterRecords';
-import type { PurchaseReceipt } from '../platform/billingService';
+import type { FakeApiServer } from '../api/FakeApiServer';
+import type { Schemas } from '../../src/api/operationTypes';
+import { createId } from '../../src/domain/ids';
+import { DEFAULT_STORE_ID } from '../../src/domain/masterRecords';
+import type { PurchaseReceipt } from '../../src/platform/billingService';
 
 export function buildStaffMember(
   fields: Partial<Schemas['StaffMember']> = {},

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { WHOLESALE_LEVEL_ID } from '../domain/masterRecords';
-import { listDocuments } from '../services/documentQueries/listDocuments';
+import { WHOLESALE_LEVEL_ID } from '../../src/domain/masterRecords';
+import { listDocuments } from '../../src/services/documentQueries/listDocuments';
 import { createParty, createProduct } from './factories';
 import { createSignedInApp } from './renderApp';
 

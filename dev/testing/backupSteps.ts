@@ -1,7 +1,7 @@
-import { createFakeFileService } from '../../dev/fakes/fakeFiles';
-import type { BackupInput } from '../services/backup/backupAccess';
-import { createBackup } from '../services/backup/createBackup';
-import type { Ledger } from '../services/ledger';
+import { createFakeFileService } from '../fakes/fakeFiles';
+import type { BackupInput } from '../../src/services/backup/backupAccess';
+import { createBackup } from '../../src/services/backup/createBackup';
+import type { Ledger } from '../../src/services/ledger';
 
 export const SHOP_ID = '00000000-0000-7000-8000-0000000000b1';
 export const OTHER_SHOP_ID = '00000000-0000-7000-8000-0000000000b2';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { LedgerDocument } from '../domain/documents';
+import type { LedgerDocument } from '../../src/domain/documents';
 import { buildLine, createProduct, postTrade } from './factories';
 import type { renderApp } from './renderApp';
 

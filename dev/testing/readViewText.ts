@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { ViewRenderer } from '../../dev/fakes/fakeMedia';
+import type { ViewRenderer } from '../fakes/fakeMedia';
 
 /** Jest draws nothing, so a capture records the view's text, one line for each Text. */
 export const readViewText: ViewRenderer = async view => {

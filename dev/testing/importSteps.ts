@@ -1,17 +1,17 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { strToU8, zipSync } from 'fflate';
-import { escapeHtml } from '../domain/escapeHtml';
-import type { ImportKind } from '../domain/importing/importFields';
-import type { ImportProblem } from '../domain/importing/importProblem';
-import type { PartyValues } from '../domain/importing/readPartyRow';
-import type { ProductValues } from '../domain/importing/readProductRow';
-import type { Cell } from '../domain/importing/sheet';
-import { listValidRows } from '../services/dataTransfer/importPlan';
-import { importRecords, type ImportSummary } from '../services/dataTransfer/importRecords';
-import { readImportFile } from '../services/dataTransfer/readImportFile';
-import { readRows, type ImportRows } from '../services/dataTransfer/readRows';
-import type { Ledger } from '../services/ledger';
+import { escapeHtml } from '../../src/domain/escapeHtml';
+import type { ImportKind } from '../../src/domain/importing/importFields';
+import type { ImportProblem } from '../../src/domain/importing/importProblem';
+import type { PartyValues } from '../../src/domain/importing/readPartyRow';
+import type { ProductValues } from '../../src/domain/importing/readProductRow';
+import type { Cell } from '../../src/domain/importing/sheet';
+import { listValidRows } from '../../src/services/dataTransfer/importPlan';
+import { importRecords, type ImportSummary } from '../../src/services/dataTransfer/importRecords';
+import { readImportFile } from '../../src/services/dataTransfer/readImportFile';
+import { readRows, type ImportRows } from '../../src/services/dataTransfer/readRows';
+import type { Ledger } from '../../src/services/ledger';
 
 export function readFixture(fileName: string): string {
   return readFileSync(path.join(__dirname, 'importFixtures', fileName), 'utf8');

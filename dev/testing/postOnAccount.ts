@@ -1,8 +1,8 @@
-import type { LedgerDocument } from '../domain/documents';
-import type { Party } from '../domain/masterRecords';
-import type { Money } from '../domain/units';
-import type { TradeInput } from '../services/documents/documentInput';
-import type { Ledger } from '../services/ledger';
+import type { LedgerDocument } from '../../src/domain/documents';
+import type { Party } from '../../src/domain/masterRecords';
+import type { Money } from '../../src/domain/units';
+import type { TradeInput } from '../../src/services/documents/documentInput';
+import type { Ledger } from '../../src/services/ledger';
 import { postTrade } from './factories';
 
 /** Posts an unpaid sale to a customer, or an unpaid purchase from a supplier, for `total`. */
