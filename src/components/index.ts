@@ -3,6 +3,7 @@ export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge, type BadgeProps } from './Badge';
 export { BarChart, type ChartBar } from './BarChart';
+export { BarcodeField } from './BarcodeField';
 export { Button } from './Button';
 export { Card, RowGroup } from './Card';
 export { CardList } from './CardList';

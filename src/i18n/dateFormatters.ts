@@ -56,7 +56,10 @@ export function createDateFormatters(locale: string, t: TFunction<'common'>): Da
     formatTime: timestamp => formatDate(timestamp, 'time'),
     formatDateTime: timestamp =>
       `${formatRelativeDate(timestamp)} ${formatDate(timestamp, 'time')}`,
-    formatDateRange: ({ from, to }) =>
-      from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`,
+    formatDateRange({ from, to }) {
+      if (from === to) return formatDate(from);
+      const startStyle = isSameYear(toLocalDate(from), toLocalDate(to)) ? 'short' : 'full';
+      return `${formatDate(from, startStyle)} – ${formatDate(to)}`;
+    },
   };
 }

@@ -92,3 +92,10 @@ describe('getErrorMessage', () => {
     },
   );
 });
+
+test.each([
+  ['2024-03-01', '2024-03-31', 'Mar 1 – Mar 31, 2024'],
+  ['2023-12-01', '2024-01-31', 'Dec 1, 2023 – Jan 31, 2024'],
+])('the range from %s to %s names each year once', (from, to, expected) => {
+  expect(buildFormatters().formatDateRange({ from, to })).toBe(expected);
+});

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components';
-import { BarcodeField } from '../../../components/BarcodeField';
+import { BarcodeField, Notice } from '../../../components';
 import { useFormatters } from '../../../context/FormatContext';
 import { getLabelQuantity, parseScaleLabel, type ScaleLabel } from '../../../domain/scaleLabel';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
